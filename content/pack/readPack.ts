@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { strFromU8, unzipSync } from 'fflate';
+
+import { PACK_CONTENT_KEYS, type PackContent } from '../../contracts/packContent';
+import { type PackManifest, packManifestSchema } from '../../contracts/packManifest';
+
+interface BuiltPack {
+  manifest: PackManifest;
+  content: PackContent;
+  files: Record<string, Uint8Array>;
+}
+
+/** Reads the pack that the builder wrote to `packDirectory`. */
+export function readPack(packDirectory: string): BuiltPack {
+  const manifestText = readFileSync(join(packDirectory, 'pack.json'), 'utf8');
+  const manifest = packManifestSchema.parse(JSON.parse(manifestText));
+  const files = unzipSync(readFileSync(join(packDirectory, manifest.url)));
+  const entries = PACK_CONTENT_KEYS.map((key) => {
+    const bytes = files[`${key}.json`];
+    if (bytes === undefined) {
+      throw new Error(`${manifest.url} has no entry ${key}.json`);
+    }
+    return [key, JSON.parse(strFromU8(bytes)) as unknown];
+  });
+  return { manifest, content: Object.fromEntries(entries) as PackContent, files };
+}

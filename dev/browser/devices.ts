@@ -1,0 +1,12 @@
+export interface Device {
+  width: number;
+  height: number;
+  insets: { top: number; right: number; bottom: number; left: number };
+}
+
+export const DEVICES = {
+  phone: { width: 390, height: 844, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
+  small: { width: 320, height: 568, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
+  landscape: { width: 844, height: 390, insets: { top: 0, right: 47, bottom: 21, left: 47 } },
+  tablet: { width: 1180, height: 820, insets: { top: 24, right: 0, bottom: 20, left: 0 } },
+} satisfies Record<string, Device>;

@@ -1,0 +1,60 @@
+import './previewHandle';
+
+import { createElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { getRxStorageLocalstorage } from 'rxdb/plugins/storage-localstorage';
+
+import { createApp } from '../../src/app/createApp';
+import { simulateLeg } from '../simulation/simulateLeg';
+import { createStandIns, type StandIns } from '../standIns/createStandIns';
+import { WebChartMap } from '../standIns/map/WebChartMap';
+import { createBlobUrl } from './createBlobUrl';
+import { emulateFontScale } from './emulateFontScale';
+import { type LaunchOptions, parseLaunchOptions } from './launchOptions';
+
+const CLOCK_TICK_MS = 100;
+
+function createPreviewDevice(options: LaunchOptions): StandIns {
+  const { pausedAt, languageTag = navigator.language, fontScale = 1, isOnline = false } = options;
+  const standIns = createStandIns({
+    wallTimeMs: pausedAt === undefined ? Date.now() : Date.parse(pausedAt),
+    databaseName: 'preview',
+    rxStorage: getRxStorageLocalstorage(),
+    mapViews: { ChartMap: WebChartMap, GoogleMap: null },
+    readBundledFile: async (fileName) => (await fetch(`/${fileName}`)).bytes(),
+    createFileUrl: createBlobUrl,
+  });
+  standIns.systemPreferences.setState({ languageTags: [languageTag], fontScale });
+  standIns.connectivity.setState({ isOnline, isUnmetered: isOnline });
+  standIns.locationPermissions.status = options.permission ?? standIns.locationPermissions.status;
+  standIns.databaseStorage.isDamaged = options.isDatabaseDamaged ?? false;
+  if (pausedAt === undefined) {
+    setInterval(() => standIns.clock.advanceTime(CLOCK_TICK_MS), CLOCK_TICK_MS);
+  }
+  if (fontScale !== 1) {
+    emulateFontScale(fontScale);
+  }
+  return standIns;
+}
+
+async function startPreview(options: LaunchOptions): Promise<void> {
+  const standIns = createPreviewDevice(options);
+  const app = createApp(standIns);
+
+  function getRuntime() {
+    const state = app.startup.getState();
+    if (state.status !== 'ready') {
+      throw new Error(`Startup status is "${state.status}", expected "ready"`);
+    }
+    return state.runtime;
+  }
+
+  await app.startup.start();
+  if (options.settings && app.startup.getState().status === 'ready') {
+    await getRuntime().settingsStore.updateSettings(options.settings);
+  }
+  createRoot(document.getElementById('root')!).render(createElement(app.Root));
+  window.preview = { app, standIns, getRuntime, simulateLeg: (leg) => simulateLeg(standIns, leg) };
+}
+
+void startPreview(parseLaunchOptions(location.search));

@@ -1,0 +1,8 @@
+import type { AppPage, AppPageOptions } from '../browser/AppPage';
+
+/** One screen in one state. A file in `scenarios/` exports a list of them as `scenarios`. */
+export interface Scenario {
+  name: string;
+  options?: AppPageOptions;
+  prepareScreen?(app: AppPage): Promise<unknown>;
+}

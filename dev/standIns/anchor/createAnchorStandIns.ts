@@ -1,0 +1,5 @@
+import type { ManualClock } from '../ManualClock';
+
+export function createAnchorStandIns(_clock: ManualClock) {
+  return {};
+}

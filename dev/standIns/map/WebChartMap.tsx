@@ -1,0 +1,5 @@
+import type { MapViewProps } from '../../../src/services/MapView';
+
+export function WebChartMap(_props: MapViewProps) {
+  return null;
+}

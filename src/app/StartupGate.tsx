@@ -1,0 +1,43 @@
+import { useStore } from 'zustand';
+
+import { LoadingView } from '../ui/LoadingView';
+import { ThemeProvider } from '../ui/theme/ThemeProvider';
+import { RecoveryScreen } from './RecoveryScreen';
+import type { NavigationRef } from './RootNavigator';
+import { Shell } from './Shell';
+import type { Startup } from './startup';
+import { RuntimeContext } from './useRuntime';
+
+interface StartupGateProps {
+  startup: Startup;
+  navigationRef: NavigationRef;
+}
+
+export function StartupGate({ startup, navigationRef }: StartupGateProps) {
+  const state = useStore(startup);
+  switch (state.status) {
+    case 'starting':
+      // The user's theme is not loaded yet. Dark continues the launch screen and never dazzles.
+      return (
+        <ThemeProvider theme="dark">
+          <LoadingView />
+        </ThemeProvider>
+      );
+    case 'failed':
+      return (
+        <ThemeProvider theme="automatic">
+          <RecoveryScreen
+            cause={state.cause}
+            onRetry={() => void startup.start()}
+            onStartEmpty={() => void startup.startWithEmptyDatabase()}
+          />
+        </ThemeProvider>
+      );
+    case 'ready':
+      return (
+        <RuntimeContext value={state.runtime}>
+          <Shell navigationRef={navigationRef} />
+        </RuntimeContext>
+      );
+  }
+}

@@ -1,0 +1,72 @@
+import type { i18n } from 'i18next';
+
+import { type AnchorWatch, openAnchorWatch } from '../features/anchor-watch/anchorWatch';
+import { openPackStore } from '../features/content-pack/packStore';
+import { openOverboardStore, type OverboardStore } from '../features/emergency/overboardStore';
+import { createGoToStore, type GoToStore } from '../features/go-to/goToStore';
+import { openPointStore, type PointStore } from '../features/points/pointStore';
+import { createLocationFeed } from '../features/position/locationFeed';
+import { openPermissionStore } from '../features/position/permissionStore';
+import { createPositionTracker, type PositionTracker } from '../features/position/positionTracker';
+import { applyLanguageSetting } from '../features/settings/applyLanguageSetting';
+import { openSettingsStore } from '../features/settings/settingsStore';
+import { createZoneMonitor, type ZoneMonitor } from '../features/zones/zoneMonitor';
+import type { Services } from '../services/Services';
+import { openDatabase } from '../storage/openDatabase';
+import type { CoreRuntime } from './coreRuntime';
+
+/** The app's long-lived state. It lives outside React, so the safety logic needs no screen. */
+export interface Runtime extends CoreRuntime {
+  positionTracker: PositionTracker;
+  zoneMonitor: ZoneMonitor;
+  anchorWatch: AnchorWatch;
+  pointStore: PointStore;
+  overboardStore: OverboardStore;
+  goToStore: GoToStore;
+}
+
+export type Cleanup = () => unknown;
+
+/**
+ * Opens every store. Each cleanup goes to `addCleanup` as soon as it exists, so that the caller
+ * can also undo a start that fails halfway.
+ */
+export async function startRuntime(
+  services: Services,
+  i18n: i18n,
+  addCleanup: (cleanup: Cleanup) => void,
+): Promise<Runtime> {
+  function trackResource<Resource extends { dispose: Cleanup }>(resource: Resource): Resource {
+    addCleanup(() => resource.dispose());
+    return resource;
+  }
+
+  const database = await openDatabase(services.databaseStorage);
+  addCleanup(() => database.close());
+  const settingsStore = await openSettingsStore(database, services.crashReporter);
+  addCleanup(applyLanguageSetting(i18n, settingsStore, services.systemPreferences));
+  const packStore = await openPackStore(database, services);
+  const permissionStore = trackResource(await openPermissionStore(services));
+  const locationFeed = trackResource(createLocationFeed(services, permissionStore));
+  const core = {
+    services,
+    i18n,
+    database,
+    settingsStore,
+    packStore,
+    permissionStore,
+    locationFeed,
+  };
+
+  const anchorWatch = trackResource(await openAnchorWatch(core));
+  const positionTracker = trackResource(createPositionTracker(core));
+  return {
+    ...core,
+    anchorWatch,
+    positionTracker,
+    zoneMonitor: trackResource(createZoneMonitor(core, positionTracker)),
+    pointStore: await openPointStore(core),
+    overboardStore: await openOverboardStore(core, positionTracker),
+    goToStore: createGoToStore(core),
+  };
+}

@@ -1,0 +1,3 @@
+export function AnchorOverlay() {
+  return null;
+}

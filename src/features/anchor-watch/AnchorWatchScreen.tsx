@@ -1,0 +1,3 @@
+export default function AnchorWatchScreen() {
+  return null;
+}

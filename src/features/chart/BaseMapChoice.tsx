@@ -1,0 +1,3 @@
+export function BaseMapChoice() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { packPathSchema } from '../../../contracts/common';
+import { packContentSchema } from '../../../contracts/packContent';
+import {
+  PACK_FORMAT_VERSION,
+  PACK_LIMITS,
+  type PackManifest,
+} from '../../../contracts/packManifest';
+import type { FileSystem, ZipEntry } from '../../services/FileSystem';
+import { PackError } from './PackError';
+
+function verifyLimit(name: keyof typeof PACK_LIMITS, value: number): void {
+  if (value > PACK_LIMITS[name]) {
+    throw new PackError('too_large', `${name} is ${value}, above the limit ${PACK_LIMITS[name]}`);
+  }
+}
+
+function verifyMatch(name: string, actual: string | number, expected: string | number): void {
+  if (actual !== expected) {
+    throw new PackError('damaged', `${name} is ${actual}, expected ${expected}`);
+  }
+}
+
+export function verifyManifest({ formatVersion, sizeBytes }: PackManifest): void {
+  if (formatVersion > PACK_FORMAT_VERSION) {
+    throw new PackError(
+      'newer_format',
+      `formatVersion is ${formatVersion}, expected ${PACK_FORMAT_VERSION}`,
+    );
+  }
+  verifyLimit('zippedBytes', sizeBytes);
+}
+
+function verifyEntries(entries: readonly ZipEntry[]): void {
+  verifyLimit('entryCount', entries.length);
+  verifyLimit(
+    'unpackedBytes',
+    entries.reduce((total, entry) => total + entry.sizeBytes, 0),
+  );
+  for (const { path } of entries) {
+    if (!packPathSchema.safeParse(path.replace(/\/$/, '')).success) {
+      throw new PackError('damaged', `Entry path ${JSON.stringify(path)} is not inside the pack`);
+    }
+  }
+}
+
+/** Checks everything that can be checked before extraction. */
+export async function verifyZip(
+  fileSystem: FileSystem,
+  zipPath: string,
+  manifest: PackManifest,
+): Promise<void> {
+  verifyManifest(manifest);
+  verifyMatch('sizeBytes', await fileSystem.getFileSize(zipPath), manifest.sizeBytes);
+  verifyMatch('sha256', await fileSystem.calculateSha256(zipPath), manifest.sha256);
+  verifyEntries(await fileSystem.listZipEntries(zipPath));
+}
+
+export function verifyContent(content: unknown): void {
+  const result = packContentSchema.safeParse(content);
+  if (!result.success) {
+    throw new PackError('damaged', z.prettifyError(result.error));
+  }
+}

@@ -1,0 +1,3 @@
+export function LayersSheet(_props: { onClose(): void }) {
+  return null;
+}

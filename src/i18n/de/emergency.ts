@@ -1,0 +1,3 @@
+import type { emergency as english } from '../en/emergency';
+
+export const emergency: typeof english = {};

@@ -1,0 +1,3 @@
+import type { goTo as english } from '../en/goTo';
+
+export const goTo: typeof english = {};

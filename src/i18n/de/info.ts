@@ -1,0 +1,3 @@
+import type { info as english } from '../en/info';
+
+export const info: typeof english = {};

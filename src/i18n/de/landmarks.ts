@@ -1,0 +1,3 @@
+import type { landmarks as english } from '../en/landmarks';
+
+export const landmarks: typeof english = {};

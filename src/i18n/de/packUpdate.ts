@@ -1,0 +1,3 @@
+import type { packUpdate as english } from '../en/packUpdate';
+
+export const packUpdate: typeof english = {};

@@ -1,0 +1,3 @@
+import type { points as english } from '../en/points';
+
+export const points: typeof english = {};

@@ -1,0 +1,18 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  clearText: 'Clear text',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  menu: 'Menu',
+  notNow: 'Not now',
+  openSettings: 'Open settings',
+  retry: 'Try again',
+  sampleData: 'Sample data',
+  showOnMap: 'Show on map',
+  sos: 'SOS',
+  sosDescription: 'SOS, emergency help',
+  unknown: 'Unknown',
+};

@@ -1,0 +1,3 @@
+export const settings = {
+  theme: { title: 'Theme', automatic: 'Automatic', day: 'Day', dark: 'Dark', night: 'Night' },
+};

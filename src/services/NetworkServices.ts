@@ -1,0 +1,2 @@
+/** The services that talk to the backend. */
+export type NetworkServices = object;

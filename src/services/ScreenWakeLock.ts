@@ -1,0 +1,3 @@
+export interface ScreenWakeLock {
+  setEnabled(isEnabled: boolean): void;
+}

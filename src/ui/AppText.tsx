@@ -1,0 +1,42 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import type { ColorName } from './theme/colors';
+import { FONTS, getMaxFontScale, type TextVariant, TYPOGRAPHY } from './theme/typography';
+import { useTheme } from './theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Gives all digits one width, for a number that changes. Readouts always have it. */
+  hasTabularDigits?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  hasTabularDigits = false,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const typography = TYPOGRAPHY[variant];
+  const isTabular = hasTabularDigits || typography.fontFamily === FONTS.numeric;
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontFamily)}
+      style={[
+        styles.text,
+        typography,
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, includeFontPadding: false },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

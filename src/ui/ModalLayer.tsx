@@ -1,0 +1,50 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { useReducedMotion } from './useReducedMotion';
+
+/** A native modal would cover the anchor alarm, so every modal hides while this is true. */
+export const AreModalsSuppressedContext = createContext(false);
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
+
+interface ModalLayerProps {
+  /** Called for a tap on the backdrop and for Android's back button. */
+  onClose(): void;
+  /** Positions the content on the backdrop. */
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function ModalLayer({ onClose, style, children }: ModalLayerProps) {
+  const isSuppressed = useContext(AreModalsSuppressedContext);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={!isSuppressed}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.35)' },
+});

@@ -1,0 +1,24 @@
+import { AppPage } from '../../dev/browser/AppPage';
+import { launchChromium } from '../../dev/browser/launchChromium';
+
+/** Returns a function that opens the app. A test fails if its page logs an error. */
+export function setUpBrowser() {
+  let browser;
+  const openPages = [];
+
+  beforeAll(async () => {
+    browser = await launchChromium();
+  });
+  afterEach(async () => {
+    const pages = openPages.splice(0);
+    await Promise.all(pages.map(({ page }) => page.close()));
+    expect(pages.flatMap(({ errors }) => errors)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  return async function openApp(options = {}, url = process.env.PREVIEW_URL) {
+    const app = await AppPage.openApp(browser, url, options);
+    openPages.push(app);
+    return app;
+  };
+}

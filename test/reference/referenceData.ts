@@ -1,0 +1,8 @@
+import { join, resolve } from 'node:path';
+
+/** The official pack, built from the reference sources before the tests run. */
+export const REFERENCE_PACK_DIRECTORY = resolve(__dirname, '../../build/reference-pack');
+
+export function getReferencePath(...segments) {
+  return join(process.env.REFERENCE_DATA_DIRECTORY, ...segments);
+}

@@ -8,8 +8,16 @@ export interface Destination extends LatLon {
   name: string;
 }
 
-export type GoToStore = ReadableStore<{ destination: Destination | null }>;
+export interface GoToStore extends ReadableStore<{ destination: Destination | null }> {
+  setDestination(destination: Destination): void;
+  clearDestination(): void;
+}
 
 export function createGoToStore(_core: CoreRuntime): GoToStore {
-  return createStore(() => ({ destination: null }));
+  const store = createStore<{ destination: Destination | null }>(() => ({ destination: null }));
+  return {
+    ...store,
+    setDestination: ({ name, lat, lon }) => store.setState({ destination: { name, lat, lon } }),
+    clearDestination: () => store.setState({ destination: null }),
+  };
 }

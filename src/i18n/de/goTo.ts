@@ -1,3 +1,5 @@
 import type { goTo as english } from '../en/goTo';
 
-export const goTo: typeof english = {};
+export const goTo: typeof english = {
+  action: 'Ansteuern',
+};

@@ -1,1 +1,3 @@
-export const goTo = {};
+export const goTo = {
+  action: 'Go to',
+};

@@ -1,0 +1,16 @@
+/** Removes case and accents. */
+export function foldAccents(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+}
+
+/**
+ * Returns the form in which search compares text: without case and accents, and with an umlaut
+ * equal to its two-letter spelling. "Flüelen", "Fluelen" and "Flueelen" give the same result.
+ */
+export function foldText(text: string): string {
+  return foldAccents(text).replace(/([aou])e+/g, '$1');
+}

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { idSchema, latLonSchema, packPathSchema } from './common';
+import { idSchema, latLonSchema, localizedTextSchema, packPathSchema } from './common';
 import { phoneNumberSchema } from './phoneNumber';
+import { photoCreditSchema } from './photoCredit';
+import { sourceListSchema } from './source';
 
 export const FACILITIES = [
   'fuel',
@@ -27,6 +29,19 @@ export const portSchema = latLonSchema.extend({
   depthM: z.number().positive().nullable(),
   phone: phoneNumberSchema.nullable(),
   website: z.httpUrl().nullable(),
+  /** The fields whose value comes from a source that could not be verified. */
+  unconfirmedFields: z.array(
+    z.enum(['mooringCount', 'guestBerths', 'hasGuestBerths', 'depthM', 'phone', 'website']),
+  ),
+  /** The entries of `facilities` that could not be verified. */
+  unconfirmedFacilities: z.array(z.enum(FACILITIES)),
+  /** True if the position is the water nearest to a place name, not the port itself. */
+  isPositionApproximate: z.boolean(),
+  note: localizedTextSchema.nullable(),
   photoPath: packPathSchema,
+  thumbnailPath: packPathSchema,
+  /** Null for an illustration. */
+  photoCredit: photoCreditSchema.nullable(),
+  sources: sourceListSchema,
 });
 export type Port = z.infer<typeof portSchema>;

@@ -1,3 +1,60 @@
 import type { info as english } from '../en/info';
 
-export const info: typeof english = {};
+export const info: typeof english = {
+  searchLabel: 'Infos durchsuchen',
+  noMatchesTitle: 'Nichts gefunden',
+  noMatchesMessage: 'Versuche ein kürzeres Wort, etwa «Anker» oder «Licht».',
+  resultCount_one: '{{count}} Treffer',
+  resultCount_other: '{{count}} Treffer',
+  emergency: {
+    title: 'Im Notfall',
+    message: 'Ruf 112 oder 117 an. Die Polizei leitet die Seerettung.',
+    open: 'Notfallhilfe',
+    allNumbers: 'Alle Nummern',
+  },
+  sections: {
+    rules: { title: 'Regeln und Vorschriften', summary: 'Uferzonen, Vortritt, Ausrüstung' },
+    signals: { title: 'Signale', summary: 'Sturmwarnung, Tafeln, Bojen, Lichter, Schall' },
+    safety: { title: 'Sicherheit und Notfall', summary: 'Föhn, kaltes Wasser, Person über Bord' },
+    invasive: { title: 'Invasive Arten', summary: 'Quaggamuschel, Reinigungspflicht, Checkliste' },
+    contacts: { title: 'Kontakte', summary: 'Notrufnummern, Polizei, Schifffahrt' },
+  },
+  contacts: {
+    emergency: 'Notrufnummern',
+    other: 'Polizei und Dienste',
+    callContact: '{{name}} anrufen, {{formattedNumber}}',
+  },
+  call: {
+    callNumber: '{{formattedNumber}} anrufen',
+    noTelephony: 'Wähle sie auf einem Telefon.',
+    callFailed: 'Der Anruf hat nicht geklappt. Wähle die Nummer selbst.',
+    copy: 'Kopieren',
+    copyNumber: '{{formattedNumber}} kopieren',
+    copied: 'Kopiert',
+  },
+  websiteFailed: {
+    title: 'Die Website liess sich nicht öffnen',
+    copy: 'Adresse kopieren',
+  },
+  checklistProgress: '{{checkedCount}} von {{itemCount}} erledigt',
+  flashRate: 'Etwa {{flashesPerMinute}} Blitze pro Minute',
+  pauseFlashing: 'Blinken anhalten',
+  playFlashing: 'Blinken zeigen',
+  sources: {
+    title: 'Quellen',
+    version: 'Stand {{date}}',
+    published: 'Veröffentlicht {{date}}',
+    consulted: 'Abgerufen {{date}}',
+    secondary: 'Sekundärquelle',
+    disclaimer: 'Das ist eine Zusammenfassung. Gesetz, Bojen, Lichter und Polizei gehen vor.',
+  },
+  unconfirmed: 'Unbestätigt',
+  illustration: 'Illustration',
+  photoCredit: 'Foto: {{author}}, {{licence}}',
+  distanceAway: '{{distance}} entfernt',
+  removed: {
+    title: 'Nicht mehr vorhanden',
+    message: 'Eine Aktualisierung der Seedaten hat diesen Eintrag entfernt.',
+    goBack: 'Zurückgehen',
+  },
+};

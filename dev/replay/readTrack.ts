@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+
+import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
+
+import type { RawFix } from '../../src/services/LocationSource';
+
+const DEFAULT_ACCURACY_M = 5;
+const MISSING_VALUE = -1;
+const COLUMNS = ['timestamp_ms', 'lat', 'lon', 'speed_mps', 'heading_deg', 'accuracy_m'] as const;
+type Column = (typeof COLUMNS)[number];
+
+const decimalSchema = z.string().regex(/^[+-]?(\d+\.?\d*|\.\d+)$/);
+// A timestamp in seconds, or one that a spreadsheet has shortened, would distort every timeout.
+const timestampSchema = z.string().regex(/^\d{12,13}(\.0+)?$/);
+
+function parseHeader(header: string[]): string[] {
+  const names = header.map((name) => name.toLowerCase());
+  if (!COLUMNS.every((column) => names.filter((name) => name === column).length === 1)) {
+    throw new Error(`The header is "${header.join()}", expected "${COLUMNS.join()}"`);
+  }
+  return names;
+}
+
+function parseRow(row: Record<Column, string>, lineNumber: number): RawFix {
+  function parseCell(column: Column, defaultValue?: number): number {
+    const text = row[column];
+    if (text === '' && defaultValue !== undefined) {
+      return defaultValue;
+    }
+    const [schema, expected] =
+      column === 'timestamp_ms'
+        ? [timestampSchema, 'whole milliseconds since 1970']
+        : [decimalSchema, 'a number such as 46.98'];
+    if (!schema.safeParse(text).success) {
+      throw new Error(`Line ${lineNumber}: ${column} is "${text}", expected ${expected}`);
+    }
+    return Number(text);
+  }
+  return {
+    timestampMs: parseCell('timestamp_ms'),
+    lat: parseCell('lat'),
+    lon: parseCell('lon'),
+    speedMps: parseCell('speed_mps', MISSING_VALUE),
+    headingDeg: parseCell('heading_deg', MISSING_VALUE),
+    accuracyM: parseCell('accuracy_m', DEFAULT_ACCURACY_M),
+  };
+}
+
+/**
+ * Reads a CSV track, one fix per data row. An empty accuracy is 5 m, and an empty speed or heading
+ * is -1. Throws an error that names the line and value of malformed input.
+ */
+export function readTrack(trackPath: string): RawFix[] {
+  const fixes = parse<RawFix, Record<Column, string>>(readFileSync(trackPath), {
+    bom: true,
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    columns: parseHeader,
+    on_record: (row, { lines }) => parseRow(row, lines),
+  });
+  if (fixes.length === 0) {
+    throw new Error('The track has no data rows');
+  }
+  return fixes;
+}

@@ -1,54 +1,32 @@
-import { createHash } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { strToU8, zipSync } from 'fflate';
+import { hashInputs, isBuildCurrent, recordBuild } from '../pack/buildCache';
+import { findSources, getExplicitSourceDirectory } from '../pack/sources';
+import { runCommand } from './runCommand';
 
-const { values } = parseArgs({
-  options: { sample: { type: 'boolean' }, output: { type: 'string', default: 'build/pack' } },
+runCommand(async () => {
+  const { values } = parseArgs({
+    options: {
+      sources: { type: 'string' },
+      output: { type: 'string', default: 'build/pack' },
+      sample: { type: 'boolean', default: false },
+    },
+  });
+  const sources = values.sample ? null : findSources(getExplicitSourceDirectory(values.sources));
+  const packKind = sources === null ? 'sample' : 'official';
+
+  const inputHash = hashInputs(sources);
+  if (isBuildCurrent(values.output, inputHash)) {
+    console.log(`The ${packKind} pack in ${values.output} is up to date.`);
+    return;
+  }
+
+  // Loading the builder's dependencies takes longer than the check above.
+  const { buildPackFiles } = await import('../pack/buildPackFiles');
+  const { writePack } = await import('../pack/writePack');
+  const { url, sizeBytes } = writePack(await buildPackFiles(sources), values.output, Date.now());
+  recordBuild(values.output, inputHash, url);
+  console.log(
+    `Built the ${packKind} pack ${url} (${(sizeBytes / 1e6).toFixed(1)} MB) in ${values.output}.`,
+  );
 });
-const ring = [
-  [8.28, 46.88],
-  [8.63, 46.88],
-  [8.63, 47.08],
-  [8.28, 47.08],
-  [8.28, 46.88],
-];
-const lake = {
-  isSample: true,
-  bounds: [8.28, 46.88, 8.63, 47.08],
-  shoreline: { type: 'MultiPolygon', coordinates: [[ring]] },
-  towns: [],
-  basins: [],
-  credits: [],
-};
-const content = {
-  lake,
-  chart: {},
-  zones: [],
-  ports: [],
-  stations: [],
-  landmarks: [],
-  articles: [],
-  contacts: [],
-  timetable: {},
-  utcOffsets: [{ startMs: 0, offsetMinutes: 120 }],
-};
-const zip = zipSync(
-  Object.fromEntries(
-    Object.entries(content).map(([key, value]) => [`${key}.json`, strToU8(JSON.stringify(value))]),
-  ),
-);
-mkdirSync(values.output, { recursive: true });
-writeFileSync(`${values.output}/pack-1.zip`, zip);
-writeFileSync(
-  `${values.output}/pack.json`,
-  JSON.stringify({
-    version: 1,
-    formatVersion: 1,
-    publishedAt: new Date().toISOString(),
-    sizeBytes: zip.length,
-    sha256: createHash('sha256').update(zip).digest('hex'),
-    url: 'pack-1.zip',
-  }),
-);

@@ -12,10 +12,14 @@ interface BuiltPack {
   files: Record<string, Uint8Array>;
 }
 
+export function readManifest(packDirectory: string): PackManifest {
+  const manifestText = readFileSync(join(packDirectory, 'pack.json'), 'utf8');
+  return packManifestSchema.parse(JSON.parse(manifestText));
+}
+
 /** Reads the pack that the builder wrote to `packDirectory`. */
 export function readPack(packDirectory: string): BuiltPack {
-  const manifestText = readFileSync(join(packDirectory, 'pack.json'), 'utf8');
-  const manifest = packManifestSchema.parse(JSON.parse(manifestText));
+  const manifest = readManifest(packDirectory);
   const files = unzipSync(readFileSync(join(packDirectory, manifest.url)));
   const entries = PACK_CONTENT_KEYS.map((key) => {
     const bytes = files[`${key}.json`];

@@ -1,0 +1,35 @@
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import type { Bounds } from '../../contracts/common';
+import type { MultiPolygon } from '../../contracts/geometry';
+import { type Lake, lakeSchema } from '../../contracts/lake';
+import { readYaml } from '../pack/readYaml';
+import { type Region, toMultiPolygon } from './region';
+
+const placeNamesSchema = lakeSchema.pick({ towns: true, basins: true });
+const creditsSchema = z.record(z.enum(['official', 'sample', 'common']), lakeSchema.shape.credits);
+
+function calculateBounds({ coordinates }: MultiPolygon): Bounds {
+  const longitudes = coordinates.flat(2).map(([lon]) => lon);
+  const latitudes = coordinates.flat(2).map(([, lat]) => lat);
+  return [
+    Math.min(...longitudes),
+    Math.min(...latitudes),
+    Math.max(...longitudes),
+    Math.max(...latitudes),
+  ];
+}
+
+export function buildLake(water: Region, isSample: boolean): Lake {
+  const shoreline = toMultiPolygon(water);
+  const credits = readYaml(join(__dirname, 'credits.yaml'), creditsSchema);
+  return {
+    isSample,
+    bounds: calculateBounds(shoreline),
+    shoreline,
+    ...readYaml(join(__dirname, 'placeNames.yaml'), placeNamesSchema),
+    credits: [...(isSample ? credits.sample : credits.official), ...credits.common],
+  };
+}

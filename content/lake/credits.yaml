@@ -1,0 +1,26 @@
+official:
+  - subject: { en: Shoreline, de: Uferlinie }
+    publisher: swisstopo, FOEN (VECTOR25)
+    dataDate: '2007'
+  - subject: { en: Relief, de: Relief }
+    publisher: Mapzen Terrain Tiles (SRTM, EU-DEM)
+    dataDate: null
+  - subject: { en: Timetable, de: Fahrplan }
+    publisher: opentransportdata.swiss
+    dataDate: null
+
+sample:
+  - subject: { en: Simplified shoreline, de: Vereinfachte Uferlinie }
+    publisher: BFS GEOSTAT
+    dataDate: '2026'
+
+common:
+  - subject: { en: Place names, de: Ortsnamen }
+    publisher: swisstopo (swissNAMES3D)
+    dataDate: '2020'
+  - subject: { en: Federal navigation rules, de: Schifffahrtsregeln des Bundes }
+    publisher: Fedlex (BSV, SR 747.201.1)
+    dataDate: '2022-01-01'
+  - subject: { en: Cantonal rules and zones, de: Kantonale Regeln und Zonen }
+    publisher: Luzern, Uri, Schwyz, Obwalden, Nidwalden
+    dataDate: '2026'

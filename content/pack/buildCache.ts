@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { join, resolve, sep } from 'node:path';
+
+import type { SourcePaths } from './sources';
+import { writeFileAtomically } from './writeFileAtomically';
+
+// This module runs before every test run, so it imports only Node's own modules.
+
+const PROJECT_DIRECTORY = resolve(__dirname, '../..');
+const CACHE_FILE_NAME = '.build-cache';
+
+function listFiles(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+}
+
+function hashFiles(paths: string[]): string {
+  const hash = createHash('sha256');
+  for (const path of paths.toSorted()) {
+    hash.update(`${path}\0`).update(existsSync(path) ? readFileSync(path) : 'missing');
+  }
+  return hash.digest('hex');
+}
+
+/** Hashes the sources, the facts, the builder's code and the versions of its dependencies. */
+export function hashInputs(sources: SourcePaths | null): string {
+  const downloadDirectory = join(PROJECT_DIRECTORY, 'content', 'sources') + sep;
+  const projectPaths = ['content', 'assets']
+    .flatMap((name) => listFiles(join(PROJECT_DIRECTORY, name)))
+    .filter((path) => !path.startsWith(downloadDirectory) && !path.endsWith('.test.ts'));
+  return hashFiles([
+    ...projectPaths,
+    join(PROJECT_DIRECTORY, 'package-lock.json'),
+    ...Object.values(sources ?? {}),
+  ]);
+}
+
+/** The builder also imports code from outside `content/`, which only a build reveals. */
+function listLoadedModules(): string[] {
+  return Object.keys(require.cache).filter((path) => !path.includes(`${sep}node_modules${sep}`));
+}
+
+/** Returns whether the pack in `outputDirectory` was built from the same inputs and is intact. */
+export function isBuildCurrent(outputDirectory: string, inputHash: string): boolean {
+  const cachePath = join(outputDirectory, CACHE_FILE_NAME);
+  if (!existsSync(cachePath)) {
+    return false;
+  }
+  const [cachedInputHash, fileHash, ...paths] = readFileSync(cachePath, 'utf8').split('\n');
+  return cachedInputHash === inputHash && fileHash === hashFiles(paths);
+}
+
+export function recordBuild(outputDirectory: string, inputHash: string, zipName: string): void {
+  const outputPaths = ['pack.json', zipName].map((name) => resolve(outputDirectory, name));
+  const paths = [...outputPaths, ...listLoadedModules()];
+  const lines = [inputHash, hashFiles(paths), ...paths];
+  writeFileAtomically(join(outputDirectory, CACHE_FILE_NAME), lines.join('\n'));
+}

@@ -1,0 +1,8 @@
+import { renameSync, writeFileSync } from 'node:fs';
+
+/** A reader of `path` sees the previous content or the new content, never a part of it. */
+export function writeFileAtomically(path: string, data: string | Uint8Array): void {
+  const temporaryPath = `${path}.${process.pid}.tmp`;
+  writeFileSync(temporaryPath, data);
+  renameSync(temporaryPath, path);
+}

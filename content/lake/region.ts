@@ -53,9 +53,9 @@ function inflate(paths: Paths64, distanceM: number, endType: EndType): Region {
   return inflatePaths(paths, delta, JoinType.Round, endType, undefined, ARC_TOLERANCE);
 }
 
-/** Returns the part of `region` that is farther than `distanceM` from its outline. */
-export function erodeRegion(region: Region, distanceM: number): Region {
-  return simplifyRegion(inflate(region, -distanceM, EndType.Polygon));
+/** Moves the outline of `region` outwards by `distanceM`, or inwards if that is negative. */
+export function offsetRegion(region: Region, distanceM: number): Region {
+  return simplifyRegion(inflate(region, distanceM, EndType.Polygon));
 }
 
 /** Returns everything within `distanceM` of the open `paths`. A single point gives a disc. */

@@ -45,11 +45,12 @@ schwyz-shore:
     - [{ lat: 47.0598, lon: 8.4006 }, { lat: 47.0654, lon: 8.4303 }] # Merlischachen to Greppen
     - [{ lat: 46.9954, lon: 8.4736 }, { lat: 46.9524, lon: 8.6209 }] # Ober Nas to Sisikon
 
+# North of the Rütli line, the ban off Brunnen covers the rest of Uri's shore.
 uri-shore:
   kind: shore_stretches
   widthM: 150
   stretches:
-    - [{ lat: 46.9524, lon: 8.6209 }, { lat: 46.9838, lon: 8.5741 }] # Sisikon to west of Treib
+    - [{ lat: 46.9524, lon: 8.6209 }, { lat: 46.96326, lon: 8.59327 }] # Sisikon to the Rütli line
 
 schwyz-piers:
   kind: shore_sites

@@ -4,8 +4,8 @@ import { calculateLength, interpolatePoint, UNITS_PER_METRE } from '../lake/plan
 import {
   bufferPaths,
   createRegion,
-  erodeRegion,
   intersectRegions,
+  offsetRegion,
   type Region,
   splitRegion,
   subtractRegion,
@@ -50,7 +50,7 @@ function cutBasin(water: Region, lines: Line[], position: Point64): Region {
 
 function encloseShoreward({ water, marginM }: Shoreline, [start, end]: Line): Region {
   const shorePath = sliceShore(getMainlandShore(water), start, end);
-  return [...createRegion([[start, ...shorePath, end]]), ...bufferPaths([shorePath], marginM)];
+  return offsetRegion(createRegion([[start, ...shorePath, end]]), marginM);
 }
 
 export function buildArea(definition: AreaDefinition, shoreline: Shoreline): Region {
@@ -58,7 +58,7 @@ export function buildArea(definition: AreaDefinition, shoreline: Shoreline): Reg
   const shore = getMainlandShore(water);
   switch (definition.kind) {
     case 'shore_band':
-      return subtractRegion(water, erodeRegion(water, definition.widthM + marginM));
+      return subtractRegion(water, offsetRegion(water, -(definition.widthM + marginM)));
     case 'basin':
       return cutBasin(water, definition.lines, definition.contains);
     case 'shore_stretches': {

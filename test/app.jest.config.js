@@ -9,6 +9,11 @@ module.exports = {
   ),
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    // op-sqlite's own Node build, which runs real SQLite. This environment omits the `node` condition.
+    '^@op-engineering/op-sqlite$':
+      '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: createTransformIgnorePatterns([
     '(lucide-)?react-native[^/]*',

@@ -55,6 +55,11 @@ export class MemoryFileSystem implements FileSystem {
     }
   }
 
+  async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    this.writeFile(destinationPath, this.readFile(sourcePath));
+    this.files.delete(sourcePath);
+  }
+
   async listZipEntries(zipPath: string): Promise<ZipEntry[]> {
     const entries: ZipEntry[] = [];
     unzipSync(this.readFile(zipPath), {

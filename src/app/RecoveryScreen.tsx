@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollColumn } from '../ui/ScrollColumn';
 import { createThemedStyles } from '../ui/theme/useTheme';
@@ -20,7 +20,6 @@ export function RecoveryScreen({ cause, onRetry, onStartEmpty }: RecoveryScreenP
   const { t } = useTranslation();
   const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
       <ScrollColumn>
@@ -40,18 +39,13 @@ export function RecoveryScreen({ cause, onRetry, onStartEmpty }: RecoveryScreenP
         </EmptyState>
       </ScrollColumn>
       {isConfirming && onStartEmpty && (
-        <Dialog
+        <ConfirmDialog
           title={t('shell.recovery.confirmTitle')}
           message={t('shell.recovery.confirmMessage')}
-          onClose={closeDialog}
-        >
-          <Button
-            variant="destructive"
-            label={t('shell.recovery.startAfresh')}
-            onPress={onStartEmpty}
-          />
-          <Button label={t('common.cancel')} onPress={closeDialog} />
-        </Dialog>
+          confirmLabel={t('shell.recovery.startAfresh')}
+          onConfirm={onStartEmpty}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </SafeAreaView>
   );

@@ -19,6 +19,8 @@ export interface FileSystem {
   listDirectory(path: string): Promise<string[]>;
   /** Removes a file or a directory tree. Succeeds if `path` does not exist. */
   removePath(path: string): Promise<void>;
+  /** Not atomic on every platform. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   listZipEntries(zipPath: string): Promise<ZipEntry[]>;
   extractZip(zipPath: string, outputDirectory: string): Promise<void>;
 }

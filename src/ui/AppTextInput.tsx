@@ -1,11 +1,14 @@
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentPropsWithRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { TOUCH_TARGET } from './theme/metrics';
 import { getMaxFontScale, TYPOGRAPHY } from './theme/typography';
 import { useTheme } from './theme/useTheme';
 
+export type AppTextInputProps = ComponentPropsWithRef<typeof TextInput>;
+
 /** A borderless input in the theme's colours. */
-export function AppTextInput({ style, ...inputProps }: TextInputProps) {
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   const { themeName, colors } = useTheme();
   return (
     <TextInput

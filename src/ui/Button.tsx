@@ -18,7 +18,8 @@ const VARIANTS = {
   active: { content: 'primary', fill: 'surfaceVariant', border: 'primary' },
   outlined: { content: 'textPrimary', border: 'outline' },
   text: { content: 'primary' },
-  destructive: { content: 'dangerText' },
+  destructive: { content: 'dangerText', border: 'dangerText' },
+  destructiveText: { content: 'dangerText' },
   /** Filled red means "act now": reserve it for emergencies. */
   emergency: { content: 'onDanger', fill: 'danger' },
 } satisfies Record<string, ButtonColors>;

@@ -1,14 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type TextInputProps, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { AppTextInput } from './AppTextInput';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
 import { RADIUS, SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/useTheme';
 import { useAnnouncement } from './useAnnouncement';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   label: string;
   hint?: string;
   errorMessage?: string;

@@ -4,8 +4,10 @@ const rootDir = resolve(__dirname, '../..');
 
 /** Packages that ship only ES modules, which Jest must transform. */
 const ES_MODULE_PACKAGES = [
+  '@exodus',
   '@noble',
   'clipper2-ts',
+  'encoding-sniffer',
   'flatbush',
   'flatqueue',
   'kdbush',

@@ -1,0 +1,3 @@
+export function LakeDataSection() {
+  return null;
+}

@@ -1,0 +1,92 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '../../../ui/Button';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Notice } from '../../../ui/Notice';
+import { SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useKeyboardVisible } from '../../../ui/useKeyboardVisible';
+import { GoToButton } from '../../go-to/GoToButton';
+import type { UserPoint } from '../userPoint';
+import { PointFields } from './PointFields';
+import type { PointEditor } from './usePointEditor';
+
+function ExistingPointActions({ point, onDelete }: { point: UserPoint; onDelete(): void }) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <GoToButton destination={point} />
+      <Button
+        variant="destructiveText"
+        icon={Trash}
+        label={t('points.editor.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('points.editor.deleteTitle', { name: point.name })}
+          message={t('points.deletionIsPermanent')}
+          confirmLabel={t('points.confirmDeletion')}
+          onCancel={() => setIsConfirming(false)}
+          onConfirm={() => {
+            setIsConfirming(false);
+            onDelete();
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+interface PointEditorFormProps {
+  editor: PointEditor;
+  existingPoint: UserPoint | undefined;
+}
+
+/** The scrolling fields, with Save pinned below them and above the keyboard. */
+export function PointEditorForm({ editor, existingPoint }: PointEditorFormProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomInset = useKeyboardVisible() ? 0 : insets.bottom;
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <PointFields control={editor.form.control} />
+        {existingPoint && (
+          <ExistingPointActions
+            point={existingPoint}
+            onDelete={() => void editor.deletePoint(existingPoint.id)}
+          />
+        )}
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+        {editor.failure && (
+          <Notice tone="warning" message={t(`points.failures.${editor.failure}`)} isAnnounced />
+        )}
+        <Button
+          variant="primary"
+          label={t('points.editor.save')}
+          isDisabled={editor.isBusy}
+          onPress={() => void editor.savePoint()}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  fields: { gap: SPACING.lg, padding: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

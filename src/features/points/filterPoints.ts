@@ -1,0 +1,27 @@
+import { foldAccents, foldText } from './foldText';
+import type { UserPoint } from './userPoint';
+
+const searchTexts = new WeakMap<UserPoint, string>();
+
+/** Folding is slow without a JIT, so each version of a point is folded once. */
+function getSearchText(point: UserPoint): string {
+  let searchText = searchTexts.get(point);
+  if (searchText === undefined) {
+    // The second form keeps each "e" that `foldText` drops, so that "est" finds "guest".
+    const text = `${point.name}\n${point.note}`;
+    searchText = `${foldText(text)}\n${foldAccents(text)}`;
+    searchTexts.set(point, searchText);
+  }
+  return searchText;
+}
+
+/** Returns the points whose name or note contains every word of `query`, in their given order. */
+export function filterPoints(points: readonly UserPoint[], query: string): readonly UserPoint[] {
+  return foldText(query)
+    .split(/\s+/)
+    .filter((word) => word !== '')
+    .reduce(
+      (matches, word) => matches.filter((point) => getSearchText(point).includes(word)),
+      points,
+    );
+}

@@ -1,0 +1,21 @@
+import { project } from 'swissgrid';
+
+import type { LatLon } from '../../contracts/common';
+
+/** Five decimals resolve about one metre. */
+export function formatDecimalDegrees({ lat, lon }: LatLon): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+export function formatWgs84({ lat, lon }: LatLon): string {
+  const latText = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`;
+  const lonText = `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`;
+  return `${latText}, ${lonText}`;
+}
+
+/** Swiss national coordinates, as in `2 688 025 / 1 196 700`. */
+export function formatLv95({ lat, lon }: LatLon): string {
+  return project([lon, lat])
+    .map((metres) => metres.toFixed(0).replace(/\B(?=(\d{3})+$)/g, ' '))
+    .join(' / ');
+}

@@ -1,10 +1,12 @@
 import type { PackPart } from '../pack/PackPart';
+import { readGtfsTimetable } from './gtfs/readGtfsTimetable';
 import { createSampleTimetable } from './sampleTimetable';
 import { STATIONS } from './stations';
 
 /** A null `gtfsPath` selects the sample timetable. */
 export async function buildTimetable(
-  _gtfsPath: string | null,
+  gtfsPath: string | null,
 ): Promise<PackPart<'stations' | 'timetable'>> {
-  return { content: { stations: STATIONS, timetable: createSampleTimetable() }, files: {} };
+  const timetable = gtfsPath === null ? createSampleTimetable() : await readGtfsTimetable(gtfsPath);
+  return { content: { stations: STATIONS, timetable }, files: {} };
 }

@@ -1,3 +1,90 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useRuntime } from '../../app/useRuntime';
+import { findNearest } from '../../geo/findNearest';
+import { createThemedStyles } from '../../ui/theme/useTheme';
+import { usePack } from '../content-pack/usePack';
+import { getLakePosition } from './getLakePosition';
+import { keepScreenAwakeUnderWay } from './keepScreenAwakeUnderWay';
+import { MapControls } from './MapControls';
+import { MapFooter } from './MapFooter';
+import { type MapModal, MapModals } from './MapModals';
+import { MapPanel } from './MapPanel';
+import { MapToolbar } from './MapToolbar';
+import { MarkerMap } from './MarkerMap';
+import { PanelActions } from './PanelActions';
+import { PanelFrame } from './PanelFrame';
+import { useCameraController } from './useCameraController';
+
 export default function MapScreen() {
-  return null;
+  const styles = useStyles();
+  const runtime = useRuntime();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { lake, ports } = usePack().content;
+  const cameraController = useCameraController();
+  const [modal, setModal] = useState<MapModal | null>(null);
+
+  // The map stays mounted under every other screen.
+  useEffect(() => keepScreenAwakeUnderWay(runtime.positionTracker, runtime.services), [runtime]);
+
+  function showLake(): void {
+    cameraController.waitForVessel(lake.bounds);
+  }
+
+  function centreMap(): void {
+    const position = getLakePosition(runtime);
+    if (position === null) {
+      showLake();
+    } else {
+      cameraController.followVessel(position);
+    }
+  }
+
+  function goToNearestPort(): void {
+    const position = getLakePosition(runtime);
+    const port = position && findNearest(position, ports);
+    if (port === null) {
+      setModal({ kind: 'position_unknown' });
+    } else {
+      runtime.goToStore.setDestination(port);
+    }
+  }
+
+  function addPoint(): void {
+    const { followMode, region } = cameraController.getState();
+    const position = (followMode === 'on' ? getLakePosition(runtime) : null) ?? region?.center;
+    if (position !== undefined) {
+      navigation.navigate('PointEditor', { position: { lat: position.lat, lon: position.lon } });
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      <MarkerMap cameraController={cameraController} onOpenModal={setModal} />
+      <MapControls
+        toolbar={<MapToolbar onGoToNearestPort={goToNearestPort} onAddPoint={addPoint} />}
+        onZoom={cameraController.changeZoom}
+      />
+      <PanelFrame
+        footer={<MapFooter cameraController={cameraController} />}
+        panel={
+          <MapPanel onShowLake={showLake}>
+            <PanelActions
+              cameraController={cameraController}
+              onOpenLayers={() => setModal({ kind: 'layers' })}
+              onCentre={centreMap}
+            />
+          </MapPanel>
+        }
+      />
+      {modal !== null && isFocused && <MapModals modal={modal} onClose={() => setModal(null)} />}
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.land },
+}));

@@ -2,4 +2,18 @@ import type { goTo as english } from '../en/goTo';
 
 export const goTo: typeof english = {
   action: 'Ansteuern',
+  actionWithName: '{{name}} ansteuern',
+  end: 'Zielführung beenden',
+  distance: 'Distanz',
+  bearing: 'Peilung',
+  duration: 'Fahrzeit bei diesem Tempo',
+  arrived: 'Du bist am Ziel',
+  waitingForPosition: 'Warten auf deinen Standort',
+  crossesLand: 'Luftlinie führt über Land',
+  crossesClosedArea: 'Führt durch eine Sperrzone: {{names}}',
+  positionUnknown: {
+    title: 'Kein Standort auf dem See',
+    message: 'Der nächste Hafen lässt sich finden, sobald dich die Karte am See zeigt.',
+    action: 'Alle Häfen anzeigen',
+  },
 };

@@ -1,3 +1,34 @@
 import type { search as english } from '../en/search';
 
-export const search: typeof english = {};
+export const search: typeof english = {
+  label: 'Am See suchen',
+  filter: 'Anzeigen',
+  nearby: 'In deiner Nähe',
+  aroundLake: 'Rund um den See',
+  resultCount_one: '{{count}} Treffer',
+  resultCount_other: '{{count}} Treffer',
+  noResults: {
+    title: 'Nichts gefunden für «{{query}}»',
+    message:
+      'Versuche es mit einer Ortschaft, einem Hafen, einer Schiffstation oder einem Thema wie «Sturm».',
+    searchAll: 'Überall suchen',
+  },
+  noPoints: 'Noch keine Punkte – drücke lange auf die Karte',
+  kinds: {
+    port: 'Hafen',
+    station: 'Schiffstation',
+    landmark: 'Sehenswürdigkeit',
+    town: 'Ortschaft',
+    point: 'Mein Punkt',
+    article: 'Info',
+  },
+  filters: {
+    all: 'Alle',
+    port: 'Häfen',
+    station: 'Schiffstationen',
+    landmark: 'Sehenswertes',
+    town: 'Ortschaften',
+    point: 'Meine Punkte',
+    article: 'Info',
+  },
+};

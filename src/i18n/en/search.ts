@@ -1,1 +1,31 @@
-export const search = {};
+export const search = {
+  label: 'Search the lake',
+  filter: 'Show',
+  nearby: 'Near you',
+  aroundLake: 'Around the lake',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
+  noResults: {
+    title: 'Nothing found for “{{query}}”',
+    message: 'Try the name of a town, port, boat station or landmark, or a topic such as “storm”.',
+    searchAll: 'Search everything',
+  },
+  noPoints: 'No points yet – long-press the map',
+  kinds: {
+    port: 'Port',
+    station: 'Boat station',
+    landmark: 'Landmark',
+    town: 'Town',
+    point: 'My point',
+    article: 'Info',
+  },
+  filters: {
+    all: 'All',
+    port: 'Ports',
+    station: 'Boat stations',
+    landmark: 'Landmarks',
+    town: 'Towns',
+    point: 'My points',
+    article: 'Info',
+  },
+};

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LatLon } from '../../../contracts/common';
+import { useRuntime } from '../../app/useRuntime';
+import { formatDistance } from '../../i18n/formatDistance';
+import { AppText } from '../../ui/AppText';
+import { SPACING } from '../../ui/theme/metrics';
+import { calculateCourse } from './calculateCourse';
+
+function formatDuration(durationMin: number): string {
+  const hours = Math.floor(durationMin / 60);
+  return hours === 0 ? `${durationMin} min` : `${hours} h ${durationMin % 60} min`;
+}
+
+export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
+  const { t } = useTranslation();
+  const speedMps = useStore(useRuntime().positionTracker, (state) =>
+    state.isUnderWay ? state.speedMps : null,
+  );
+  const { distanceM, bearingDeg, durationMin } = calculateCourse(from, to, speedMps);
+  const readouts = [
+    { label: t('goTo.distance'), value: formatDistance(distanceM) },
+    { label: t('goTo.bearing'), value: `${String(bearingDeg).padStart(3, '0')}°` },
+    { label: t('goTo.duration'), value: durationMin === null ? '–' : formatDuration(durationMin) },
+  ];
+  return (
+    <View style={styles.readouts}>
+      {readouts.map(({ label, value }) => (
+        <AppText key={label} variant="readoutSmall" aria-label={`${label} ${value}`} style={styles.value}>
+          {value}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readouts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  value: { fontSize: 24, lineHeight: 30 },
+});

@@ -1,0 +1,57 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/useTheme';
+import { usePack } from '../content-pack/usePack';
+import type { CameraController } from './cameraController';
+import { MapChip } from './MapChip';
+import { ScaleBar } from './ScaleBar';
+import { CONTROL_INSET } from './useMapLayout';
+
+interface MapFooterProps {
+  cameraController: CameraController;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The scale bar, the sample mark and the data credits. Touches pass through them. */
+export function MapFooter({ cameraController, style }: MapFooterProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { credits, isSample } = usePack().content.lake;
+  const publishers = [...new Set(credits.map(({ publisher }) => publisher))];
+  return (
+    <View style={[styles.footer, style]}>
+      <ScaleBar cameraController={cameraController} />
+      <View style={styles.sources}>
+        {isSample && <MapChip tone="warning" icon={FlaskConical} label={t('common.sampleData')} />}
+        <AppText variant="badge" color="textSecondary" style={styles.credits}>
+          © {publishers.join(', ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    pointerEvents: 'none',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: CONTROL_INSET,
+    paddingBottom: SPACING.sm,
+  },
+  sources: { flex: 1, alignItems: 'flex-end', gap: SPACING.xs },
+  credits: {
+    overflow: 'hidden',
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    fontSize: 11,
+    lineHeight: 15,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,24 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../app/useRuntime';
+import { formatDate } from '../../i18n/formatDate';
+import { useLanguage } from '../../i18n/useLanguage';
+import { usePack } from '../content-pack/usePack';
+import { MapChip } from './MapChip';
+
+export function OfflineBadge() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { publishedAt } = usePack();
+  const { clock, connectivity } = useRuntime().services;
+  const isOnline = useStore(connectivity, (state) => state.isOnline);
+  if (isOnline) {
+    return null;
+  }
+  const isThisYear =
+    new Date(publishedAt).getFullYear() === new Date(clock.getWallTimeMs()).getFullYear();
+  const date = formatDate(publishedAt, isThisYear ? 'dayMonth' : 'dayMonthYear', language);
+  return <MapChip tone="neutral" icon={CloudOff} label={t('map.offline', { date })} />;
+}

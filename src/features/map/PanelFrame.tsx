@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { useMapLayout } from './useMapLayout';
+
+/** The panel leaves room for SOS, the two zoom buttons and their gaps. */
+const CONTROLS_HEIGHT = 3 * TOUCH_TARGET + 3 * SPACING.sm;
+
+/** Puts the footer above the panel on a phone, and beside it on a wide screen. */
+export function PanelFrame({ footer, panel }: { footer: ReactNode; panel: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { panelPlacement } = useMapLayout();
+  const top = panelPlacement === 'side' ? 0 : insets.top + CONTROLS_HEIGHT;
+  if (panelPlacement === 'bottom') {
+    return (
+      <View style={[styles.frame, styles.column, { top }]}>
+        <View style={styles.footerAnchor}>
+          <View style={styles.footerAbove}>{footer}</View>
+        </View>
+        {panel}
+      </View>
+    );
+  }
+  const footerInsets = { paddingRight: insets.right, paddingBottom: insets.bottom };
+  return (
+    <View style={[styles.frame, styles.row, { top }]}>
+      <View style={styles.column}>{panel}</View>
+      <View style={[styles.footerBeside, footerInsets]}>{footer}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'box-none', position: 'absolute', right: 0, bottom: 0, left: 0 },
+  column: { pointerEvents: 'box-none', justifyContent: 'flex-end' },
+  row: { flexDirection: 'row' },
+  footerAnchor: { pointerEvents: 'none' },
+  footerAbove: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+  footerBeside: { pointerEvents: 'none', flex: 1, justifyContent: 'flex-end' },
+});

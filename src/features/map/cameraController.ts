@@ -1,0 +1,126 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Bounds, LatLon } from '../../../contracts/common';
+import type { CameraPosition, MapCamera, MapRegion } from '../../services/MapView';
+import type { ReadableStore } from '../../services/ReadableStore';
+import { MAX_ZOOM, MIN_ZOOM } from './mapScale';
+import { type MarkerWindow, updateMarkerWindow } from './viewport';
+
+const MOVE_DURATION_MS = 400;
+/** The interval between fixes, so that the camera glides from one to the next. */
+const FOLLOW_DURATION_MS = 1_000;
+const FOLLOW_ZOOM = 13;
+/** Following from further out zooms in to `FOLLOW_ZOOM`. */
+const MIN_KEPT_ZOOM = 12;
+
+interface CameraState {
+  /** Null until the map is ready. */
+  region: MapRegion | null;
+  markerWindow: MarkerWindow | null;
+  /** `waiting` starts to follow as soon as there is a vessel to follow. */
+  followMode: 'off' | 'waiting' | 'on';
+}
+
+type CameraMove = (camera: MapCamera, durationMs: number) => void;
+
+export interface CameraController extends ReadableStore<CameraState> {
+  setCamera(camera: MapCamera | null): void;
+  /** While the map is hidden, the latest move waits, and then applies without animation. */
+  setDisplay(display: { isVisible: boolean; isMotionReduced: boolean }): void;
+  handleRegionChange(region: MapRegion): void;
+  handleGestureStart(): void;
+  /** Null if there is no vessel to follow. */
+  handleVesselChange(position: LatLon | null): void;
+  followVessel(position: LatLon): void;
+  /** Shows `bounds` until there is a vessel to follow. */
+  waitForVessel(bounds: Bounds): void;
+  showPosition(target: CameraPosition): void;
+  showBounds(bounds: Bounds): void;
+  changeZoom(zoomDelta: number): void;
+}
+
+export function createCameraController(): CameraController {
+  const store = createStore<CameraState>(() => ({
+    region: null,
+    markerWindow: null,
+    followMode: 'waiting',
+  }));
+  let camera: MapCamera | null = null;
+  let display = { isVisible: false, isMotionReduced: false };
+  let pendingMove: CameraMove | null = null;
+  /** Every move repeats it, because a move interrupts the zoom animation of the previous one. */
+  let requestedZoom: number | null = null;
+
+  const getZoom = () => requestedZoom ?? store.getState().region?.zoom ?? MIN_ZOOM;
+
+  function runMove(move: CameraMove | null, durationMs: number): void {
+    pendingMove = move;
+    if (camera !== null && display.isVisible && store.getState().region !== null) {
+      pendingMove = null;
+      move?.(camera, display.isMotionReduced ? 0 : durationMs);
+    }
+  }
+
+  function moveTo(target: { center?: LatLon; zoom: number }): void {
+    requestedZoom = target.zoom;
+    runMove((map, durationMs) => map.moveTo(target, { durationMs }), MOVE_DURATION_MS);
+  }
+
+  function fitBounds(bounds: Bounds, followMode: CameraState['followMode']): void {
+    store.setState({ followMode });
+    requestedZoom = null;
+    runMove((map, durationMs) => map.fitBounds(bounds, { durationMs }), MOVE_DURATION_MS);
+  }
+
+  function followVessel({ lat, lon }: LatLon): void {
+    store.setState({ followMode: 'on' });
+    moveTo({ center: { lat, lon }, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
+  }
+
+  return {
+    ...store,
+    followVessel,
+    waitForVessel: (bounds) => fitBounds(bounds, 'waiting'),
+    showBounds: (bounds) => fitBounds(bounds, 'off'),
+    setCamera(nextCamera) {
+      camera = nextCamera;
+      runMove(pendingMove, 0);
+    },
+    setDisplay(nextDisplay) {
+      display = nextDisplay;
+      runMove(pendingMove, 0);
+    },
+    handleRegionChange(region) {
+      const markerWindow = updateMarkerWindow(store.getState().markerWindow, region);
+      store.setState({ region, markerWindow });
+      runMove(pendingMove, 0);
+    },
+    handleGestureStart() {
+      requestedZoom = null;
+      store.setState({ followMode: 'off' });
+    },
+    handleVesselChange(position) {
+      const { followMode } = store.getState();
+      if (followMode === 'off') {
+        return;
+      }
+      if (position === null) {
+        store.setState({ followMode: 'waiting' });
+      } else if (followMode === 'waiting') {
+        followVessel(position);
+      } else {
+        const target = { center: { lat: position.lat, lon: position.lon }, zoom: getZoom() };
+        runMove(
+          (map, durationMs) => map.moveTo(target, { durationMs, isLinear: true }),
+          FOLLOW_DURATION_MS,
+        );
+      }
+    },
+    showPosition(target) {
+      store.setState({ followMode: 'off' });
+      moveTo(target);
+    },
+    changeZoom: (zoomDelta) =>
+      moveTo({ zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, getZoom() + zoomDelta)) }),
+  };
+}

@@ -1,0 +1,79 @@
+import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
+
+import type { LatLon } from '../../../contracts/common';
+import type { MapMarker } from '../../services/MapView';
+import { MAX_ZOOM, MIN_ZOOM } from './mapScale';
+import { getPlaceKey, type Place } from './places';
+import { calculateBounds, type MarkerWindow } from './viewport';
+
+/** Wider than a cluster symbol, so that symbols do not overlap. */
+const CLUSTER_RADIUS_DP = 44;
+const MIN_FOCUS_ZOOM = 14;
+const FOCUS_TOLERANCE_M = 1;
+
+export type Marker = MapMarker &
+  ({ icon: Place['icon']; place: Place } | { icon: 'cluster'; clusterId: number });
+
+export interface MarkerIndex {
+  listMarkers(markerWindow: MarkerWindow): Marker[];
+  /** Returns null if the cluster stays whole up to the highest zoom. */
+  getExpansionZoom(clusterId: number): number | null;
+  listClusterPlaces(clusterId: number): Place[];
+  /** Returns the lowest zoom, from 14, at which the place at `position` has its own marker. */
+  getFocusZoom(position: LatLon): number;
+}
+
+type PlaceProperties = { place: Place };
+
+function toFeature(place: Place): PointFeature<PlaceProperties> {
+  return {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
+    properties: { place },
+  };
+}
+
+function toMarker({
+  geometry,
+  properties,
+}: PointFeature<PlaceProperties> | ClusterFeature<object>): Marker {
+  if ('place' in properties) {
+    const { place } = properties;
+    const { lat, lon, icon, name } = place;
+    return { key: getPlaceKey(place), lat, lon, icon, label: name, place };
+  }
+  const [lon, lat] = geometry.coordinates as [number, number];
+  const { cluster_id: clusterId, point_count_abbreviated: count } = properties;
+  return { key: `cluster:${clusterId}`, lat, lon, icon: 'cluster', label: `${count}`, clusterId };
+}
+
+export function createMarkerIndex(places: readonly Place[]): MarkerIndex {
+  const clusters = new Supercluster<PlaceProperties, object>({
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    radius: CLUSTER_RADIUS_DP,
+  }).load(places.map(toFeature));
+
+  function listMarkers({ bounds, zoomLevel }: MarkerWindow): Marker[] {
+    return clusters.getClusters(bounds, zoomLevel).map(toMarker);
+  }
+
+  return {
+    listMarkers,
+    getExpansionZoom(clusterId) {
+      const zoom = clusters.getClusterExpansionZoom(clusterId);
+      return zoom <= MAX_ZOOM ? zoom : null;
+    },
+    listClusterPlaces: (clusterId) =>
+      clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.place),
+    getFocusZoom(position) {
+      const bounds = calculateBounds([position], FOCUS_TOLERANCE_M);
+      for (let zoomLevel = MIN_FOCUS_ZOOM; zoomLevel <= MAX_ZOOM; zoomLevel += 1) {
+        if (listMarkers({ bounds, zoomLevel }).some(({ icon }) => icon !== 'cluster')) {
+          return zoomLevel;
+        }
+      }
+      return MIN_FOCUS_ZOOM;
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import type { Bounds, LatLon } from '../../../contracts/common';
+import { isInBounds } from '../../geo/bounds';
+import { calculateDestination } from '../../geo/sphere';
+import type { MapRegion } from '../../services/MapView';
+
+/** An animation to zoom 13 can end at 12.9999. */
+const ZOOM_TOLERANCE = 0.01;
+
+/** The area and integer zoom level for which markers are listed. */
+export interface MarkerWindow {
+  bounds: Bounds;
+  zoomLevel: number;
+}
+
+/** Adds `ratio` times the width and height on each side. */
+export function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
+  const lonMargin = (east - west) * ratio;
+  const latMargin = (north - south) * ratio;
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+/** Returns the bounds that hold every position with `marginM` to spare. */
+export function calculateBounds(positions: readonly LatLon[], marginM: number): Bounds {
+  const extremes = positions.flatMap((position) =>
+    [0, 90, 180, 270].map((bearingDeg) => calculateDestination(position, bearingDeg, marginM)),
+  );
+  const lats = extremes.map(({ lat }) => lat);
+  const lons = extremes.map(({ lon }) => lon);
+  return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+}
+
+function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {
+  return (
+    isInBounds({ lat: south, lon: west }, outer) && isInBounds({ lat: north, lon: east }, outer)
+  );
+}
+
+/**
+ * Returns `previous` while it covers `region`. The window is larger than the view, so that markers
+ * exist before they are panned in, and following a vessel rarely replaces them.
+ */
+export function updateMarkerWindow(previous: MarkerWindow | null, region: MapRegion): MarkerWindow {
+  const zoomLevel = Math.floor(region.zoom + ZOOM_TOLERANCE);
+  const isCovered =
+    previous?.zoomLevel === zoomLevel &&
+    containsBounds(previous.bounds, expandBounds(region.bounds, 0.2));
+  return isCovered ? previous : { bounds: expandBounds(region.bounds, 0.6), zoomLevel };
+}

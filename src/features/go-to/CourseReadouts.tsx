@@ -28,7 +28,12 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   return (
     <View style={styles.readouts}>
       {readouts.map(({ label, value }) => (
-        <AppText key={label} variant="readoutSmall" aria-label={`${label} ${value}`} style={styles.value}>
+        <AppText
+          key={label}
+          variant="readoutSmall"
+          aria-label={`${label} ${value}`}
+          style={styles.value}
+        >
           {value}
         </AppText>
       ))}

@@ -11,6 +11,7 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useFloatingStyles } from '../map/useFloatingStyles';
 import { CourseReadouts } from './CourseReadouts';
 import type { Destination } from './goToStore';
+import { LineWarning } from './LineWarning';
 
 function Guidance({ destination }: { destination: Destination }) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ function Guidance({ destination }: { destination: Destination }) {
         </View>
         <IconButton icon={X} accessibleName={t('goTo.end')} onPress={goToStore.clearDestination} />
       </View>
+      {fix !== null && !hasArrived && <LineWarning from={fix} to={destination} />}
     </View>
   );
 }
@@ -50,5 +52,5 @@ export function GoToCard() {
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch' },
   header: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingLeft: SPACING.md + 2, paddingVertical: SPACING.sm },
+  text: { flex: 1, paddingLeft: SPACING.md, paddingVertical: SPACING.sm },
 });

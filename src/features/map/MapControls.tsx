@@ -69,7 +69,12 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: SPACING.sm,
   },
-  topRow: { pointerEvents: 'box-none', alignSelf: 'stretch', flexDirection: 'row', gap: SPACING.sm },
+  topRow: {
+    pointerEvents: 'box-none',
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+  },
   trailingColumn: { pointerEvents: 'box-none', width: TOUCH_TARGET },
   zoom: { marginTop: 'auto', paddingTop: SPACING.sm },
   reservedSpace: { pointerEvents: 'none', flexShrink: 1 },

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Building from 'lucide-react-native/icons/building-2';
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LatLon } from '../../../contracts/common';
+import { formatDistance } from '../../i18n/formatDistance';
+import type { IconGlyph } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import { SPACING } from '../../ui/theme/metrics';
+import { useLayout } from '../../ui/useLayout';
+import { useGoTo } from '../go-to/useGoTo';
+import { PLACE_ICONS } from '../map/placeIcons';
+import { useOpenPlace } from '../map/useOpenPlace';
+import { useShowOnMap } from '../map/useShowOnMap';
+import { calculateTargetDistanceM } from './listSuggestions';
+import type { SearchTarget } from './searchEntries';
+
+function getTargetIcon(target: SearchTarget): IconGlyph {
+  switch (target.kind) {
+    case 'town':
+      return Building;
+    case 'article':
+      return BookOpen;
+    default:
+      return PLACE_ICONS[target.icon];
+  }
+}
+
+interface SearchResultRowProps {
+  target: SearchTarget;
+  /** The user's position, from which the distance is measured. */
+  position: LatLon | null;
+}
+
+export function SearchResultRow({ target, position }: SearchResultRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLargeText } = useLayout();
+  const openPlace = useOpenPlace();
+  const showOnMap = useShowOnMap();
+  const goTo = useGoTo();
+  const kindLabel = t(`search.kinds.${target.kind}`);
+  const distanceM = calculateTargetDistanceM(target, position);
+
+  function openTarget(): void {
+    switch (target.kind) {
+      case 'article':
+        return navigation.navigate('Article', { articleId: target.id });
+      case 'town':
+      case 'point':
+        return showOnMap(target);
+      default:
+        return openPlace(target);
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <ListRow
+          title={target.name}
+          subtitle={distanceM === null ? kindLabel : `${kindLabel} · ${formatDistance(distanceM)}`}
+          leading={!isLargeText && <IconTile glyph={getTargetIcon(target)} />}
+          trailing={null}
+          onPress={openTarget}
+        />
+      </View>
+      {target.kind !== 'article' && (
+        <IconButton
+          icon={Navigation}
+          accessibleName={t('goTo.actionWithName', { name: target.name })}
+          onPress={() => goTo(target)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  main: { flex: 1 },
+});

@@ -1,3 +1,92 @@
+import Ban from 'lucide-react-native/icons/ban';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../app/useRuntime';
+import { useLanguage } from '../../i18n/useLanguage';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/useTheme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
+import { useSetting } from '../settings/useSetting';
+import { describeAlert } from './describeAlert';
+import { LimitSign } from './LimitSign';
+import type { ZoneAlert } from './selectAlert';
+
+/** The text is already large, and at 200% the banner would cover the map. */
+const MAX_FONT_SCALE = 1.3;
+
 export function ZoneBanner() {
-  return null;
+  const alert = useStore(useRuntime().zoneMonitor, (status) => status.alert);
+  return alert && <AlertStrip alert={alert} />;
 }
+
+function AlertStrip({ alert }: { alert: ZoneAlert }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const { hasSidePanel, isLargeText } = useLayout();
+  const [activity] = useSetting('activity');
+  const [warnVibrate] = useSetting('warnVibrate');
+  const distanceM = useStore(useRuntime().zoneMonitor, (status) => status.alertDistanceM);
+  const { title, detail } = describeAlert(alert, { activity, distanceM, language }, t);
+  // Without the distance, the announcement is not repeated at each fix.
+  const spoken = describeAlert(alert, { activity, distanceM: null, language }, t);
+  useAnnouncement(`${spoken.title}. ${spoken.detail}`);
+
+  const isSpeeding = alert.kind === 'speeding';
+  const color = isSpeeding ? 'onDanger' : 'warningText';
+  const limitKmh = alert.zone.speedLimitKmh;
+  return (
+    <View accessible role="alert" style={[styles.strip, isSpeeding ? styles.red : styles.amber]}>
+      {limitKmh === null ? (
+        <Icon glyph={alert.kind === 'closed_area' ? Ban : TriangleAlert} color={color} size={40} />
+      ) : (
+        <View aria-hidden style={isSpeeding && styles.signRim}>
+          <LimitSign limitKmh={limitKmh} size={isSpeeding ? 54 : 44} />
+        </View>
+      )}
+      <View style={styles.text}>
+        <AppText
+          variant={isSpeeding ? 'alert' : 'title'}
+          color={color}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="bodyStrong"
+          color={color}
+          hasTabularDigits={!isSpeeding}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.detail}
+        >
+          {detail}
+        </AppText>
+      </View>
+      {isSpeeding && warnVibrate && !hasSidePanel && !isLargeText && (
+        <Icon glyph={Vibrate} color={color} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  red: { minHeight: 84, backgroundColor: colors.danger },
+  amber: { minHeight: 72, backgroundColor: colors.warningSurface },
+  signRim: { padding: 2, borderRadius: 10, backgroundColor: colors.onDanger },
+  text: { flex: 1 },
+  detail: { lineHeight: 22 },
+}));

@@ -1,0 +1,84 @@
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../app/useRuntime';
+import { AppText } from '../../ui/AppText';
+import { PRESSED_STYLE, SPACING } from '../../ui/theme/metrics';
+import { FontScaleContext, useLayout } from '../../ui/useLayout';
+import { useSetting } from '../settings/useSetting';
+import { formatSpeedValue, SPEED_UNIT_SYMBOLS } from './formatSpeed';
+
+const MIN_FONT_SIZE = 36;
+const MAX_FONT_SIZE = { phone: 80, tablet: 112 };
+const MAX_FONT_SCALE = 1.3;
+const UNIT_COLUMN_WIDTH = 72;
+/** The average width of a character in "18.0", as a share of the font size. */
+const CHARACTER_WIDTH_EM = 0.42;
+const MIN_CHARACTER_COUNT = 4;
+
+/** The speed in both units. A press swaps them. */
+export function SpeedCell() {
+  const { t } = useTranslation();
+  const { positionTracker, zoneMonitor } = useRuntime();
+  const speedMps = useStore(positionTracker, (position) => position.speedMps);
+  const isSpeeding = useStore(zoneMonitor, (status) => status.alert?.kind === 'speeding');
+  const [unit, setUnit] = useSetting('primarySpeedUnit');
+  const otherUnit = unit === 'kmh' ? 'kn' : 'kmh';
+  const value = formatSpeedValue(speedMps, unit);
+  const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
+  const { fontSize, setCellWidth } = useFittedFontSize(value.length);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={
+        speedMps === null
+          ? t('zones.speed.unknown')
+          : t('zones.speed.spoken', { speed: `${value} ${SPEED_UNIT_SYMBOLS[unit]}`, otherSpeed })
+      }
+      accessibilityHint={t('zones.speed.swapHint')}
+      onPress={() => setUnit(otherUnit)}
+      onLayout={({ nativeEvent }) => setCellWidth(nativeEvent.layout.width)}
+      style={({ pressed }) => [styles.cell, pressed && PRESSED_STYLE]}
+    >
+      <AppText variant="caption" color="textSecondary">
+        {t('zones.speed.title')}
+      </AppText>
+      <View style={styles.readout}>
+        <AppText
+          variant="readoutLarge"
+          color={isSpeeding ? 'dangerText' : 'textPrimary'}
+          allowFontScaling={false}
+          style={[styles.value, { fontSize, lineHeight: fontSize }]}
+        >
+          {value}
+        </AppText>
+        <View style={{ paddingBottom: fontSize / 16 }}>
+          <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
+          <AppText variant="badge" color="textSecondary" numberOfLines={1}>
+            {otherSpeed}
+          </AppText>
+        </View>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Returns the largest size at which the number fits beside its units. */
+function useFittedFontSize(characterCount: number) {
+  const [cellWidth, setCellWidth] = useState(Infinity);
+  const fontScale = Math.min(useContext(FontScaleContext), MAX_FONT_SCALE);
+  const maxFontSize = useLayout().isTablet ? MAX_FONT_SIZE.tablet : MAX_FONT_SIZE.phone;
+  const widthEm = Math.max(characterCount, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH_EM;
+  const fittedSize = (cellWidth - UNIT_COLUMN_WIDTH * fontScale) / widthEm;
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize * fontScale, fittedSize));
+  return { fontSize: Math.floor(fontSize), setCellWidth };
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, justifyContent: 'space-between' },
+  readout: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  value: { flexShrink: 0 },
+});

@@ -1,0 +1,43 @@
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../ui/AppText';
+import { IconTile } from '../../ui/IconTile';
+import { Section } from '../../ui/Section';
+import { SPACING } from '../../ui/theme/metrics';
+import { describeCraft, summarizeAbsenceOfRules } from './describeRule';
+import { RuleRow } from './RuleRow';
+import type { Rule } from './rules';
+import { useCraft } from './useCraft';
+
+/** The rules for the user's activity at one position, now. */
+export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: boolean }) {
+  const { t } = useTranslation();
+  const craft = useCraft();
+  return (
+    <Section title={t('zones.sheet.forCraft', { craft: describeCraft(craft, t) })}>
+      <View style={isExplained ? styles.explainedRules : styles.rules}>
+        {rules.map((rule) => (
+          <RuleRow
+            key={'zone' in rule ? rule.zone.id : rule.kind}
+            rule={rule}
+            isExplained={isExplained}
+          />
+        ))}
+        {rules.length === 0 && (
+          <View style={styles.absence}>
+            <IconTile glyph={Info} />
+            <AppText variant="headline">{summarizeAbsenceOfRules(craft, t)}</AppText>
+          </View>
+        )}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  rules: { gap: SPACING.sm },
+  explainedRules: { gap: SPACING.xl },
+  absence: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+});

@@ -1,0 +1,79 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../app/useRuntime';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/useTheme';
+import { useLayout } from '../../ui/useLayout';
+import { ACTIVITY_ICONS } from './activityIcons';
+import {
+  describeCraft,
+  isProhibition,
+  summarizeAbsenceOfRules,
+  summarizeRule,
+} from './describeRule';
+import { RulesSheet } from './RulesSheet';
+import { useCraft } from './useCraft';
+
+/** The activity and the strictest rule at the user's position. A press lists every rule. */
+export function RulesLine() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const craft = useCraft();
+  const { isLargeText } = useLayout();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const situation = useStore(useRuntime().zoneMonitor, (status) => status.situation);
+
+  const rule = situation.kind === 'afloat' ? situation.rules[0] : undefined;
+  const fallback =
+    situation.kind === 'afloat' ? summarizeAbsenceOfRules(craft, t) : t('zones.tapForRules');
+  const summary = rule ? summarizeRule(rule, t) : fallback;
+  const heading = `${describeCraft(craft, t)} · ${t('zones.rulesHere')}`;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${heading}: ${summary}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+      >
+        <Icon glyph={ACTIVITY_ICONS[craft.activity]} color="primary" size={28} />
+        <View style={styles.text}>
+          {!isLargeText && (
+            <AppText variant="caption" color="textSecondary">
+              {heading}
+            </AppText>
+          )}
+          <AppText
+            variant={isLargeText ? 'label' : 'bodyStrong'}
+            color={rule && isProhibition(rule) ? 'dangerText' : 'textPrimary'}
+            style={!isLargeText && styles.summary}
+          >
+            {summary}
+          </AppText>
+        </View>
+        <Icon glyph={ChevronRight} color="outline" size={20} />
+      </Pressable>
+      {isSheetOpen && <RulesSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  text: { flex: 1 },
+  summary: { lineHeight: 21 },
+}));

@@ -1,0 +1,86 @@
+import type { Bounds } from '../../../contracts/common';
+import type { Zone } from '../../../contracts/zone';
+import { isInBounds } from '../../geo/bounds';
+import { toKmh } from '../../geo/speed';
+import type { PositionState } from '../position/positionRules';
+import { type AfloatState, INITIAL_AFLOAT_STATE, updateAfloatState } from './afloat';
+import type { Craft } from './craft';
+import { type LakeIndex, locatePosition } from './lakeIndex';
+import type { LakeMoment } from './lakeMoment';
+import { findRules, type Rule } from './rules';
+import { isInSeason } from './season';
+import { NO_WARNINGS, updateWarnings, type Warnings } from './warnings';
+
+/** Where the user is, as far as the rules are concerned. */
+export type Situation =
+  | { kind: 'no_position' | 'outside_coverage' }
+  | { kind: 'on_land'; shoreDistanceM: number }
+  | { kind: 'afloat'; shoreDistanceM: number; zones: Zone[]; rules: Rule[] };
+
+export interface MonitorState {
+  situation: Situation;
+  afloat: AfloatState;
+  warnings: Warnings;
+}
+
+export interface MonitorContext {
+  index: LakeIndex;
+  lakeArea: Bounds;
+  craft: Craft;
+  moment: LakeMoment;
+}
+
+export const INITIAL_MONITOR_STATE: MonitorState = {
+  situation: { kind: 'no_position' },
+  afloat: INITIAL_AFLOAT_STATE,
+  warnings: NO_WARNINGS,
+};
+
+/** Applying the same position twice changes nothing, because time is the fix's time of receipt. */
+export function applyPosition(
+  state: MonitorState,
+  { fix, quality, speedMps, headingDeg, isUnderWay }: PositionState,
+  { index, lakeArea, craft, moment }: MonitorContext,
+): MonitorState {
+  if (fix === null || quality === 'stale') {
+    return INITIAL_MONITOR_STATE;
+  }
+  if (!isInBounds(fix, lakeArea) && quality === 'good') {
+    return { ...INITIAL_MONITOR_STATE, situation: { kind: 'outside_coverage' } };
+  }
+  const timeMs = fix.receivedAtMs;
+  const warningContext = { index, craft, lakeDate: moment.date, timeMs };
+  if (quality === 'poor') {
+    const warnings = updateWarnings(state.warnings, null, warningContext);
+    return { ...state, situation: { kind: 'no_position' }, warnings };
+  }
+
+  const { surface, shoreDistanceM, zones: allZones } = locatePosition(index, fix);
+  const afloat = updateAfloatState(state.afloat, {
+    surface,
+    speedKmh: toKmh(speedMps ?? 0),
+    timeMs,
+  });
+  if (!afloat.isAfloat) {
+    const warnings = updateWarnings(state.warnings, null, warningContext);
+    return { situation: { kind: 'on_land', shoreDistanceM }, afloat, warnings };
+  }
+
+  const zones = allZones.filter((zone) => isInSeason(zone, moment.date));
+  const vessel = {
+    position: fix,
+    speedMps: speedMps ?? 0,
+    headingDeg: isUnderWay ? headingDeg : null,
+    zones,
+  };
+  return {
+    situation: {
+      kind: 'afloat',
+      shoreDistanceM: surface === 'water' ? shoreDistanceM : 0,
+      zones,
+      rules: findRules(zones, craft, moment),
+    },
+    afloat,
+    warnings: updateWarnings(state.warnings, vessel, warningContext),
+  };
+}

@@ -1,3 +1,13 @@
 <!doctype html>
-<title>Lake Lucerne preview</title>
-<iframe src="./app.html" width="390" height="844"></iframe>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <link rel="icon" href="data:," />
+    <title>Lake Lucerne preview</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./simulatorEntry.ts"></script>
+  </body>
+</html>

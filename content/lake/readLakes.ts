@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { read as readShapefile } from 'shapefile';
 import { z } from 'zod';
 
 import { multiPolygonSchema } from '../../contracts/geometry';
+import { readDataFile } from '../pack/readDataFile';
 import { convertGridToPoint } from './plane';
 import { createRegion, type Region, simplifyRegion, toRegion } from './region';
 import { smoothRing } from './smoothRing';
@@ -34,11 +33,8 @@ const officialLakesSchema = z.object({
 
 /** Reads a response of the federal geoportal for the VECTOR25 lakes layer. */
 export function readOfficialLakes(path: string): Lakes {
-  const result = officialLakesSchema.safeParse(JSON.parse(readFileSync(path, 'utf8')));
-  if (!result.success) {
-    throw new Error(`${path} is invalid:\n${z.prettifyError(result.error)}`);
-  }
-  const lakes = result.data.results.map(({ geometry, properties }) => ({
+  const { results } = readDataFile(path, JSON.parse, officialLakesSchema);
+  const lakes = results.map(({ geometry, properties }) => ({
     isLakeLucerne: properties.gewaesserkennzahl === LAKE_LUCERNE_ID,
     region: simplifyRegion(toRegion(geometry)),
   }));

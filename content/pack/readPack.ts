@@ -5,6 +5,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { PACK_CONTENT_KEYS, type PackContent } from '../../contracts/packContent';
 import { type PackManifest, packManifestSchema } from '../../contracts/packManifest';
+import { readDataFile } from './readDataFile';
 
 interface BuiltPack {
   manifest: PackManifest;
@@ -13,8 +14,7 @@ interface BuiltPack {
 }
 
 export function readManifest(packDirectory: string): PackManifest {
-  const manifestText = readFileSync(join(packDirectory, 'pack.json'), 'utf8');
-  return packManifestSchema.parse(JSON.parse(manifestText));
+  return readDataFile(join(packDirectory, 'pack.json'), JSON.parse, packManifestSchema);
 }
 
 /** Reads the pack that the builder wrote to `packDirectory`. */

@@ -1,12 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { parse } from 'yaml';
-import { z } from 'zod';
+import type { z } from 'zod';
+
+import { readDataFile } from './readDataFile';
 
 export function readYaml<Value>(path: string, schema: z.ZodType<Value>): Value {
-  const result = schema.safeParse(parse(readFileSync(path, 'utf8')));
-  if (!result.success) {
-    throw new Error(`${path} is invalid:\n${z.prettifyError(result.error)}`);
-  }
-  return result.data;
+  return readDataFile(path, parse, schema);
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-const DEFAULT_SOURCE_DIRECTORY = resolve(__dirname, '../sources');
+export const DEFAULT_SOURCE_DIRECTORY = resolve(__dirname, '../sources');
 
 export type SourcePaths = Record<'lakes' | 'terrain' | 'gtfs', string>;
 

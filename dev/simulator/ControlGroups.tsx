@@ -48,7 +48,14 @@ export function ControlGroups({ simulation }: { simulation: Simulation }) {
           onChange={simulation.selectRoute}
         />
         <p>{ROUTES[state.routeId].description}</p>
-        <Slider label="Speed" unit="km/h" min={0} max={60} step={0.5} {...bindControl('speedKmh')} />
+        <Slider
+          label="Speed"
+          unit="km/h"
+          min={0}
+          max={60}
+          step={0.5}
+          {...bindControl('speedKmh')}
+        />
       </Group>
 
       <Group title="GPS and permission">

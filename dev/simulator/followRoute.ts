@@ -1,5 +1,9 @@
 import type { LatLon } from '../../contracts/common';
-import { calculateBearingDeg, calculateDestination, calculateDistanceM } from '../../src/geo/sphere';
+import {
+  calculateBearingDeg,
+  calculateDestination,
+  calculateDistanceM,
+} from '../../src/geo/sphere';
 import type { Route } from './routes';
 
 export interface Pose extends LatLon {

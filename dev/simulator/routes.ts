@@ -8,21 +8,20 @@ export interface Route {
   waypoints: [LatLon, ...LatLon[]];
 }
 
-const ANCHORAGE = { lat: 47.0262, lon: 8.4105 };
+const ANCHORAGE = { lat: 47.0275, lon: 8.4105 };
 
 export const ROUTES = {
   crossing: {
     name: 'Crossing',
-    description: 'Enters the shore zone off Vitznau too fast, then crosses the lake.',
+    description: 'Enters the shore zone off Weggis too fast, then crosses the lake.',
     speedKmh: 24,
     waypoints: [
-      { lat: 47.0085, lon: 8.4765 },
-      { lat: 47.0097, lon: 8.4793 },
-      { lat: 47.0125, lon: 8.4778 },
-      { lat: 47.0165, lon: 8.469 },
-      { lat: 47.027, lon: 8.436 },
-      { lat: 47.008, lon: 8.42 },
-      { lat: 47.005, lon: 8.468 },
+      { lat: 47.0284, lon: 8.4336 },
+      { lat: 47.0295, lon: 8.4346 },
+      { lat: 47.0285, lon: 8.44 },
+      { lat: 47.012, lon: 8.468 },
+      { lat: 47.006, lon: 8.44 },
+      { lat: 47.012, lon: 8.42 },
     ],
   },
   alongShore: {
@@ -58,7 +57,7 @@ export const ROUTES = {
     description: 'Tacks south into the kitesurf ban. Choose kitesurfing in the app.',
     speedKmh: 28,
     waypoints: [
-      { lat: 46.9185, lon: 8.601 },
+      { lat: 46.9172, lon: 8.604 },
       { lat: 46.9135, lon: 8.611 },
       { lat: 46.921, lon: 8.612 },
       { lat: 46.927, lon: 8.6 },

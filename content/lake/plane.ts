@@ -1,3 +1,4 @@
+/// <reference path="../../src/geo/swissgrid.d.ts" />
 import type { Point64 } from 'clipper2-ts';
 import { project, unproject } from 'swissgrid';
 

@@ -8,6 +8,8 @@ import { Choice, Group } from './fields';
 import { Outputs } from './Outputs';
 import type { Simulation } from './simulation';
 
+type DeviceName = keyof typeof DEVICES;
+
 /** The app starts with a paused clock, which the simulation then advances. */
 function createAppPath(simulation: Simulation, hasSeenIntroduction: boolean): string {
   const { wallTimeMs, isOnline, permission } = simulation.store.getState();
@@ -20,7 +22,7 @@ function createAppPath(simulation: Simulation, hasSeenIntroduction: boolean): st
 }
 
 export function Simulator({ simulation }: { simulation: Simulation }) {
-  const [deviceName, setDeviceName] = useState<keyof typeof DEVICES>('phone');
+  const [deviceName, setDeviceName] = useState<DeviceName>('phone');
   const [launch, setLaunch] = useState(() => ({ count: 0, path: createAppPath(simulation, true) }));
 
   function restartApp({ hasSeenIntroduction }: { hasSeenIntroduction: boolean }): void {
@@ -42,7 +44,7 @@ export function Simulator({ simulation }: { simulation: Simulation }) {
         <Outputs simulation={simulation} />
         <ControlGroups simulation={simulation} />
         <Group title="Device">
-          <Choice
+          <Choice<DeviceName>
             label="Device"
             options={[
               ['phone', 'Phone'],

@@ -14,11 +14,8 @@ export function formatClockField(timeMs: number, field: ClockField): string {
 
 /** Replaces the date or the time of day at the lake. Returns NaN for an incomplete `value`. */
 export function replaceClockField(timeMs: number, field: ClockField, value: string): number {
-  const { date, time } = {
-    date: formatClockField(timeMs, 'date'),
-    time: formatClockField(timeMs, 'time'),
-    [field]: value,
-  };
+  const date = field === 'date' ? value : formatClockField(timeMs, 'date');
+  const time = field === 'time' ? value : formatClockField(timeMs, 'time');
   const pattern = `${FORMATS.date} ${FORMATS.time}`;
   return parse(`${date} ${time}`, pattern, new TZDate(timeMs, TIME_ZONE)).getTime();
 }

@@ -96,9 +96,8 @@ export function createSimulation(startTimeMs: number) {
   function setPermission(permission: LocationPermissionStatus): void {
     store.setState({ permission });
     if (device !== null && device.locationPermissions.status !== permission) {
-      // As on a phone, the user leaves the app for the system settings and returns.
-      device.appLifecycle.setState({ isForeground: false });
       device.locationPermissions.status = permission;
+      // As on a phone, the app learns of the change when the user returns from the settings.
       device.appLifecycle.setState({ isForeground: true });
     }
   }

@@ -43,7 +43,10 @@ function listStartTimes({ frequencies }: LakeTrip, firstDepartureS: number): num
   return frequencies.flatMap(({ start_time: startS, end_time: endS, headway_secs: headwayS }) => {
     // One start past the limit is enough for the caller to refuse the trip.
     const spanS = Math.min(endS - startS, MAX_SERVICE_TIME_S + 2 * headwayS);
-    return Array.from({ length: Math.ceil(spanS / headwayS) }, (_, index) => startS + index * headwayS);
+    return Array.from(
+      { length: Math.ceil(spanS / headwayS) },
+      (_, index) => startS + index * headwayS,
+    );
   });
 }
 

@@ -1,3 +1,53 @@
 import { z } from 'zod';
 
-export const chartSchema = z.object({});
+import { boundsSchema } from './common';
+import type { Sport } from './zone';
+
+/** The content of `chart.json`. The geometry is in `CHART_PATHS`, which only the engine reads. */
+export const chartSchema = z.object({
+  /** The extent of the relief images and contours. Null if the pack has no terrain data. */
+  reliefBounds: boundsSchema.nullable(),
+});
+
+export const CHART_PATHS = {
+  land: 'chart/land.geojson',
+  water: 'chart/water.geojson',
+  labels: 'chart/labels.geojson',
+  /** Holds `<font>/<first code point>-<last code point>.pbf`. */
+  glyphs: 'chart/glyphs',
+  getRelief: (themeName: string) => `chart/relief-${themeName}.jpg`,
+  /** The engine appends `.json`, `.png`, `@2x.json` or `@2x.png`. */
+  getSprite: (themeName: string) => `chart/sprite-${themeName}`,
+};
+
+/** The `kind` property, by which a layer selects its features. */
+export type ChartFeatureKind =
+  // land.geojson
+  | 'contour'
+  | 'neighbouring_lake'
+  // water.geojson
+  | 'lake'
+  | 'beyond_inner_zone'
+  | 'open_water'
+  | 'lock'
+  | 'nature'
+  | 'water_protection'
+  | 'sport_ban'
+  // labels.geojson, which also has a label of each zone kind above
+  | 'town'
+  | 'basin'
+  | 'peak'
+  | 'speed_sign';
+
+/** The sets of sports whose bans the pack holds merged, so that no area is hatched twice. */
+export const SPORT_SELECTIONS = {
+  windsurf: ['windsurf'],
+  kitesurf: ['kitesurf'],
+  wakeboard: ['wakeboard'],
+  windSports: ['windsurf', 'kitesurf'],
+} as const satisfies Record<string, readonly Sport[]>;
+
+/** Returns the `sports` property of the `sport_ban` features for one of `SPORT_SELECTIONS`. */
+export function getSportsKey(sports: readonly Sport[]): string {
+  return sports.join('+');
+}

@@ -1,7 +1,19 @@
+import { CHART_PATHS } from '../../contracts/chart';
 import type { MultiPolygon } from '../../contracts/geometry';
 import type { Lake } from '../../contracts/lake';
 import type { Zone } from '../../contracts/zone';
+import { toMultiPolygon } from '../lake/region';
 import type { PackPart } from '../pack/PackPart';
+import { createContours } from './contours';
+import { createFeature, encodeFeatures } from './features';
+import { buildGlyphs } from './glyphs';
+import { createPlaceLabels } from './placeLabels';
+import { RELIEF_THEME_NAMES, renderRelief } from './relief';
+import { createSpeedSigns } from './speedSigns';
+import { buildSprites } from './sprites';
+import { calculateTerrainBounds, readTerrain, type Terrain } from './terrain';
+import { calculateOpenWater, createZoneAreas } from './zoneAreas';
+import { createZoneLabels } from './zoneLabels';
 
 interface ChartInput {
   lake: Lake;
@@ -13,6 +25,47 @@ interface ChartInput {
   terrainPath: string | null;
 }
 
-export async function buildChart(_input: ChartInput): Promise<PackPart<'chart'>> {
-  return { content: { chart: {} }, files: {} };
+async function buildReliefs(terrain: Terrain): Promise<PackPart['files']> {
+  const entries = RELIEF_THEME_NAMES.map(
+    async (themeName) =>
+      [CHART_PATHS.getRelief(themeName), await renderRelief(terrain, themeName)] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> {
+  const { lake, neighbouringLakes, zones, waterBeyond, terrainPath } = input;
+  const terrain = terrainPath === null ? null : await readTerrain(terrainPath);
+  const openWater = calculateOpenWater(waterBeyond.outerZone, zones);
+  const placeLabels = createPlaceLabels(lake);
+
+  const [glyphs, sprites, reliefs] = await Promise.all([
+    buildGlyphs(JSON.stringify(placeLabels)),
+    buildSprites(),
+    terrain && buildReliefs(terrain),
+  ]);
+
+  return {
+    content: { chart: { reliefBounds: terrain && calculateTerrainBounds(terrain) } },
+    files: {
+      [CHART_PATHS.land]: encodeFeatures([
+        createFeature('neighbouring_lake', neighbouringLakes),
+        ...(terrain ? createContours(terrain) : []),
+      ]),
+      [CHART_PATHS.water]: encodeFeatures([
+        createFeature('lake', lake.shoreline),
+        createFeature('beyond_inner_zone', waterBeyond.innerZone),
+        createFeature('open_water', toMultiPolygon(openWater)),
+        ...createZoneAreas(zones),
+      ]),
+      [CHART_PATHS.labels]: encodeFeatures([
+        ...placeLabels,
+        ...createZoneLabels(zones),
+        ...createSpeedSigns(openWater, zones),
+      ]),
+      ...glyphs,
+      ...sprites,
+      ...reliefs,
+    },
+  };
 }

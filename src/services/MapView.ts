@@ -16,6 +16,8 @@ export interface MapRegion extends CameraPosition {
   bounds: Bounds;
 }
 
+export const ZOOM_LIMITS = { min: 7, max: 19 } as const;
+
 export interface MapCamera {
   /** Omitted fields keep their value. `center` ends in the middle of the padded viewport. */
   moveTo(target: Partial<CameraPosition>, motion: { durationMs: number; isLinear?: boolean }): void;
@@ -48,13 +50,13 @@ export interface MapOverlays {
   overboardMark: LatLon | null;
 }
 
-/** What a base map draws from the pack. Changing `pack` or `themeName` reloads the style. */
+/** What a base map draws from the pack. `pack` and `themeName` are fixed while a map is mounted. */
 export interface MapAppearance {
   pack: { version: number; content: PackContent; getFileUrl(path: string): string };
   themeName: ThemeName;
   language: Language;
   layerVisibility: Record<ZoneType, boolean>;
-  /** The sports whose bans are hatched. */
+  /** The sports whose bans are hatched: one of `SPORT_SELECTIONS`. */
   hatchedSports: readonly Sport[];
 }
 

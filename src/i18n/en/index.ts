@@ -1,4 +1,5 @@
 import { anchor } from './anchor';
+import { chart } from './chart';
 import { common } from './common';
 import { conditions } from './conditions';
 import { departures } from './departures';
@@ -18,6 +19,7 @@ import { zones } from './zones';
 
 export const en = {
   anchor,
+  chart,
   common,
   conditions,
   departures,

@@ -1,0 +1,21 @@
+# Names, positions and elevations: swisstopo, swissNAMES3D 2020.
+# minZoom is the zoom from which the chart labels a peak.
+- { name: Uri Rotstock, lat: 46.86176, lon: 8.53521, elevationM: 2929, minZoom: 9 }
+- { name: Gitschen, lat: 46.87718, lon: 8.5751, elevationM: 2513, minZoom: 11 }
+- { name: Brisen, lat: 46.89877, lon: 8.45833, elevationM: 2404, minZoom: 9 }
+- { name: Pilatus, lat: 46.97393, lon: 8.24124, elevationM: 2128, minZoom: 9 }
+- { name: Oberbauenstock, lat: 46.92787, lon: 8.54429, elevationM: 2117, minZoom: 11 }
+- { name: Rophaien, lat: 46.92799, lon: 8.64649, elevationM: 2078, minZoom: 11 }
+- { name: Matthorn, lat: 46.97062, lon: 8.2528, elevationM: 2041, minZoom: 12 }
+- { name: Niderbauen Chulm, lat: 46.9477, lon: 8.55698, elevationM: 1923, minZoom: 11 }
+- { name: Fronalpstock, lat: 46.96821, lon: 8.63729, elevationM: 1921, minZoom: 9 }
+- { name: Klimsenhorn, lat: 46.98323, lon: 8.25017, elevationM: 1907, minZoom: 12 }
+- { name: Gross Mythen, lat: 47.02993, lon: 8.68878, elevationM: 1898, minZoom: 9 }
+- { name: Stanserhorn, lat: 46.92973, lon: 8.3403, elevationM: 1898, minZoom: 9 }
+- { name: Buochserhorn, lat: 46.94559, lon: 8.42875, elevationM: 1807, minZoom: 11 }
+- { name: Rigi Kulm, lat: 47.05679, lon: 8.48529, elevationM: 1797, minZoom: 9 }
+- { name: Klewenstock, lat: 46.93347, lon: 8.47823, elevationM: 1748, minZoom: 11 }
+- { name: Rigi Hoflue, lat: 47.01023, lon: 8.55993, elevationM: 1699, minZoom: 11 }
+- { name: Vitznauerstock, lat: 47.00449, lon: 8.50901, elevationM: 1450, minZoom: 11 }
+- { name: Gottertli, lat: 47.01143, lon: 8.57821, elevationM: 1396, minZoom: 12 }
+- { name: Bürgenstock, lat: 47.00031, lon: 8.3983, elevationM: 1128, minZoom: 11 }

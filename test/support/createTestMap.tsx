@@ -1,24 +1,58 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Text, View } from 'react-native';
 
-const LAKE_BOUNDS = [8.2, 46.85, 8.7, 47.12];
+import { calculateMetresPerDp } from '../../src/features/map/mapScale';
+import { calculateBounds } from '../../src/features/map/viewport';
+import { getBoundsCenter } from '../../src/geo/bounds';
+import { calculateDistanceM } from '../../src/geo/sphere';
+
+/** The simulated view is a square of this size. */
+const VIEW_SIZE_DP = 400;
+
+export function createRegion(camera) {
+  const halfSizeM = (calculateMetresPerDp(camera) * VIEW_SIZE_DP) / 2;
+  return { ...camera, bounds: calculateBounds([camera.center], halfSizeM) };
+}
+
+function calculateFittingCamera(bounds) {
+  const [west, south, east, north] = bounds;
+  const center = getBoundsCenter(bounds);
+  const diagonalM = calculateDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
+  const worldViewSizeM = calculateMetresPerDp({ center, zoom: 0 }) * VIEW_SIZE_DP;
+  return { center, zoom: Math.log2(worldViewSizeM / diagonalM) };
+}
 
 /**
  * Returns a `MapView` that lists its markers as text and records its use. Its root, test ID `map`,
- * carries its props, so `fireEvent(map, 'longPress', position)` reaches the screen.
+ * carries its props, so `fireEvent(map, 'longPress', position)` reaches the screen. A camera move
+ * ends at once and reports its region.
  */
 export function createTestMap() {
-  const recording = { cameraMoves: [], renderCount: 0 };
+  const recording = { cameraMoves: [], region: null, renderCount: 0 };
 
   function TestMap(props) {
     recording.renderCount += 1;
+    const camera = useRef(props.initialCamera);
+
+    function reportCamera(nextCamera) {
+      camera.current = nextCamera;
+      recording.region = createRegion(nextCamera);
+      props.onRegionChange?.(recording.region);
+    }
+
     useImperativeHandle(props.cameraRef, () => ({
-      moveTo: (target) => recording.cameraMoves.push(target),
-      fitBounds: (bounds) => recording.cameraMoves.push({ bounds }),
+      moveTo(target) {
+        recording.cameraMoves.push(target);
+        reportCamera({ ...camera.current, ...target });
+      },
+      fitBounds(bounds) {
+        recording.cameraMoves.push({ bounds });
+        reportCamera(calculateFittingCamera(bounds));
+      },
     }));
     useEffect(() => {
       props.onLoad?.();
-      props.onRegionChange?.({ ...props.initialCamera, bounds: LAKE_BOUNDS });
+      reportCamera(props.initialCamera);
       // eslint-disable-next-line react-hooks/exhaustive-deps -- a map loads once
     }, []);
 

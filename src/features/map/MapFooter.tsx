@@ -1,6 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
@@ -11,25 +11,23 @@ import { MapChip } from './MapChip';
 import { ScaleBar } from './ScaleBar';
 import { CONTROL_INSET } from './useMapLayout';
 
-interface MapFooterProps {
-  cameraController: CameraController;
-  style?: StyleProp<ViewStyle>;
-}
-
 /** The scale bar, the sample mark and the data credits. Touches pass through them. */
-export function MapFooter({ cameraController, style }: MapFooterProps) {
+export function MapFooter({ cameraController }: { cameraController: CameraController }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { credits, isSample } = usePack().content.lake;
-  const publishers = [...new Set(credits.map(({ publisher }) => publisher))];
+  // The first credit is the shoreline's. The About screen lists them all.
+  const publisher = credits[0]?.publisher;
   return (
-    <View style={[styles.footer, style]}>
+    <View style={styles.footer}>
       <ScaleBar cameraController={cameraController} />
       <View style={styles.sources}>
         {isSample && <MapChip tone="warning" icon={FlaskConical} label={t('common.sampleData')} />}
-        <AppText variant="badge" color="textSecondary" style={styles.credits}>
-          © {publishers.join(', ')}
-        </AppText>
+        {publisher && (
+          <AppText variant="badge" color="textSecondary" style={styles.credits}>
+            {t('map.credits', { publisher })}
+          </AppText>
+        )}
       </View>
     </View>
   );

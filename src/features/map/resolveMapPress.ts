@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../contracts/common';
-import { findNearest } from '../../geo/findNearest';
 import { isInBounds } from '../../geo/bounds';
+import { findNearest } from '../../geo/findNearest';
 import type { CameraPosition } from '../../services/MapView';
 import { TOUCH_TARGET } from '../../ui/theme/metrics';
 import { calculateMetresPerDp } from './mapScale';

@@ -1,9 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../app/useRuntime';
 import { useLanguage } from '../../i18n/useLanguage';
 import { usePack } from '../content-pack/usePack';
+import { usePoints } from '../points/usePoints';
 import type { UserPoint } from '../points/userPoint';
 import { createMarkerIndex, type Marker, type MarkerIndex } from './markerIndex';
 import { listPackPlaces, toPointPlace } from './places';
@@ -18,7 +17,7 @@ export function useMarkers(markerWindow: MarkerWindow | null): {
 } {
   const { content } = usePack();
   const language = useLanguage();
-  const storedPoints = useStore(useRuntime().pointStore, (state) => state.points);
+  const storedPoints = usePoints();
   // Indexing thousands of points must not delay the first map, or the screen that saves one.
   const points = useDeferredValue(
     markerWindow !== null && storedPoints.length > 0 ? storedPoints : NO_POINTS,

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import { type Language, LANGUAGES, type LatLon } from '../../../contracts/common';
 import type { PackContent } from '../../../contracts/packContent';
 import { getPlaceKey, listPackPlaces, type Place, toPointPlace } from '../map/places';
@@ -16,40 +18,62 @@ export interface SearchEntry {
   text: string;
 }
 
-const MARKDOWN_LINK_DESTINATION = /\]\([^)]*\)/g;
+interface Localization {
+  language: Language;
+  t: TFunction;
+}
 
-function describePlace({ kind, id }: Place, content: PackContent, language: Language): string {
+const MARKDOWN_LINK_TARGET = /\]\([^)]*\)/g;
+
+function listPlaceWords({ kind, id }: Place, content: PackContent, { language }: Localization) {
   const landmark = kind === 'landmark' && content.landmarks.find((other) => other.id === id);
-  // Visitors know a landmark by its name in either language.
-  return landmark
-    ? [...LANGUAGES.map((code) => landmark.name[code]), landmark.description[language]].join(' ')
-    : '';
+  if (landmark) {
+    // Visitors know a landmark by its name in either language.
+    const names = LANGUAGES.map((code) => landmark.name[code]);
+    return [...names, landmark.locality[language], landmark.description[language]];
+  }
+  return [];
+}
+
+function listArticleWords(article: PackContent['articles'][number], language: Language): string[] {
+  const signals = article.signalGroups.flatMap((group) => group.signals);
+  return [
+    article.summary[language],
+    article.bodyMarkdownText[language].replace(MARKDOWN_LINK_TARGET, ' '),
+    ...signals.flatMap(({ name, meaning }) => [name[language], meaning[language]]),
+  ];
 }
 
 export function listSearchEntries(
   content: PackContent,
   points: readonly UserPoint[],
-  language: Language,
+  localization: Localization,
 ): SearchEntry[] {
+  const { language, t } = localization;
+  const kindLabels = new Map(SEARCH_KINDS.map((kind) => [kind, t(`search.kinds.${kind}`)]));
+
+  /** The kind's label lets a query such as "port Brunnen" match. */
+  function createEntry(key: string, target: SearchTarget, words: string[]): SearchEntry {
+    return { key, target, text: [kindLabels.get(target.kind), ...words].join(' ') };
+  }
+
   return [
-    ...content.lake.towns.map(({ name, lat, lon }, index) => ({
-      key: `town:${index}`,
-      target: { kind: 'town' as const, name, lat, lon },
-      text: '',
-    })),
-    ...listPackPlaces(content, language).map((place) => ({
-      key: getPlaceKey(place),
-      target: place,
-      text: describePlace(place, content, language),
-    })),
-    ...content.articles.map(({ id, title, bodyMarkdownText }) => ({
-      key: `article:${id}`,
-      target: { kind: 'article' as const, id, name: title[language] },
-      text: bodyMarkdownText[language].replace(MARKDOWN_LINK_DESTINATION, ' '),
-    })),
+    ...content.lake.towns.map(({ name, lat, lon }, index) =>
+      createEntry(`town:${index}`, { kind: 'town', name, lat, lon }, []),
+    ),
+    ...listPackPlaces(content, language).map((place) =>
+      createEntry(getPlaceKey(place), place, listPlaceWords(place, content, localization)),
+    ),
+    ...content.articles.map((article) =>
+      createEntry(
+        `article:${article.id}`,
+        { kind: 'article', id: article.id, name: article.title[language] },
+        listArticleWords(article, language),
+      ),
+    ),
     ...points.map((point) => {
       const place = toPointPlace(point);
-      return { key: getPlaceKey(place), target: place, text: point.note };
+      return createEntry(getPlaceKey(place), place, [point.note]);
     }),
   ];
 }

@@ -1,37 +1,35 @@
 import MiniSearch from 'minisearch';
 
 import { foldText } from '../points/foldText';
-import type { SearchEntry, SearchKind } from './searchEntries';
+import type { SearchEntry } from './searchEntries';
 
 const NAME_BOOST = 5;
-/** Shorter words have too many neighbours one typing error away. */
+/** A shorter word has too many neighbours that are one typing error away. */
 const MIN_FUZZY_TERM_LENGTH = 5;
 const MAX_QUERY_LENGTH = 100;
-/** Entries indexed between two yields to the UI. */
-const CHUNK_SIZE = 100;
+/** The number of entries indexed between two yields to the UI. */
+const CHUNK_SIZE = 200;
 
 export interface SearchIndex {
-  /** Returns the entries that match every word of `query`, best first. */
+  /**
+   * Returns the entries that match the start of every word of `query`, best first. Only if there
+   * are none, it tolerates one typing error in each word.
+   */
   findEntries(query: string): SearchEntry[];
 }
 
-/** `kindLabels` let a query such as "port Brunnen" name the kind of place. */
-export async function createSearchIndex(
-  entries: readonly SearchEntry[],
-  kindLabels: ReadonlyMap<SearchKind, string>,
-): Promise<SearchIndex> {
+function getMaxEditDistance(term: string): number {
+  return term.length >= MIN_FUZZY_TERM_LENGTH ? 1 : 0;
+}
+
+export async function createSearchIndex(entries: readonly SearchEntry[]): Promise<SearchIndex> {
   const miniSearch = new MiniSearch({
-    fields: ['name', 'kind', 'text'],
+    fields: ['name', 'text'],
     processTerm: foldText,
     searchOptions: { boost: { name: NAME_BOOST }, combineWith: 'AND', prefix: true },
   });
   await miniSearch.addAllAsync(
-    entries.map(({ target, text }, index) => ({
-      id: index,
-      name: target.name,
-      kind: kindLabels.get(target.kind),
-      text,
-    })),
+    entries.map(({ target, text }, index) => ({ id: index, name: target.name, text })),
     { chunkSize: CHUNK_SIZE },
   );
 
@@ -42,9 +40,7 @@ export async function createSearchIndex(
       const results =
         exactResults.length > 0
           ? exactResults
-          : miniSearch.search(query, {
-              fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && 1,
-            });
+          : miniSearch.search(query, { fuzzy: getMaxEditDistance });
       return results.flatMap(({ id }) => entries[id] ?? []);
     },
   };

@@ -9,6 +9,7 @@ export const map: typeof english = {
   zoomIn: 'Vergrössern',
   zoomOut: 'Verkleinern',
   scale: 'Massstab: {{length}}',
+  credits: '© {{publisher}} und weitere',
   offline: 'Offline – Seedaten vom {{date}}',
   outsideCoverage: 'Ausserhalb des Seegebiets',
   showLake: 'See zeigen',

@@ -7,6 +7,7 @@ export const map = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   scale: 'Scale: {{length}}',
+  credits: '© {{publisher}} and others',
   offline: 'Offline – lake data from {{date}}',
   outsideCoverage: 'Outside coverage',
   showLake: 'Show lake',

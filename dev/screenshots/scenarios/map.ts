@@ -1,0 +1,79 @@
+import type { LatLon } from '../../../contracts/common';
+import type { AppPage } from '../../browser/AppPage';
+import type { Scenario } from '../Scenario';
+
+const URNERSEE = { lat: 46.932, lon: 8.6 };
+const OFF_VITZNAU = { lat: 47.0065, lon: 8.4795 };
+const LUCERNE_BAY = { lat: 47.051, lon: 8.3185 };
+const LAKE_ZURICH = { lat: 47.3, lon: 8.57 };
+
+function crossUrnersee(app: AppPage) {
+  return app.simulateLeg({ from: URNERSEE, speedKmh: 18, headingDeg: 160, durationS: 4 });
+}
+
+async function goTo(app: AppPage, destination: LatLon & { name: string }) {
+  await app.page.evaluate(
+    (place) => window.preview.getRuntime().goToStore.setDestination(place),
+    destination,
+  );
+}
+
+function createPermissionScenario(access: 'undetermined' | 'denied' | 'approximate'): Scenario {
+  return {
+    name: `map-permission-${access}`,
+    options: { permission: { access, isBackgroundGranted: false } },
+  };
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'map-no-fix' },
+  {
+    name: 'map-under-way',
+    async prepareScreen(app) {
+      await crossUrnersee(app);
+      await app.pressButton(app.t('map.zoomOut'));
+    },
+  },
+  {
+    name: 'map-speeding',
+    options: { isOnline: true },
+    prepareScreen: (app) =>
+      app.simulateLeg({ from: LUCERNE_BAY, speedKmh: 15, headingDeg: 80, durationS: 6 }),
+  },
+  {
+    name: 'map-poor-fix',
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: OFF_VITZNAU });
+      await app.simulateLeg({ from: OFF_VITZNAU, accuracyM: 120, durationS: 2 });
+    },
+  },
+  createPermissionScenario('undetermined'),
+  createPermissionScenario('denied'),
+  createPermissionScenario('approximate'),
+  { name: 'map-outside-coverage', prepareScreen: (app) => app.simulateLeg({ from: LAKE_ZURICH }) },
+  {
+    name: 'map-nearest-port',
+    async prepareScreen(app) {
+      await crossUrnersee(app);
+      await app.pressButton(app.t('map.tools.nearestPort.name'));
+    },
+  },
+  {
+    name: 'map-nearest-port-without-fix',
+    prepareScreen: (app) => app.pressButton(app.t('map.tools.nearestPort.name')),
+  },
+  {
+    name: 'map-go-to-across-land',
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: LUCERNE_BAY, speedKmh: 15, headingDeg: 80, durationS: 6 });
+      await goTo(app, { name: 'Bootshafen Hergiswil', lat: 46.98034, lon: 8.31303 });
+    },
+  },
+  {
+    name: 'map-go-to-arrived',
+    async prepareScreen(app) {
+      await goTo(app, { name: 'Vitznau', ...OFF_VITZNAU });
+      await app.simulateLeg({ from: OFF_VITZNAU, durationS: 3 });
+    },
+  },
+];

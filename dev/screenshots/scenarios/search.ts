@@ -1,0 +1,16 @@
+import type { AppPage } from '../../browser/AppPage';
+import type { Scenario } from '../Scenario';
+
+const OFF_BRUNNEN = { lat: 46.988, lon: 8.6 };
+
+async function searchFor(app: AppPage, query: string) {
+  await app.simulateLeg({ from: OFF_BRUNNEN });
+  await app.openStackScreen('Search');
+  await app.page.getByRole('searchbox').fill(query);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'search-suggestions', prepareScreen: (app) => searchFor(app, '') },
+  { name: 'search-results', prepareScreen: (app) => searchFor(app, 'flueelen') },
+  { name: 'search-no-results', prepareScreen: (app) => searchFor(app, 'Atlantis') },
+];

@@ -1,9 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Bounds, LatLon } from '../../../contracts/common';
-import type { CameraPosition, MapCamera, MapRegion } from '../../services/MapView';
+import {
+  type CameraPosition,
+  type MapCamera,
+  type MapRegion,
+  ZOOM_LIMITS,
+} from '../../services/MapView';
 import type { ReadableStore } from '../../services/ReadableStore';
-import { MAX_ZOOM, MIN_ZOOM } from './mapScale';
 import { type MarkerWindow, updateMarkerWindow } from './viewport';
 
 const MOVE_DURATION_MS = 400;
@@ -51,7 +55,7 @@ export function createCameraController(): CameraController {
   /** Every move repeats it, because a move interrupts the zoom animation of the previous one. */
   let requestedZoom: number | null = null;
 
-  const getZoom = () => requestedZoom ?? store.getState().region?.zoom ?? MIN_ZOOM;
+  const getZoom = () => requestedZoom ?? store.getState().region?.zoom ?? ZOOM_LIMITS.min;
 
   function runMove(move: CameraMove | null, durationMs: number): void {
     pendingMove = move;
@@ -121,6 +125,6 @@ export function createCameraController(): CameraController {
       moveTo(target);
     },
     changeZoom: (zoomDelta) =>
-      moveTo({ zoom: Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, getZoom() + zoomDelta)) }),
+      moveTo({ zoom: Math.min(ZOOM_LIMITS.max, Math.max(ZOOM_LIMITS.min, getZoom() + zoomDelta)) }),
   };
 }

@@ -1,9 +1,6 @@
 import { toRadians } from '../../geo/sphere';
 import type { CameraPosition } from '../../services/MapView';
 
-export const MIN_ZOOM = 8;
-export const MAX_ZOOM = 18;
-
 const EQUATOR_LENGTH_M = 40_075_017;
 const WORLD_WIDTH_AT_ZOOM_0_DP = 512;
 const MAX_SCALE_BAR_WIDTH_DP = 100;

@@ -1,13 +1,16 @@
 import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
 
 import type { LatLon } from '../../../contracts/common';
-import type { MapMarker } from '../../services/MapView';
-import { MAX_ZOOM, MIN_ZOOM } from './mapScale';
+import type { Coordinate } from '../../../contracts/geometry';
+import { toCoordinate, toLatLon } from '../../geo/coordinates';
+import { type MapMarker, ZOOM_LIMITS } from '../../services/MapView';
 import { getPlaceKey, type Place } from './places';
 import { calculateBounds, type MarkerWindow } from './viewport';
 
 /** Wider than a cluster symbol, so that symbols do not overlap. */
 const CLUSTER_RADIUS_DP = 44;
+/** Places that are still clustered here, less than about 18 m apart, are offered as a list. */
+const MAX_SEPARATION_ZOOM = 17;
 const MIN_FOCUS_ZOOM = 14;
 const FOCUS_TOLERANCE_M = 1;
 
@@ -16,7 +19,7 @@ export type Marker = MapMarker &
 
 export interface MarkerIndex {
   listMarkers(markerWindow: MarkerWindow): Marker[];
-  /** Returns null if the cluster stays whole up to the highest zoom. */
+  /** Returns null if the cluster is still whole at zoom 17. */
   getExpansionZoom(clusterId: number): number | null;
   listClusterPlaces(clusterId: number): Place[];
   /** Returns the lowest zoom, from 14, at which the place at `position` has its own marker. */
@@ -28,7 +31,7 @@ type PlaceProperties = { place: Place };
 function toFeature(place: Place): PointFeature<PlaceProperties> {
   return {
     type: 'Feature',
-    geometry: { type: 'Point', coordinates: [place.lon, place.lat] },
+    geometry: { type: 'Point', coordinates: toCoordinate(place) },
     properties: { place },
   };
 }
@@ -42,15 +45,15 @@ function toMarker({
     const { lat, lon, icon, name } = place;
     return { key: getPlaceKey(place), lat, lon, icon, label: name, place };
   }
-  const [lon, lat] = geometry.coordinates as [number, number];
+  const { lat, lon } = toLatLon(geometry.coordinates as Coordinate);
   const { cluster_id: clusterId, point_count_abbreviated: count } = properties;
   return { key: `cluster:${clusterId}`, lat, lon, icon: 'cluster', label: `${count}`, clusterId };
 }
 
 export function createMarkerIndex(places: readonly Place[]): MarkerIndex {
   const clusters = new Supercluster<PlaceProperties, object>({
-    minZoom: MIN_ZOOM,
-    maxZoom: MAX_ZOOM,
+    minZoom: ZOOM_LIMITS.min,
+    maxZoom: ZOOM_LIMITS.max,
     radius: CLUSTER_RADIUS_DP,
   }).load(places.map(toFeature));
 
@@ -62,13 +65,13 @@ export function createMarkerIndex(places: readonly Place[]): MarkerIndex {
     listMarkers,
     getExpansionZoom(clusterId) {
       const zoom = clusters.getClusterExpansionZoom(clusterId);
-      return zoom <= MAX_ZOOM ? zoom : null;
+      return zoom <= MAX_SEPARATION_ZOOM ? zoom : null;
     },
     listClusterPlaces: (clusterId) =>
       clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.place),
     getFocusZoom(position) {
       const bounds = calculateBounds([position], FOCUS_TOLERANCE_M);
-      for (let zoomLevel = MIN_FOCUS_ZOOM; zoomLevel <= MAX_ZOOM; zoomLevel += 1) {
+      for (let zoomLevel = MIN_FOCUS_ZOOM; zoomLevel <= MAX_SEPARATION_ZOOM; zoomLevel += 1) {
         if (listMarkers({ bounds, zoomLevel }).some(({ icon }) => icon !== 'cluster')) {
           return zoomLevel;
         }

@@ -1,16 +1,17 @@
 import { POSTER_PATHS } from '../../contracts/posters';
 import type { PackPart } from '../pack/PackPart';
+import { drawAnchoragePoster } from './posters/anchorage';
+import { drawLakePoster } from './posters/lake';
 import { drawStationPoster } from './posters/station';
 import { renderPoster } from './renderImage';
 
 export async function buildPosters(): Promise<PackPart> {
-  const image = await renderPoster(drawStationPoster());
   return {
     content: {},
     files: {
-      [POSTER_PATHS.lake]: image,
-      [POSTER_PATHS.station]: image,
-      [POSTER_PATHS.anchorage]: image,
+      [POSTER_PATHS.lake]: await renderPoster(drawLakePoster()),
+      [POSTER_PATHS.station]: await renderPoster(drawStationPoster()),
+      [POSTER_PATHS.anchorage]: await renderPoster(drawAnchoragePoster()),
     },
   };
 }

@@ -1,5 +1,5 @@
 import { drawArch, drawCross } from '../parts/buildings';
-import { composeScene, drawNearRidge, drawSun, drawWater } from '../parts/landscape';
+import { composeScene, drawCloud, drawNearRidge, drawSun, drawWater } from '../parts/landscape';
 import { drawFlowers, drawTrees } from '../parts/vegetation';
 import { drawCircle, drawRect, fillPath, type Markup, repeatShapes, strokePath } from '../svg';
 
@@ -36,6 +36,7 @@ export function drawAstridChapel(): string {
     drawSun(146, 92),
     drawNearRidge('0,236 110,190 250,104 330,66 420,110 480,116 600,196'),
     strokePath('midShade', 2, 'M330 68V44'),
+    drawCloud(440, 70),
     drawWater(244),
     fillPath('meadow', 'M0 300Q200 268 380 278T600 290V400H0Z'),
     drawTrees('456,296 74,306 530,304', 116),

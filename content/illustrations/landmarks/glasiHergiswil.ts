@@ -1,4 +1,4 @@
-import { drawArch } from '../parts/buildings';
+import { drawArch, repeatInGrid } from '../parts/buildings';
 import {
   composeScene,
   drawCloud,
@@ -7,7 +7,7 @@ import {
   drawWater,
 } from '../parts/landscape';
 import { drawPilatusSkyline } from '../parts/skylines';
-import { drawJetty, drawQuay } from '../parts/waterfront';
+import { drawQuay } from '../parts/waterfront';
 import {
   applyTransform,
   drawAt,
@@ -73,7 +73,9 @@ export function drawGlasiHergiswil(): string {
     drawGlassworks(),
     drawQuay(322, 284, 278),
     drawReflection(440, 306, 150, 'sun'),
-    drawJetty(-10, 322, 350),
+    drawRect('farShade', 0, 322, 346, 78),
+    repeatInGrid(7, 3, 50, 20, drawRect('midShade', 8, 342, 28, 4)),
+    drawRect('wall', 0, 322, 352, 9),
     drawGlassblower(),
     drawGlassware(),
   ]);

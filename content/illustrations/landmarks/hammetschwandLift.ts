@@ -13,7 +13,7 @@ import { drawAt, drawRect, fillPath, type Markup, repeatShapes, strokePath } fro
 
 function drawLiftTower(): Markup {
   return [
-    strokePath('dark', 2.4, 'M282 132H336M282 190H318M304 96L350 74'),
+    strokePath('dark', 2.4, 'M282 132H336M282 190H318M304 96L332 74'),
     repeatShapes(10, 0, 18, strokePath('dark', 1.5, 'M280 76l22 18H280l22-18')),
     strokePath('dark', 3, 'M280 70V256M302 70V256'),
     drawRect('accent', 282, 146, 18, 28, 2),
@@ -37,11 +37,12 @@ function drawCliff(): Markup {
       'farShade',
       'M384 70L368 124 388 164 362 222 378 262 350 330H440L452 240 430 186 448 130 436 62ZM500 80L488 150 514 204 496 330H600V110Z',
     ),
-    strokePath('snow', 2.5, 'M344 118l14-5M326 196l22-7M330 222l16-5M456 160l20 5M462 208l24 6'),
+    fillPath('meadow', 'M322 172l44-8 14 6-56 8ZM440 168l52 2 10 10-64-4Z'),
+    drawFirs('346,170 360,168 460,172 478,174 540,170 560,176', 22),
     fillPath('meadow', 'M352 74L362 66 440 58 600 100V122L440 74Z'),
     drawFirs('392,68 416,66 444,66 470,74 498,82 524,88 552,96 582,104', 38),
     fillPath('forest', 'M170 334L240 272 300 262 380 286 470 256 600 240V334Z'),
-    strokePath('wall', 4, 'M262 257H312L384 246 470 232 600 208'),
+    strokePath('wall', 4, 'M262 257H312L384 250 420 238 470 236 600 214'),
     drawFirs('214,304 242,280 340,290 372,294 410,286 448,274 490,272 530,260 572,258', 36),
   ];
 }

@@ -1,31 +1,24 @@
 import {
   drawArch,
   drawClock,
-  drawHouse,
   drawRoof,
   drawTower,
   drawWalls,
   repeatInGrid,
 } from '../parts/buildings';
 import { composeScene, drawFarRidge, drawReflection, drawSun, drawWater } from '../parts/landscape';
-import { drawRigiSkyline } from '../parts/skylines';
 import { drawTrees } from '../parts/vegetation';
 import { drawQuay } from '../parts/waterfront';
-import {
-  drawAt,
-  drawCircle,
-  drawRect,
-  fillPath,
-  type Markup,
-  repeatShapes,
-  strokePath,
-} from '../svg';
+import { drawCircle, drawRect, fillPath, type Markup, repeatShapes, strokePath } from '../svg';
 
 function drawChateau(): Markup {
   const slate = { roof: 'midShade', baseY: 212 } as const;
   return [
     repeatShapes(2, 84, 0, drawRect('accent', 244, 100, 7, 30)),
-    drawHouse({ ...slate, centerX: 290, width: 150, height: 62, roofHeight: 36 }),
+    drawRect('snow', 215, 150, 150, 62),
+    drawRect('wall', 312, 150, 8, 62),
+    drawRoof('midShade', 290, 150, 158, 36, 110),
+    repeatShapes(2, 88, 0, repeatInGrid(2, 2, 16, 29, drawArch('dark', 235, 157, 8, 17))),
     drawRect('accent', 215, 179, 150, 2),
     drawWalls('snow', 268, 122, 44, 90),
     drawRoof('midShade', 290, 122, 52, 54, 14),
@@ -63,7 +56,7 @@ function drawStatue(): Markup {
 export function drawMeggenhornCastle(): string {
   return composeScene([
     drawSun(120, 104),
-    drawAt(300, 10, 1, drawRigiSkyline()),
+    drawFarRidge('330,220 470,122 540,150 600,136'),
     drawFarRidge('0,200 70,176 200,230 340,250'),
     drawWater(),
     fillPath('forest', 'M70 300Q110 214 190 170Q300 130 420 166L600 190V300Z'),
@@ -73,7 +66,7 @@ export function drawMeggenhornCastle(): string {
     fillPath('meadow', 'M130 300Q150 236 196 216H470L600 236V300Z'),
     drawRect('wall', 190, 210, 276, 9),
     Array.from({ length: 13 }, (_, index) =>
-      strokePath('forest', 5, `M${212 + index * 20} 229L${180 + index * 27} 286`),
+      repeatShapes(7, (index * 7 - 32) / 6, 9, drawCircle('forest', 212 + index * 20, 230, 5)),
     ),
     drawQuay(66, 296, 534),
     drawStatue(),

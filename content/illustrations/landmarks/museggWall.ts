@@ -61,7 +61,7 @@ export function drawMuseggWall(): string {
     drawTower({ centerX: 436, baseY: 250, width: 44, height: 98, roofHeight: 32 }),
     drawTower({ centerX: 532, baseY: 260, width: 36, height: 86, roofHeight: 26 }),
     fillPath('meadow', 'M0 258Q300 204 600 258V320H0Z'),
-    drawTrees('62,272 176,262 410,262 500,270', 36, 'midLight'),
+    drawTrees('62,272 176,262 410,262 500,270', 36),
     drawTownHouses(-4, 318, 16),
     drawWater(322),
     drawQuay(0, 316, 600),

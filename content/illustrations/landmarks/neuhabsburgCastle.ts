@@ -1,12 +1,20 @@
 import {
   drawArch,
   drawHouse,
+  drawRoof,
   drawSteppedGable,
   drawTower,
   drawWalls,
   repeatInGrid,
 } from '../parts/buildings';
-import { composeScene, drawFarRidge, drawReflection, drawSun, drawWater } from '../parts/landscape';
+import {
+  composeScene,
+  drawFarRidge,
+  drawNearRidge,
+  drawReflection,
+  drawSun,
+  drawWater,
+} from '../parts/landscape';
 import { drawFirs, drawTrees } from '../parts/vegetation';
 import { drawQuay } from '../parts/waterfront';
 import { drawCircle, drawRect, fillPath, type Markup, repeatShapes, strokePath } from '../svg';
@@ -21,14 +29,9 @@ function drawRuin(): Markup {
 
 function drawCastle(): Markup {
   return [
-    drawHouse({
-      centerX: 296,
-      baseY: 256,
-      width: 160,
-      height: 62,
-      roofHeight: 34,
-      roof: 'midShade',
-    }),
+    drawRect('wall', 260, 194, 116, 62),
+    drawRoof('accent', 310, 194, 140, 36, 100),
+    repeatInGrid(2, 2, 16, 28, drawArch('dark', 279, 202, 8, 17)),
     drawWalls('snow', 226, 116, 46, 140),
     drawWalls('wall', 221, 106, 56, 16),
     repeatShapes(4, 15.3, 0, drawRect('wall', 221, 98, 10, 9)),
@@ -38,7 +41,6 @@ function drawCastle(): Markup {
       width: 15,
       height: 46,
       roofHeight: 34,
-      roof: 'midShade',
     }),
     strokePath('dark', 1.6, 'M238 100V62'),
     fillPath('accent', 'M239 62l24 7-24 7Z'),
@@ -48,7 +50,7 @@ function drawCastle(): Markup {
     drawRect('wall', 370, 194, 8, 62),
     drawCircle('dark', 340, 170, 5),
     repeatInGrid(3, 2, 17, 30, drawArch('dark', 319, 194, 8, 20)),
-    drawTower({ centerX: 386, baseY: 256, width: 20, height: 70, roof: 'midShade' }),
+    drawTower({ centerX: 386, baseY: 256, width: 20, height: 70 }),
   ];
 }
 
@@ -56,6 +58,7 @@ export function drawNeuhabsburgCastle(): string {
   return composeScene([
     drawSun(128, 110),
     drawFarRidge('0,190 70,158 190,214 300,250'),
+    drawNearRidge('120,240 210,96 270,70 420,120 600,150'),
     drawRuin(),
     fillPath('forest', 'M60 290Q130 200 214 124Q300 110 380 146Q500 150 600 200V290Z'),
     drawFirs('168,186 140,216 196,160 320,136 352,146 380,156 524,182 556,192 586,206', 54),

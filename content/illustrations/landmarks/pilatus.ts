@@ -1,5 +1,5 @@
 import { drawSailboat, drawSwissFlag } from '../parts/boats';
-import { drawArch, drawWalls } from '../parts/buildings';
+import { drawArch, drawWalls, repeatInGrid } from '../parts/buildings';
 import {
   composeScene,
   drawCloud,
@@ -37,8 +37,9 @@ function drawRailcar(): Markup {
 
 function drawSummitHotel(): Markup {
   return [
+    drawRect('wall', 260, 122, 58, 6),
     drawWalls('snow', 268, 104, 42, 20),
-    repeatShapes(2, 0, 8, drawRect('dark', 268, 108, 42, 3.5)),
+    repeatInGrid(6, 2, 6.6, 7, drawRect('dark', 270.5, 108, 4, 4)),
     drawRect('accent', 265, 100, 48, 4, 2),
   ];
 }

@@ -39,8 +39,8 @@ function drawCogTrain(): Markup {
     repeatShapes(2, 60, 0, drawCircle('dark', 16, -5, 5)),
   ];
   return applyTransform('translate(140 334) rotate(-17)', [
-    strokePath('wall', 8, 'M-160 5H330'),
-    strokePath('dark', 2.5, 'M-160 0H330'),
+    strokePath('wall', 8, 'M-160 5H290'),
+    strokePath('dark', 2.5, 'M-160 0H290'),
     strokePath('dark', 1.6, 'M130-40l-12-9 12-9m-8 0h16'),
     repeatShapes(2, 96, 0, carriage),
   ]);
@@ -61,11 +61,11 @@ export function drawRigiKulm(): string {
     drawTransmitter(),
     fillPath('meadow', 'M0 346Q130 270 236 196Q300 160 352 170L430 214 600 330V400H0Z'),
     fillPath('forest', 'M352 170L430 214 600 330V400H440L470 320 426 276 420 232Z'),
-    strokePath('midLight', 3, 'M446 252l26 2M474 282l44 4M494 314l60 6'),
+    drawFirs('470,250 500,270 530,290 562,310 590,330', 40),
     drawHouse({ centerX: 290, baseY: 218, width: 84, height: 32, roof: 'midShade' }),
     drawVisitor('accent', 360, 178),
     drawCogTrain(),
-    drawHouse({ centerX: 440, baseY: 256, width: 44, height: 24 }),
+    drawHouse({ centerX: 412, baseY: 262, width: 48, height: 28 }),
     drawFirs('290,396 330,384 372,400 410,380 24,400', 66),
   ]);
 }

@@ -22,16 +22,16 @@ function drawStoneTower(): Markup {
     drawArch('dark', 277, 148, 11, 22),
     drawArch('dark', 274, 214, 17, 30),
     repeatShapes(2, 0, 58, drawRect('dark', 344, 152, 5, 18)),
-    strokePath('dark', 2, 'M298 104V44'),
-    drawSwissFlag(299, 44, 28),
+    strokePath('dark', 2, 'M288 104V36'),
+    drawSwissFlag(289, 36, 28),
   ];
 }
 
 export function drawSchnitzturm(): string {
   return composeScene([
-    drawSun(468, 100),
+    drawSun(484, 84),
     drawAt(0, -34, 1, drawPilatusSkyline()),
-    drawNearRidge('0,250 130,190 250,92 340,86 440,170 600,230'),
+    drawNearRidge('0,250 130,190 230,84 350,62 440,160 600,230'),
     drawWater(),
     drawTownHouses(488, 284, 3),
     drawTrees('416,290 466,290', 92),

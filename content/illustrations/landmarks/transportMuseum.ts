@@ -31,10 +31,10 @@ function drawAirliner(): Markup {
     strokePath('accent', 6, 'M-116-3H112'),
     repeatShapes(20, 10, 0, drawCircle('snow', -104, -3, 1.7)),
     fillPath('dark', 'M-139-5L-130-11H-120V-5ZM-152 4L-146-2V9Z'),
-    fillPath('midShade', 'M-36 7H26L74 50H54ZM112-2H138L160 12H146Z'),
-    repeatShapes(2, 30, 18, [
-      drawRect('snow', -22, 19, 34, 10, 5),
-      drawRect('dark', -23, 20, 5, 8, 2),
+    fillPath('farLight', 'M-36 7H26L74 50H54ZM112-2H138L160 12H146Z'),
+    repeatShapes(2, 32, 16, [
+      drawRect('snow', -32, 15, 38, 10, 5),
+      drawRect('dark', -33, 16, 5, 8, 2),
     ]),
   ]);
 }
@@ -72,12 +72,12 @@ function drawLocomotive(): Markup {
 export function drawTransportMuseum(): string {
   return composeScene([
     drawSun(196, 74),
-    drawNearRidge('0,150 130,104 300,112 420,124 600,166'),
+    drawNearRidge('0,160 130,108 330,100 470,116 600,166'),
     drawCircle('sun', 84, 236, 52),
     fillPath('accent', 'M84 184a52 52 0 0 1 52 52H110Q110 200 84 184Z'),
     drawRect('snow', 16, 232, 402, 62),
     repeatInGrid(16, 2, 25, 26, drawRect('farLight', 19, 239, 21, 21)),
-    strokePath('dark', 4, 'M226 144L216 232M310 160L322 232'),
+    strokePath('dark', 4, 'M226 144L216 232M370 156L380 232'),
     drawRoadSignHall(),
     drawAirliner(),
     drawRect('meadow', 0, 292, 600, 26),

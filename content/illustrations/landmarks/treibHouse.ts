@@ -16,7 +16,7 @@ import { drawAt, drawRect, fillPath, type Markup, repeatShapes, strokePath } fro
 function drawChevronWindow(x: number, y: number): Markup {
   return drawAt(x, y, 1, [
     drawRect('skyBand', 0, 0, 36, 18),
-    repeatInGrid(2, 3, 27, 5.5, strokePath('dark', 2, 'M1 4.5l3.5-3 3.5 3')),
+    repeatInGrid(2, 3, 27, 5.5, strokePath('dark', 1.4, 'M1 4.5l3.5-3 3.5 3')),
     drawRect('dark', 9, 0, 18, 18),
     strokePath('snow', 1.2, 'M18 1V17M10 7H26'),
   ]);
@@ -24,7 +24,7 @@ function drawChevronWindow(x: number, y: number): Markup {
 
 function drawInn(): Markup {
   return [
-    drawRect('dark', 360, 200, 62, 64),
+    drawRect('dark', 360, 200, 56, 64),
     drawWalls('snow', 220, 260, 196, 42),
     repeatShapes(3, 46, 0, drawArch('dark', 234, 272, 26, 30)),
     drawWalls('snow', 352, 84, 14, 34),

@@ -43,7 +43,7 @@ export function drawWagnerMuseum(): string {
     fillPath('wall', 'M280 238H296Q290 258 324 272T352 304H322Q326 286 300 274T280 238Z'),
     drawFlowers(236, 240, 4),
     drawFlowers(308, 240, 8),
-    drawTrees('88,300 520,302', 42, 'midLight'),
+    drawTrees('88,300 520,302', 42),
     drawQuay(20, 300, 568),
     drawReflection(300, 324, 130),
     drawAt(424, 362, 0.9, drawSwan()),

@@ -1,4 +1,3 @@
-import type { Color } from '../palette';
 import { drawAt, drawCircle, fillPath, type Markup, repeatShapes, strokePath } from '../svg';
 import { parsePoints } from './landscape';
 
@@ -12,17 +11,16 @@ function drawPlants(positions: string, height: number, plant: Markup): Markup {
   });
 }
 
-export function drawFirs(positions: string, height: number, color: Color = 'forest'): Markup {
-  const fir = fillPath(color, 'M0-100L14-66H8L21-35H14L28 0H-28L-14-35H-21L-8-66H-14Z');
+export function drawFirs(positions: string, height: number): Markup {
+  const fir = fillPath('forest', 'M0-100L14-66H8L21-35H14L28 0H-28L-14-35H-21L-8-66H-14Z');
   return drawPlants(positions, height, fir);
 }
 
-export function drawTrees(positions: string, height: number, color: Color = 'meadow'): Markup {
-  const crown = 'M-22-22a20 20 0 0 1-7-38a30 33 0 1 1 58 0a20 20 0 0 1-7 38Z';
+export function drawTrees(positions: string, height: number): Markup {
   return drawPlants(positions, height, [
-    fillPath(color, crown),
-    fillPath('forest', 'M6-101a30 33 0 0 1 23 41a20 20 0 0 1-7 38H-8Q22-52 6-101Z'),
-    strokePath('timber', 5, 'M0-2V-36'),
+    fillPath('forest', 'M-20-18a21 21 0 0 1-9-40a29 36 0 1 1 58 0a21 21 0 0 1-9 40Z'),
+    fillPath('meadow', 'M-21-25a16 16 0 0 1-4-31a24 30 0 1 1 45-8a17 17 0 0 1-6 30Q-2-22-21-25Z'),
+    strokePath('timber', 5, 'M0-2V-46M0-28L-11-39'),
   ]);
 }
 

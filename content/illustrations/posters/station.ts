@@ -12,6 +12,6 @@ export function drawStationPoster(): string {
     drawNearRidge('0,186 44,170 120,216 156,208 270,274'),
     drawNearRidge('340,274 450,214 484,220 566,164 600,182'),
     drawWater(),
-    drawAt(300, 324, 1.15, drawPaddleSteamer()),
+    drawAt(300, 322, 1.15, drawPaddleSteamer()),
   ]);
 }

@@ -1,5 +1,5 @@
 import { drawAt, drawCircle, fillPath, type Markup, strokePath } from '../svg';
-import { composeSoundSignal, drawBlasts, LONG, SHORT } from './sounds';
+import { drawBlasts, drawHorn, LONG, SHORT } from './sounds';
 import { composeDayTile, composeNightTile, drawFlashingLight, drawWaves } from './tiles';
 
 function drawPerson(armsPath: string): Markup {
@@ -30,7 +30,12 @@ export const DISTRESS_SIGNALS = {
       drawAt(62, 32, 1.25, drawFlashingLight('redLight', 0, 0, 10)),
       drawWaves(),
     ]),
-  'distress-long-blasts': () => composeSoundSignal([LONG, LONG, LONG, LONG]),
+  'distress-long-blasts': () =>
+    composeDayTile([
+      drawHorn(),
+      drawBlasts([LONG, LONG, LONG], 54),
+      drawBlasts([LONG, LONG, LONG], 73),
+    ]),
   'distress-sos': () =>
     composeDayTile([
       drawBlasts([SHORT, SHORT, SHORT], 20),

@@ -16,6 +16,11 @@ function composeBoard(color: Color, content: Markup): string {
     drawRect('white', 0, 0, 100, 100, 5),
     drawRect(color, 2, 2, 96, 96, 3),
     content,
+    strokePath(
+      'tileBorder',
+      0.8,
+      'M5 .4H95Q99.6 .4 99.6 5V95Q99.6 99.6 95 99.6H5Q.4 99.6 .4 95V5Q.4 .4 5 .4Z',
+    ),
   ]);
 }
 

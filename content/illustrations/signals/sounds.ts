@@ -5,28 +5,30 @@ export const SHORT = 1;
 export const LONG = 4;
 const VERY_SHORT = 0.5;
 
-const MAX_PATTERN_WIDTH = 86;
-const MAX_WIDTH_PER_SECOND = 13;
-const GAP_SECONDS = 0.6;
+const WIDTH_PER_SECOND = 6.5;
+const GAP_WIDTH = 5.5;
 
-/** One bar for each blast, as wide as its duration, centred in the tile. */
+/** One bar for each blast, centred in the tile. All pictures share one time scale. */
 export function drawBlasts(durationsS: number[], y: number): Markup {
-  const totalS = durationsS.reduce((sum, durationS) => sum + durationS + GAP_SECONDS, -GAP_SECONDS);
-  const scale = Math.min(MAX_WIDTH_PER_SECOND, MAX_PATTERN_WIDTH / totalS);
-  let x = 50 - (totalS * scale) / 2;
-  return durationsS.map((durationS) => {
-    const bar = drawRect('dark', x, y, durationS * scale, 13, 2);
-    x += (durationS + GAP_SECONDS) * scale;
+  const widths = durationsS.map((durationS) => durationS * WIDTH_PER_SECOND);
+  const totalWidth = widths.reduce((sum, width) => sum + GAP_WIDTH + width);
+  let x = 50 - totalWidth / 2;
+  return widths.map((width) => {
+    const bar = drawRect('dark', x, y, width, 13, 2);
+    x += width + GAP_WIDTH;
     return bar;
   });
 }
 
-export function composeSoundSignal(durationsS: number[]): string {
-  const horn = [
+export function drawHorn(): Markup {
+  return drawAt(29, 19, 1, [
     fillPath('water', 'M0 9H12Q22 9 28 0V26Q22 17 12 17H0Z'),
     strokePath('water', 2.5, 'M33 7q4 6 0 12M39 3q7 10 0 20'),
-  ];
-  return composeDayTile([drawAt(29, 19, 1, horn), drawBlasts(durationsS, 62)]);
+  ]);
+}
+
+function composeSoundSignal(durationsS: number[]): string {
+  return composeDayTile([drawHorn(), drawBlasts(durationsS, 62)]);
 }
 
 export const SOUND_SIGNALS = {
@@ -37,5 +39,5 @@ export const SOUND_SIGNALS = {
   'sound-two-short': () => composeSoundSignal([SHORT, SHORT]),
   'sound-three-short': () => composeSoundSignal([SHORT, SHORT, SHORT]),
   'sound-four-short': () => composeSoundSignal([SHORT, SHORT, SHORT, SHORT]),
-  'sound-very-short-series': () => composeSoundSignal(Array(8).fill(VERY_SHORT)),
+  'sound-very-short-series': () => composeSoundSignal(Array(10).fill(VERY_SHORT)),
 };

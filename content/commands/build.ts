@@ -1,6 +1,7 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { hashInputs, isBuildCurrent, recordBuild } from '../pack/buildCache';
+import { hashInputs, isBuildCurrent, listLoadedModules, recordBuild } from '../pack/buildCache';
 import { findSources, getExplicitSourceDirectory } from '../pack/sources';
 import { runCommand } from './runCommand';
 
@@ -25,7 +26,8 @@ runCommand(async () => {
   const { buildPackFiles } = await import('../pack/buildPackFiles');
   const { writePack } = await import('../pack/writePack');
   const { url, sizeBytes } = writePack(await buildPackFiles(sources), values.output, Date.now());
-  recordBuild(values.output, inputHash, url);
+  const outputPaths = ['pack.json', url].map((name) => resolve(values.output, name));
+  recordBuild(values.output, inputHash, [...outputPaths, ...listLoadedModules()]);
   console.log(
     `Built the ${packKind} pack ${url} (${(sizeBytes / 1e6).toFixed(1)} MB) in ${values.output}.`,
   );

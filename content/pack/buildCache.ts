@@ -38,7 +38,7 @@ export function hashInputs(sources: SourcePaths | null): string {
 }
 
 /** The builder also imports code from outside `content/`, which only a build reveals. */
-function listLoadedModules(): string[] {
+export function listLoadedModules(): string[] {
   return Object.keys(require.cache).filter((path) => !path.includes(`${sep}node_modules${sep}`));
 }
 
@@ -52,9 +52,8 @@ export function isBuildCurrent(outputDirectory: string, inputHash: string): bool
   return cachedInputHash === inputHash && fileHash === hashFiles(paths);
 }
 
-export function recordBuild(outputDirectory: string, inputHash: string, zipName: string): void {
-  const outputPaths = ['pack.json', zipName].map((name) => resolve(outputDirectory, name));
-  const paths = [...outputPaths, ...listLoadedModules()];
+/** The build stays current until `inputHash` or one of the files at `paths` changes. */
+export function recordBuild(outputDirectory: string, inputHash: string, paths: string[]): void {
   const lines = [inputHash, hashFiles(paths), ...paths];
   writeFileAtomically(join(outputDirectory, CACHE_FILE_NAME), lines.join('\n'));
 }

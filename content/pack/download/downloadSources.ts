@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readOfficialLakes } from '../../lake/readLakes';
@@ -41,9 +41,10 @@ async function downloadAndCheck(paths: SourcePaths, options: DownloadOptions): P
 
 /** Replaces the files in `sourceDirectory` only once the builder can read all three new ones. */
 export async function downloadSources(options: DownloadOptions): Promise<void> {
-  mkdirSync(options.sourceDirectory, { recursive: true });
-  // A rename is atomic only within one file system.
-  const stagingDirectory = mkdtempSync(join(options.sourceDirectory, '.download-'));
+  // A rename is atomic only within one file system. With a fixed name, the next run removes what
+  // an interrupted run has left.
+  const stagingDirectory = join(options.sourceDirectory, '.download');
+  mkdirSync(stagingDirectory, { recursive: true });
   try {
     const stagedPaths = getSourcePaths(stagingDirectory);
     await downloadAndCheck(stagedPaths, options);

@@ -4,12 +4,8 @@ import type { Port } from '../../contracts/port';
 import { composeScene, drawNearRidge, drawWater, SCENE_WIDTH } from './parts/landscape';
 import { drawQuay } from './parts/waterfront';
 import { BACKDROPS } from './ports/backdrops';
-import {
-  BOAT_COLORS,
-  CRANE_MOORINGS,
-  GUEST_JETTY_MOORINGS,
-  HARBOUR_MOORINGS,
-} from './ports/moorings';
+import { drawCraneBerth } from './ports/crane';
+import { BOAT_COLORS, GUEST_JETTY_MOORINGS, HARBOUR_MOORINGS } from './ports/moorings';
 import { GUEST_JETTY_SHORES, HARBOUR_SHORES } from './ports/shores';
 import { drawAt, fillPath, type Markup, mirrorShapes } from './svg';
 
@@ -40,11 +36,11 @@ function pickVariant<Variant>(variants: Variant[], portId: string, aspect: strin
 /** Returns the SVG document of a generic port. It depicts no real layout or approach. */
 export function drawPortScene(port: Pick<Port, 'id' | 'type' | 'facilities'>): string {
   const { shores, moorings } = VARIANTS_BY_TYPE[port.type];
-  const side = pickVariant(SIDES, port.id, 'side');
-  const drawBackdrop = pickVariant(BACKDROPS, port.id, 'backdrop');
+  const side = pickVariant(SIDES, port.id, 'sides');
+  const drawBackdrop = pickVariant(BACKDROPS, port.id, 'background');
   const drawShore = pickVariant(shores, port.id, 'shore');
   const hasCrane = port.facilities.includes('crane');
-  const drawMoorings = pickVariant(hasCrane ? CRANE_MOORINGS : moorings, port.id, 'moorings');
+  const drawMoorings = hasCrane ? drawCraneBerth : pickVariant(moorings, port.id, 'moorings');
   // Ridges and buildings are never mirrored, because their shade must stay on the right.
   const orientShapes = (content: Markup) =>
     side.isMirrored ? mirrorShapes(content, SCENE_WIDTH / 2) : content;

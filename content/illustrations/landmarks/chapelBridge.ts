@@ -68,6 +68,6 @@ export function drawChapelBridge(): string {
     drawWaterTower(),
     drawCoveredBridge(),
     drawReflection(323, 334, 96, 'wall'),
-    drawAt(196, 368, 1, drawSwan()),
+    drawAt(216, 364, 1, drawSwan()),
   ]);
 }

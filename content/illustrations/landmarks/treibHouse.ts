@@ -45,7 +45,7 @@ function drawInn(): Markup {
 
 export function drawTreibHouse(): string {
   return composeScene([
-    drawSun(130, 116),
+    drawSun(104, 96),
     drawAt(-320, 24, 1, drawMythenSkyline()),
     drawNearRidge('170,274 330,110 470,50 600,76'),
     drawWater(),

@@ -46,6 +46,6 @@ export function drawWagnerMuseum(): string {
     drawTrees('88,300 520,302', 42),
     drawQuay(20, 300, 568),
     drawReflection(300, 324, 130),
-    drawAt(424, 362, 0.9, drawSwan()),
+    drawAt(410, 364, 0.9, drawSwan()),
   ]);
 }

@@ -12,7 +12,7 @@ const SHADES = {
 } satisfies Partial<Record<Color, Color>>;
 
 /** A colour that has a darker counterpart for the side away from the light. */
-export type Material = keyof typeof SHADES;
+type Material = keyof typeof SHADES;
 
 interface Building {
   centerX: number;

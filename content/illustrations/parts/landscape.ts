@@ -11,7 +11,7 @@ import {
 
 export const SCENE_WIDTH = 600;
 const SCENE_HEIGHT = 400;
-export const HORIZON_Y = 272;
+const HORIZON_Y = 272;
 
 interface Point {
   x: number;

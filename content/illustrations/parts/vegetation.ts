@@ -19,7 +19,7 @@ export function drawFirs(positions: string, height: number): Markup {
 export function drawTrees(positions: string, height: number): Markup {
   return drawPlants(positions, height, [
     fillPath('forest', 'M-20-18a21 21 0 0 1-9-40a29 36 0 1 1 58 0a21 21 0 0 1-9 40Z'),
-    fillPath('meadow', 'M-21-25a16 16 0 0 1-4-31a24 30 0 1 1 45-8a17 17 0 0 1-6 30Q-2-22-21-25Z'),
+    fillPath('meadow', 'M-22-31a14 14 0 0 1-3-26a22 28 0 1 1 41-9a14 14 0 0 1-8 24Q-4-28-22-31Z'),
     strokePath('timber', 5, 'M0-2V-46M0-28L-11-39'),
   ]);
 }

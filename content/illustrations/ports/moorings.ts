@@ -1,13 +1,12 @@
 import type { Color } from '../palette';
 import { drawMooredYacht, drawMotorboat, drawPaddleSteamer, drawSailboat } from '../parts/boats';
 import { drawSwan, drawVisitor } from '../parts/figures';
-import { drawReflection } from '../parts/landscape';
 import { drawJetty, drawQuay } from '../parts/waterfront';
 import { drawAt, drawRect, fillPath, type Markup, strokePath } from '../svg';
 
 // Moorings are drawn for a shore on the left, and mirrored for one on the right.
 
-interface BoatColors {
+export interface BoatColors {
   hull: Color;
   canvas: Color;
 }
@@ -22,7 +21,7 @@ export const BOAT_COLORS: BoatColors[] = [
 
 function drawPontoon({ hull, canvas }: BoatColors): Markup {
   return [
-    drawJetty(70, 318, 230),
+    drawJetty(-10, 318, 310),
     drawAt(530, 296, 0.6, drawMooredYacht('snow', 'sun')),
     drawAt(396, 338, 1.45, drawMooredYacht(hull, canvas)),
   ];
@@ -71,9 +70,9 @@ function drawDepartingYachts({ canvas }: BoatColors): Markup {
 function drawDinghyBerths({ hull, canvas }: BoatColors): Markup {
   const dinghies = [hull, 'sun', 'snow', 'accent'] as const;
   return [
-    drawAt(440, 292, 0.56, drawPaddleSteamer()),
+    drawAt(466, 294, 0.56, drawPaddleSteamer()),
     drawVisitor(canvas, 330, 322),
-    drawJetty(90, 322, 300),
+    drawJetty(-10, 322, 400),
     dinghies.map((color, index) =>
       drawAt(140 + index * 76, 362, 1, [
         strokePath('snow', 1, 'M-28-13L-36-30'),
@@ -81,26 +80,6 @@ function drawDinghyBerths({ hull, canvas }: BoatColors): Markup {
         strokePath('waterLight', 2.5, 'M-16 6H22'),
       ]),
     ),
-  ];
-}
-
-/** A slewing crane that lifts a boat from the end of a quay. */
-function drawCraneBerth({ hull }: BoatColors): Markup {
-  return [
-    drawAt(130, 316, 0.8, drawMotorboat()),
-    drawQuay(0, 330, 372),
-    drawVisitor('accent', 310, 330),
-    drawAt(344, 330, 1.7, [
-      strokePath('dark', 1.2, 'M-16-82L0-98 58-80M52-78V-58L38-38M52-58L66-38'),
-      drawRect('sun', -4, -100, 8, 100),
-      drawRect('sun', -16, -82, 82, 6),
-      drawRect('dark', -21, -84, 11, 12),
-      drawRect('dark', -8, -5, 16, 5),
-      fillPath('wall', 'M44-38L48-44H60L63-38Z'),
-      fillPath(hull, 'M26-39H80L70-27H30Z'),
-      fillPath('dark', 'M44-27H57L52-17H45Z'),
-    ]),
-    drawReflection(434, 338, 70),
   ];
 }
 
@@ -117,9 +96,9 @@ function drawLandingStage({ hull }: BoatColors): Markup {
 function drawVisitingYacht({ hull, canvas }: BoatColors): Markup {
   return [
     drawVisitor('sun', 262, 304),
-    drawJetty(60, 304, 250),
+    drawJetty(-10, 304, 320),
     drawAt(404, 330, 1.3, drawMooredYacht(hull, canvas)),
-    drawAt(204, 356, 0.9, drawSwan()),
+    drawAt(204, 362, 0.9, drawSwan()),
   ];
 }
 
@@ -132,4 +111,3 @@ export const HARBOUR_MOORINGS = [
   drawDinghyBerths,
 ];
 export const GUEST_JETTY_MOORINGS = [drawLandingStage, drawVisitingYacht];
-export const CRANE_MOORINGS = [drawCraneBerth];

@@ -1,5 +1,5 @@
 import type { Color } from '../palette';
-import { drawCircle, drawRect, fillPath, type Markup, strokePath } from '../svg';
+import { drawAt, drawCircle, drawRect, fillPath, type Markup, strokePath } from '../svg';
 import { composeDayTile, composeNightTile, drawLight, drawWaves } from './tiles';
 
 type ConeDirection = 'up' | 'down';
@@ -45,8 +45,8 @@ function composeCardinalMark(upperCone: ConeDirection, lowerCone: ConeDirection)
 }
 
 export const MARKS = {
-  'buoy-closed-area': () => composeMark([drawSphere(14, 9), drawSphere(86, 9), drawSphere(50, 23)]),
-  'buoy-tow-lane': () => composeMark([drawSphere(26, 20, 'red'), drawSphere(74, 20, 'green')]),
+  'buoy-closed-area': () => composeMark([19, 50, 81].map((x) => drawSphere(x, 12))),
+  'buoy-tow-lane': () => composeMark([drawSphere(26, 22, 'red'), drawSphere(74, 22, 'green')]),
   'buoy-fishing-gear': () =>
     composeMark([
       drawCircle('black', 50, 64, 27),
@@ -71,7 +71,10 @@ export const MARKS = {
     ]),
   'mark-isolated-obstacle': () => composeMark([drawPole(50, 30), drawCone('red', 50, 22, 'down')]),
   'mark-shoal': () =>
-    composeMark([fillPath('meadow', 'M82 90Q88 68 100 62V90Z'), drawLateralMarks()]),
+    composeMark([
+      fillPath('meadow', 'M68 90Q80 58 100 52V90Z'),
+      drawAt(-2, 12, 0.85, drawLateralMarks()),
+    ]),
   'mark-cardinal-north': () => composeCardinalMark('up', 'up'),
   'mark-cardinal-east': () => composeCardinalMark('up', 'down'),
   'mark-cardinal-south': () => composeCardinalMark('down', 'down'),

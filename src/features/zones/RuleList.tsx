@@ -6,7 +6,7 @@ import { AppText } from '../../ui/AppText';
 import { IconTile } from '../../ui/IconTile';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme/metrics';
-import { describeCraft, summarizeAbsenceOfRules } from './describeRule';
+import { describeCraft, isAdvisory, summarizeAbsenceOfRules } from './describeRule';
 import { RuleRow } from './RuleRow';
 import type { Rule } from './rules';
 import { useCraft } from './useCraft';
@@ -18,6 +18,12 @@ export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: b
   return (
     <Section title={t('zones.sheet.forCraft', { craft: describeCraft(craft, t) })}>
       <View style={isExplained ? styles.explainedRules : styles.rules}>
+        {rules.every(isAdvisory) && (
+          <View style={styles.absence}>
+            <IconTile glyph={Info} />
+            <AppText variant="headline">{summarizeAbsenceOfRules(craft, t)}</AppText>
+          </View>
+        )}
         {rules.map((rule) => (
           <RuleRow
             key={'zone' in rule ? rule.zone.id : rule.kind}
@@ -25,12 +31,6 @@ export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: b
             isExplained={isExplained}
           />
         ))}
-        {rules.length === 0 && (
-          <View style={styles.absence}>
-            <IconTile glyph={Info} />
-            <AppText variant="headline">{summarizeAbsenceOfRules(craft, t)}</AppText>
-          </View>
-        )}
       </View>
     </Section>
   );

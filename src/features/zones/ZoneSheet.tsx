@@ -56,14 +56,12 @@ export function ZoneSheet({ position, onClose, onAddPoint }: ZoneSheetProps) {
   return (
     <Sheet title={title} onClose={onClose} maxHeight="62%">
       <RuleList rules={findRules(zones, craft, moment)} isExplained={false} />
-      {zones.length > 0 ? (
+      {zones.length > 0 && (
         <Section title={t('zones.sheet.zoneCount', { count: zones.length })}>
           {sortZones(zones, moment.date).map((zone) => (
             <ZoneCard key={zone.id} zone={zone} lakeDate={moment.date} />
           ))}
         </Section>
-      ) : (
-        <AppText color="textSecondary">{t('zones.sheet.noZones')}</AppText>
       )}
       {addPointButton}
       <AppText variant="caption" color="textSecondary">

@@ -55,3 +55,8 @@ export function describeCraft({ activity, isEngineOff }: Craft, t: TFunction): s
 export function isProhibition({ kind }: Rule): boolean {
   return ['closed', 'no_riding', 'riding_not_started', 'riding_ended'].includes(kind);
 }
+
+/** Tells whether the rule restricts nothing at present. */
+export function isAdvisory({ kind }: Rule): boolean {
+  return kind === 'guide_speed' || kind === 'riding_ends';
+}

@@ -13,7 +13,7 @@ import {
 import { isInSeason } from './season';
 
 /** The position of a port or pier can lie this far ashore, or behind a breakwater. */
-const LANDING_TOLERANCE_M = 100;
+const LANDING_TOLERANCE_M = 120;
 
 export interface LineObstacles {
   crossesLand: boolean;

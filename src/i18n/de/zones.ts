@@ -97,7 +97,6 @@ export const zones: typeof english = {
     forCraft: 'Jetzt, für deine Aktivität: {{craft}}',
     zoneCount_one: '{{count}} Zone hier',
     zoneCount_other: '{{count}} Zonen hier',
-    noZones: 'Hier ist keine Zone erfasst.',
     banned: 'Verboten',
     restricted: 'Eingeschränkt',
     inSeason: 'Gilt jetzt: {{first}} bis {{last}}',

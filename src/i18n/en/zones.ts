@@ -92,7 +92,6 @@ export const zones = {
     forCraft: 'Now, for your activity: {{craft}}',
     zoneCount_one: '{{count}} zone here',
     zoneCount_other: '{{count}} zones here',
-    noZones: 'No zone on record here.',
     banned: 'Banned',
     restricted: 'Restricted',
     inSeason: 'In force now: {{first}} to {{last}}',

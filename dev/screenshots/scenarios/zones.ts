@@ -1,0 +1,78 @@
+import type { LatLon } from '../../../contracts/common';
+import { calculateDestination } from '../../../src/geo/sphere';
+import type { AppPage } from '../../browser/AppPage';
+import { ZONE_POSITIONS } from '../../simulation/zonePositions';
+import type { Scenario } from '../Scenario';
+
+const { harderband, isleten, lucerneBay, northOfShoreZone, openWater, outerShoreZone, rigi } =
+  ZONE_POSITIONS;
+const ZOOM_STEP_COUNT = 3;
+
+/** Zooms in on `position`, so that a tap near the middle of the map lands close to it. */
+async function tapMapAt(app: AppPage, position: LatLon): Promise<void> {
+  await app.waitUntilSettled();
+  await app.simulateLeg({ from: position });
+  for (let step = 0; step < ZOOM_STEP_COUNT; step += 1) {
+    await app.pressButton(app.t('map.zoomIn'));
+  }
+  await app.waitUntilSettled();
+  const map = app.page.getByTestId('map');
+  const { width, height } = (await map.boundingBox())!;
+  await map.click({ position: { x: width / 2, y: height * 0.36 } });
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'zones-open-water',
+    prepareScreen: (app) => app.simulateLeg({ from: openWater, speedKmh: 18, headingDeg: 100 }),
+  },
+  {
+    name: 'zones-advance-warning',
+    prepareScreen: (app) =>
+      app.simulateLeg({ from: northOfShoreZone, speedKmh: 38, headingDeg: 180, durationS: 1 }),
+  },
+  {
+    name: 'zones-speeding',
+    prepareScreen: (app) =>
+      app.simulateLeg({ from: outerShoreZone, speedKmh: 15, headingDeg: 120, durationS: 6 }),
+  },
+  {
+    name: 'zones-closed-area-ahead',
+    prepareScreen: (app) =>
+      app.simulateLeg({
+        from: calculateDestination(harderband, 50, 150),
+        speedKmh: 25,
+        headingDeg: 230,
+      }),
+  },
+  { name: 'zones-closed-area', prepareScreen: (app) => app.simulateLeg({ from: harderband }) },
+  {
+    name: 'zones-on-land',
+    prepareScreen: (app) => app.simulateLeg({ from: rigi, speedKmh: 104 }),
+  },
+  {
+    name: 'zones-rules-here',
+    options: { settings: { activity: 'wakeboard' } },
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: isleten });
+      await app.pressButton(new RegExp(app.t('zones.rulesHere')));
+    },
+  },
+  {
+    name: 'zones-rules-without-fix',
+    prepareScreen: (app) => app.pressButton(new RegExp(app.t('zones.rulesHere'))),
+  },
+  { name: 'zones-sheet-sport-ban', prepareScreen: (app) => tapMapAt(app, lucerneBay) },
+  {
+    name: 'zones-sheet-seasonal',
+    options: { settings: { activity: 'kitesurf' } },
+    prepareScreen: (app) => tapMapAt(app, isleten),
+  },
+  { name: 'zones-sheet-open-water', prepareScreen: (app) => tapMapAt(app, openWater) },
+  { name: 'zones-sheet-land', prepareScreen: (app) => tapMapAt(app, rigi) },
+  {
+    name: 'zones-layers',
+    options: { settings: { activity: 'sail' } },
+    prepareScreen: (app) => app.pressButton(app.t('map.layers')),
+  },
+];

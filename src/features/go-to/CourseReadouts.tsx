@@ -7,6 +7,7 @@ import { useRuntime } from '../../app/useRuntime';
 import { formatDistance } from '../../i18n/formatDistance';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
+import { useMapLayout } from '../map/useMapLayout';
 import { calculateCourse } from './calculateCourse';
 
 function formatDuration(durationMin: number): string {
@@ -16,6 +17,7 @@ function formatDuration(durationMin: number): string {
 
 export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   const { t } = useTranslation();
+  const { isCompact } = useMapLayout();
   const speedMps = useStore(useRuntime().positionTracker, (state) =>
     state.isUnderWay ? state.speedMps : null,
   );
@@ -30,9 +32,9 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
       {readouts.map(({ label, value }) => (
         <AppText
           key={label}
-          variant="readoutSmall"
+          variant={isCompact ? 'badge' : 'readoutSmall'}
           aria-label={`${label} ${value}`}
-          style={styles.value}
+          style={!isCompact && styles.value}
         >
           {value}
         </AppText>
@@ -42,6 +44,6 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
 }
 
 const styles = StyleSheet.create({
-  readouts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
-  value: { fontSize: 24, lineHeight: 30 },
+  readouts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  value: { fontSize: 23, lineHeight: 28 },
 });

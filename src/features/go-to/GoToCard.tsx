@@ -9,48 +9,55 @@ import { IconButton } from '../../ui/IconButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useFloatingStyles } from '../map/useFloatingStyles';
+import { MAX_OVERLAY_FONT_SCALE } from '../map/useMapLayout';
 import { CourseReadouts } from './CourseReadouts';
 import type { Destination } from './goToStore';
 import { LineWarning } from './LineWarning';
 
-function Guidance({ destination }: { destination: Destination }) {
+export function GoToCard({ destination }: { destination: Destination }) {
   const { t } = useTranslation();
+  const floatingStyles = useFloatingStyles();
   const { goToStore, positionTracker } = useRuntime();
   const hasArrived = useStore(goToStore, (state) => state.hasArrived);
   const fix = useStore(positionTracker, (state) => (state.quality === 'good' ? state.fix : null));
-  useAnnouncement(hasArrived ? t('goTo.arrived') : null);
+  const isGuiding = fix !== null && !hasArrived;
+  useAnnouncement(
+    hasArrived ? t('goTo.arrived') : t('goTo.actionWithName', { name: destination.name }),
+  );
+
   return (
-    <View style={[useFloatingStyles().surface, styles.card]}>
+    <View style={[floatingStyles.surface, styles.card]}>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText variant="label" color="primary" numberOfLines={2}>
+          <AppText
+            variant="label"
+            color="primary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+          >
             {destination.name}
           </AppText>
-          {hasArrived ? (
-            <AppText variant="headline" color="successText">
-              {t('goTo.arrived')}
-            </AppText>
-          ) : fix === null ? (
-            <AppText color="textSecondary">{t('goTo.waitingForPosition')}</AppText>
-          ) : (
+          {isGuiding ? (
             <CourseReadouts from={fix} to={destination} />
+          ) : (
+            <AppText
+              variant="bodyStrong"
+              color={hasArrived ? 'successText' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
+            >
+              {t(hasArrived ? 'goTo.arrived' : 'goTo.waitingForPosition')}
+            </AppText>
           )}
         </View>
         <IconButton icon={X} accessibleName={t('goTo.end')} onPress={goToStore.clearDestination} />
       </View>
-      {fix !== null && !hasArrived && <LineWarning from={fix} to={destination} />}
+      {isGuiding && <LineWarning from={fix} to={destination} />}
     </View>
   );
 }
 
-/** The guidance to the destination, over the map. Null without a destination. */
-export function GoToCard() {
-  const destination = useStore(useRuntime().goToStore, (state) => state.destination);
-  return destination && <Guidance destination={destination} />;
-}
-
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch' },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, paddingLeft: SPACING.md, paddingVertical: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1, paddingLeft: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

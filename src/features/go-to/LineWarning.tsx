@@ -12,6 +12,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePack } from '../content-pack/usePack';
+import { MAX_OVERLAY_FONT_SCALE } from '../map/useMapLayout';
 import { useSetting } from '../settings/useSetting';
 import { findLineObstacles } from '../zones/findLineObstacles';
 
@@ -24,27 +25,32 @@ export function LineWarning({ from, to }: { from: LatLon; to: LatLon }) {
   const [activity] = useSetting('activity');
   const { date } = toLakeTime(useRuntime().services.clock.getWallTimeMs(), content.utcOffsets);
   const { crossesLand, closedAreas } = findLineObstacles(content, from, to, date, activity);
-  const names = closedAreas.map(({ name }) => name[language]).join(', ');
-  const warnings = [
-    ...(crossesLand ? [t('goTo.crossesLand')] : []),
-    ...(closedAreas.length > 0 ? [t('goTo.crossesClosedArea', { names })] : []),
-  ];
-  useAnnouncement(warnings.join('. '));
-  return warnings.map((warning) => (
-    <View key={warning} style={styles.warning}>
-      <Icon glyph={TriangleAlert} color="warningText" size={18} />
-      <AppText variant="label" color="warningText">
+  const closedArea = closedAreas[0];
+  let warning = crossesLand ? t('goTo.crossesLand') : null;
+  if (closedArea !== undefined) {
+    warning = crossesLand
+      ? t('goTo.crossesLandAndClosedArea')
+      : t('goTo.crossesClosedArea', { name: closedArea.name[language] });
+  }
+  useAnnouncement(warning);
+  if (warning === null) {
+    return null;
+  }
+  return (
+    <View style={styles.warning}>
+      <Icon glyph={TriangleAlert} color="warningText" size={16} />
+      <AppText variant="caption" color="warningText" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
         {warning}
       </AppText>
     </View>
-  ));
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   warning: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     backgroundColor: colors.warningSurface,

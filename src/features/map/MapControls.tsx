@@ -6,8 +6,7 @@ import { NavigationButton } from '../../ui/NavigationButton';
 import { SosButton } from '../../ui/SosButton';
 import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { useLayout } from '../../ui/useLayout';
-import { GoToCard } from '../go-to/GoToCard';
-import { OfflineBadge } from './OfflineBadge';
+import { MapStatus } from './MapStatus';
 import { CONTROL_INSET, useMapLayout } from './useMapLayout';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -23,14 +22,15 @@ interface MapControlsProps {
 export function MapControls({ toolbar, onZoom }: MapControlsProps) {
   const insets = useSafeAreaInsets();
   const { isLargeText } = useLayout();
-  const { panelPlacement, mapLeft } = useMapLayout();
+  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
+  const isBesidePanel = panelPlacement === 'side';
   const panelHeight = isLargeText ? RESERVED_HEIGHTS.largeTextPanel : RESERVED_HEIGHTS.panel;
   const reservedHeight = panelPlacement === 'bottom' ? panelHeight : RESERVED_HEIGHTS.footer;
   const frameStyle = {
     top: insets.top + SPACING.sm,
     right: insets.right + CONTROL_INSET,
     bottom: insets.bottom,
-    left: mapLeft + CONTROL_INSET,
+    left: (isBesidePanel ? panelLeft + panelWidth : insets.left) + CONTROL_INSET,
   };
 
   return (
@@ -40,8 +40,7 @@ export function MapControls({ toolbar, onZoom }: MapControlsProps) {
           <NavigationButton kind="menu" variant="floating" />
           {toolbar}
         </View>
-        <GoToCard />
-        <OfflineBadge />
+        {!isBesidePanel && <MapStatus />}
       </View>
       <View style={styles.trailingColumn}>
         <SosButton />

@@ -6,6 +6,7 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { SpeedReadouts } from '../speed/SpeedReadouts';
 import { MapBanner } from './MapBanner';
+import { MapStatus } from './MapStatus';
 import { useBanner } from './useBanner';
 import { CONTROL_INSET, useMapLayout } from './useMapLayout';
 
@@ -19,41 +20,29 @@ interface MapPanelProps {
 export function MapPanel({ onShowLake, children }: MapPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { panelPlacement, panelWidth, mapLeft } = useMapLayout();
+  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
   const bannerKind = useBanner();
+  const hasReadouts = bannerKind !== 'permission';
   const bottomInset = Math.max(insets.bottom, CONTROL_INSET);
-  const frameStyle = {
-    bottom: { paddingBottom: bottomInset },
-    floating: {
-      width: panelWidth,
-      marginLeft: insets.left + CONTROL_INSET,
-      marginBottom: bottomInset,
-    },
-    side: {
-      width: mapLeft,
-      paddingTop: insets.top,
-      paddingLeft: insets.left,
-      paddingBottom: bottomInset,
-    },
-  }[panelPlacement];
+  const frameStyle =
+    panelPlacement === 'bottom'
+      ? [styles.attached, { paddingBottom: bottomInset }]
+      : [styles.floating, { width: panelWidth, marginLeft: panelLeft, marginBottom: bottomInset }];
 
   return (
-    <View style={[styles.panel, styles[panelPlacement], frameStyle]}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.scrollArea}
-        contentContainerStyle={styles.content}
-      >
+    <View style={[styles.panel, frameStyle, panelPlacement === 'side' && styles.fullHeight]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fullHeight}>
         {bannerKind !== null && <MapBanner kind={bannerKind} onShowLake={onShowLake} />}
-        {bannerKind !== 'permission' && (
-          <View style={styles.readouts}>
-            <SpeedReadouts />
-          </View>
-        )}
+        <View style={styles.content}>
+          {panelPlacement === 'side' && (
+            <View style={styles.status}>
+              <MapStatus />
+            </View>
+          )}
+          {hasReadouts && <SpeedReadouts />}
+        </View>
       </ScrollView>
-      <View style={[styles.actions, bannerKind === 'permission' && styles.detached]}>
-        {children}
-      </View>
+      <View style={[styles.actions, hasReadouts && styles.belowReadouts]}>{children}</View>
     </View>
   );
 }
@@ -65,22 +54,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  bottom: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  attached: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   floating: {
     paddingBottom: SPACING.lg,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  side: { flexGrow: 1, borderRightWidth: 1, borderColor: colors.divider },
-  scrollArea: { flexGrow: 1, flexShrink: 1 },
-  content: { flexGrow: 1 },
-  readouts: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-  },
-  actions: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  detached: { paddingTop: SPACING.md },
+  fullHeight: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  status: { flexGrow: 1, alignItems: 'flex-start', paddingBottom: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.lg },
+  belowReadouts: { paddingTop: SPACING.xs },
 }));

@@ -16,6 +16,7 @@ import { MapToolbar } from './MapToolbar';
 import { MarkerMap } from './MarkerMap';
 import { PanelActions } from './PanelActions';
 import { PanelFrame } from './PanelFrame';
+import { StatusBarScrim } from './StatusBarScrim';
 import { useCameraController } from './useCameraController';
 
 export default function MapScreen() {
@@ -23,21 +24,17 @@ export default function MapScreen() {
   const runtime = useRuntime();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { lake, ports } = usePack().content;
+  const { ports } = usePack().content;
   const cameraController = useCameraController();
   const [modal, setModal] = useState<MapModal | null>(null);
 
   // The map stays mounted under every other screen.
   useEffect(() => keepScreenAwakeUnderWay(runtime.positionTracker, runtime.services), [runtime]);
 
-  function showLake(): void {
-    cameraController.waitForVessel(lake.bounds);
-  }
-
   function centreMap(): void {
     const position = getLakePosition(runtime);
     if (position === null) {
-      showLake();
+      cameraController.showLake();
     } else {
       cameraController.followVessel(position);
     }
@@ -64,6 +61,7 @@ export default function MapScreen() {
   return (
     <View style={styles.screen}>
       <MarkerMap cameraController={cameraController} onOpenModal={setModal} />
+      <StatusBarScrim />
       <MapControls
         toolbar={<MapToolbar onGoToNearestPort={goToNearestPort} onAddPoint={addPoint} />}
         onZoom={cameraController.changeZoom}
@@ -71,7 +69,7 @@ export default function MapScreen() {
       <PanelFrame
         footer={<MapFooter cameraController={cameraController} />}
         panel={
-          <MapPanel onShowLake={showLake}>
+          <MapPanel onShowLake={cameraController.showLake}>
             <PanelActions
               cameraController={cameraController}
               onOpenLayers={() => setModal({ kind: 'layers' })}

@@ -3,16 +3,13 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
-import { useLayout } from '../../ui/useLayout';
 import { useFloatingStyles } from './useFloatingStyles';
-
-/** A narrower window has room for the icons only. */
-const MIN_LABELLED_WINDOW_WIDTH = 360;
+import { useMapLayout } from './useMapLayout';
 
 interface MapToolbarProps {
   onGoToNearestPort(): void;
@@ -23,8 +20,7 @@ export function MapToolbar({ onGoToNearestPort, onAddPoint }: MapToolbarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const floatingStyles = useFloatingStyles();
-  const { isLargeText } = useLayout();
-  const hasLabels = useWindowDimensions().width >= MIN_LABELLED_WINDOW_WIDTH && !isLargeText;
+  const hasLabels = !useMapLayout().isCompact;
   const tools = [
     { key: 'search', icon: Search, onPress: () => navigation.navigate('Search') },
     { key: 'nearestPort', icon: Sailboat, onPress: onGoToNearestPort },

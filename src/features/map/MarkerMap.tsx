@@ -1,26 +1,22 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
-import type { DrawerRoutes } from '../../app/routes';
+import { useRuntime } from '../../app/useRuntime';
 import { getBoundsCenter } from '../../geo/bounds';
-import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { LakeMap } from '../chart/LakeMap';
 import { usePack } from '../content-pack/usePack';
 import type { CameraController } from './cameraController';
 import type { MapModal } from './MapModals';
 import { resolveMapPress } from './resolveMapPress';
-import { useMapLayout } from './useMapLayout';
+import { useCameraRequests } from './useCameraRequests';
 import { useMapOverlays } from './useMapOverlays';
+import { useMapPadding } from './useMapPadding';
 import { useMarkers } from './useMarkers';
 import { useOpenPlace } from './useOpenPlace';
 
 const INITIAL_ZOOM = 9.5;
-const TOP_ROW_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
-/** Without a banner. A constant, so that a banner or a longer rule never shifts the map. */
-const BOTTOM_PANEL_HEIGHT = 230;
 
 interface MarkerMapProps {
   cameraController: CameraController;
@@ -31,29 +27,14 @@ interface MarkerMapProps {
 export function MarkerMap({ cameraController, onOpenModal }: MarkerMapProps) {
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
-  const focus = useRoute<RouteProp<DrawerRoutes, 'Map'>>().params?.focus;
   const { lake } = usePack().content;
   const [initialCamera] = useState({ center: getBoundsCenter(lake.bounds), zoom: INITIAL_ZOOM });
   const markerWindow = useStore(cameraController, (state) => state.markerWindow);
   const { markers, markerIndex } = useMarkers(markerWindow);
   const overlays = useMapOverlays();
-  const insets = useSafeAreaInsets();
-  const { panelPlacement, mapLeft } = useMapLayout();
-  const padding = useMemo(
-    () => ({
-      top: insets.top + TOP_ROW_HEIGHT,
-      right: insets.right,
-      bottom: insets.bottom + (panelPlacement === 'bottom' ? BOTTOM_PANEL_HEIGHT : 0),
-      left: mapLeft,
-    }),
-    [insets, panelPlacement, mapLeft],
-  );
-
-  const showFocus = useEffectEvent((center: LatLon) =>
-    cameraController.showPosition({ center, zoom: markerIndex.getFocusZoom(center) }),
-  );
-  // Each request is a new object, so the same position can be shown twice.
-  useEffect(() => focus && showFocus(focus), [focus]);
+  const destination = useStore(useRuntime().goToStore, (state) => state.destination);
+  const padding = useMapPadding(destination !== null);
+  useCameraRequests(cameraController, markerIndex, destination);
 
   function handlePress(position: LatLon): void {
     const { zoom } = cameraController.getState().region ?? initialCamera;

@@ -12,7 +12,7 @@ const CONTROLS_HEIGHT = 3 * TOUCH_TARGET + 3 * SPACING.sm;
 export function PanelFrame({ footer, panel }: { footer: ReactNode; panel: ReactNode }) {
   const insets = useSafeAreaInsets();
   const { panelPlacement } = useMapLayout();
-  const top = panelPlacement === 'side' ? 0 : insets.top + CONTROLS_HEIGHT;
+  const top = insets.top + (panelPlacement === 'side' ? SPACING.sm : CONTROLS_HEIGHT);
   if (panelPlacement === 'bottom') {
     return (
       <View style={[styles.frame, styles.column, { top }]}>

@@ -36,14 +36,14 @@ export interface CameraController extends ReadableStore<CameraState> {
   /** Null if there is no vessel to follow. */
   handleVesselChange(position: LatLon | null): void;
   followVessel(position: LatLon): void;
-  /** Shows `bounds` until there is a vessel to follow. */
-  waitForVessel(bounds: Bounds): void;
+  /** Shows the whole lake until there is a vessel to follow. */
+  showLake(): void;
   showPosition(target: CameraPosition): void;
   showBounds(bounds: Bounds): void;
   changeZoom(zoomDelta: number): void;
 }
 
-export function createCameraController(): CameraController {
+export function createCameraController(lakeBounds: Bounds): CameraController {
   const store = createStore<CameraState>(() => ({
     region: null,
     markerWindow: null,
@@ -81,10 +81,13 @@ export function createCameraController(): CameraController {
     moveTo({ center: { lat, lon }, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
   }
 
+  const showLake = () => fitBounds(lakeBounds, 'waiting');
+  showLake();
+
   return {
     ...store,
     followVessel,
-    waitForVessel: (bounds) => fitBounds(bounds, 'waiting'),
+    showLake,
     showBounds: (bounds) => fitBounds(bounds, 'off'),
     setCamera(nextCamera) {
       camera = nextCamera;

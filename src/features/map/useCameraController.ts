@@ -4,12 +4,15 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
 import { useReducedMotion } from '../../ui/useReducedMotion';
+import { usePack } from '../content-pack/usePack';
 import { type CameraController, createCameraController } from './cameraController';
-import { startCameraUpdates } from './startCameraUpdates';
+import { getLakePosition } from './getLakePosition';
 
+/** Returns a controller that shows the whole lake until there is a vessel on it to follow. */
 export function useCameraController(): CameraController {
   const runtime = useRuntime();
-  const [controller] = useState(createCameraController);
+  const { lake } = usePack().content;
+  const [controller] = useState(() => createCameraController(lake.bounds));
   const isFocused = useIsFocused();
   const isForeground = useStore(runtime.services.appLifecycle, (state) => state.isForeground);
   const isVisible = isFocused && isForeground;
@@ -19,6 +22,15 @@ export function useCameraController(): CameraController {
     () => controller.setDisplay({ isVisible, isMotionReduced }),
     [controller, isVisible, isMotionReduced],
   );
-  useEffect(() => startCameraUpdates(runtime, controller), [runtime, controller]);
+  useEffect(() => {
+    function followFix(): void {
+      // A poor fix can lie kilometres off.
+      if (runtime.positionTracker.getState().quality === 'good') {
+        controller.handleVesselChange(getLakePosition(runtime));
+      }
+    }
+    followFix();
+    return runtime.positionTracker.subscribe(followFix);
+  }, [runtime, controller]);
   return controller;
 }

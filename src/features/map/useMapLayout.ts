@@ -6,26 +6,31 @@ import { useLayout } from '../../ui/useLayout';
 
 export const CONTROL_INSET = SPACING.md;
 
+/** Text over the map follows the system's size only this far, so that the map stays visible. */
+export const MAX_OVERLAY_FONT_SCALE = 1.3;
+
 /** Wide enough for the tablet's larger speed readout. */
 const FLOATING_PANEL_WIDTH = 440;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
 
 interface MapLayout {
   panelPlacement: 'bottom' | 'floating' | 'side';
-  /** Without the safe area. */
+  panelLeft: number;
   panelWidth: number;
-  /** The distance from the left edge of the screen to the uncovered map. */
-  mapLeft: number;
+  /** The controls over the map have no room for their full size. */
+  isCompact: boolean;
 }
 
 export function useMapLayout(): MapLayout {
-  const { isTablet, hasSidePanel, sidePanelWidth } = useLayout();
+  const { isTablet, isLargeText, hasSidePanel, sidePanelWidth } = useLayout();
   const { width } = useWindowDimensions();
-  const { left } = useSafeAreaInsets();
+  const panelLeft = Math.max(useSafeAreaInsets().left, CONTROL_INSET);
+  const isCompact = width < MIN_REGULAR_WINDOW_WIDTH || (isLargeText && !isTablet);
   if (isTablet) {
-    return { panelPlacement: 'floating', panelWidth: FLOATING_PANEL_WIDTH, mapLeft: left };
+    return { panelPlacement: 'floating', panelLeft, panelWidth: FLOATING_PANEL_WIDTH, isCompact };
   }
   if (hasSidePanel) {
-    return { panelPlacement: 'side', panelWidth: sidePanelWidth, mapLeft: left + sidePanelWidth };
+    return { panelPlacement: 'side', panelLeft, panelWidth: sidePanelWidth, isCompact };
   }
-  return { panelPlacement: 'bottom', panelWidth: width, mapLeft: left };
+  return { panelPlacement: 'bottom', panelLeft: 0, panelWidth: width, isCompact };
 }

@@ -10,7 +10,8 @@ export const goTo: typeof english = {
   arrived: 'Du bist am Ziel',
   waitingForPosition: 'Warten auf deinen Standort',
   crossesLand: 'Luftlinie führt über Land',
-  crossesClosedArea: 'Führt durch eine Sperrzone: {{names}}',
+  crossesClosedArea: 'Quert eine Sperrzone: {{name}}',
+  crossesLandAndClosedArea: 'Quert Land und eine Sperrzone',
   positionUnknown: {
     title: 'Kein Standort auf dem See',
     message: 'Der nächste Hafen lässt sich finden, sobald dich die Karte am See zeigt.',

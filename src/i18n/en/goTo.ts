@@ -8,7 +8,8 @@ export const goTo = {
   arrived: 'You have arrived',
   waitingForPosition: 'Waiting for your position',
   crossesLand: 'Straight line crosses land',
-  crossesClosedArea: 'Crosses a closed area: {{names}}',
+  crossesClosedArea: 'Crosses a closed area: {{name}}',
+  crossesLandAndClosedArea: 'Crosses land and a closed area',
   positionUnknown: {
     title: 'No position on the lake',
     message: 'The nearest port can be found once the map shows you at the lake.',

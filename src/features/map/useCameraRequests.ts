@@ -1,0 +1,52 @@
+import { type RouteProp, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { LatLon } from '../../../contracts/common';
+import type { DrawerRoutes } from '../../app/routes';
+import { useRuntime } from '../../app/useRuntime';
+import { calculateDistanceM } from '../../geo/sphere';
+import type { CameraController } from './cameraController';
+import { getLakePosition } from './getLakePosition';
+import type { MarkerIndex } from './markerIndex';
+import { calculateBounds } from './viewport';
+
+const MIN_LINE_MARGIN_M = 150;
+const LINE_MARGIN_RATIO = 0.15;
+
+/** Shows the route's `focus`, and the line to each new `destination`. */
+export function useCameraRequests(
+  controller: CameraController,
+  markerIndex: MarkerIndex,
+  destination: LatLon | null,
+): void {
+  const runtime = useRuntime();
+  const focus = useRoute<RouteProp<DrawerRoutes, 'Map'>>().params?.focus;
+
+  function showPlace({ lat, lon }: LatLon): void {
+    const center = { lat, lon };
+    controller.showPosition({ center, zoom: markerIndex.getFocusZoom(center) });
+  }
+
+  const handleFocus = useEffectEvent(showPlace);
+  const handleDestination = useEffectEvent((to: LatLon) => {
+    const from = getLakePosition(runtime);
+    if (from === null) {
+      showPlace(to);
+    } else {
+      const marginM = MIN_LINE_MARGIN_M + calculateDistanceM(from, to) * LINE_MARGIN_RATIO;
+      controller.showBounds(calculateBounds([from, to], marginM));
+    }
+  });
+
+  // Each request is a new object, so the same position can be shown twice.
+  useEffect(() => {
+    if (focus !== undefined) {
+      handleFocus(focus);
+    }
+  }, [focus]);
+  useEffect(() => {
+    if (destination !== null) {
+      handleDestination(destination);
+    }
+  }, [destination]);
+}

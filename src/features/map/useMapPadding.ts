@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapContentProps } from '../../services/MapView';
+import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { useLayout } from '../../ui/useLayout';
+import { useMapLayout } from './useMapLayout';
+
+const TOP_ROW_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
+const GO_TO_CARD_HEIGHT = 80;
+/** Constants without a banner, so that neither a banner nor a longer rule shifts the map. */
+const BOTTOM_PANEL_HEIGHTS = { regular: 240, largeText: 360 };
+
+/** Returns the edges of the map that the controls and the panel cover. */
+export function useMapPadding(hasDestination: boolean): MapContentProps['padding'] {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { isLargeText } = useLayout();
+  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
+  const isBottomPanel = panelPlacement === 'bottom';
+  const cardHeight = hasDestination && isBottomPanel ? GO_TO_CARD_HEIGHT : 0;
+  const panelHeight = BOTTOM_PANEL_HEIGHTS[isLargeText ? 'largeText' : 'regular'];
+
+  const top = insets.top + TOP_ROW_HEIGHT + cardHeight;
+  const right = insets.right;
+  // A small phone with large text must keep an area into which the camera can fit bounds.
+  const bottom = Math.min(insets.bottom + (isBottomPanel ? panelHeight : 0), height / 2);
+  const left = width > height ? panelLeft + panelWidth : insets.left;
+  return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+}

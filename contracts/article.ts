@@ -10,7 +10,6 @@ export type InfoSection = (typeof INFO_SECTIONS)[number];
 export const VISITING_BOATS_ARTICLE_ID = 'visiting-boats';
 
 export const signalSchema = z.object({
-  id: idSchema,
   name: localizedTextSchema,
   meaning: localizedTextSchema,
   /** The number in the annex of the Inland Navigation Ordinance, such as `A.8`. */

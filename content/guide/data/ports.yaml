@@ -138,8 +138,8 @@ sisikon:
   website: https://www.bhs.swiss/
   unconfirmedFields: [guestBerths, hasGuestBerths]
   note:
-    en: "The number of moorings is from 2022. Unconfirmed: the crane lifts 10 t."
-    de: "Die Zahl der Liegeplätze stammt von 2022. Unbestätigt: Der Kran hebt 10 t."
+    en: 'The number of moorings is from 2022. Unconfirmed: the crane lifts 10 t.'
+    de: 'Die Zahl der Liegeplätze stammt von 2022. Unbestätigt: Der Kran hebt 10 t.'
   sources: [luzerner-zeitung-2022, harbour-listing, openstreetmap]
 
 fluelen:
@@ -372,8 +372,8 @@ hostatt:
   website: https://www.bootshafenkehrsiten.ch/
   unconfirmedFields: [mooringCount, guestBerths, hasGuestBerths]
   note:
-    en: "Unconfirmed: the harbour takes boats with a beam of up to 4 m."
-    de: "Unbestätigt: Der Hafen nimmt Boote bis 4 m Breite auf."
+    en: 'Unconfirmed: the harbour takes boats with a beam of up to 4 m.'
+    de: 'Unbestätigt: Der Hafen nimmt Boote bis 4 m Breite auf.'
   sources: [bootshafen-kehrsiten, harbour-listing, openstreetmap]
 
 schifflaendi-brunnen:

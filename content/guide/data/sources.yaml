@@ -241,13 +241,13 @@ umwelt-species:
 # Positions
 openstreetmap:
   name:
-    en: "Position: © OpenStreetMap contributors (ODbL)"
-    de: "Position: © OpenStreetMap-Mitwirkende (ODbL)"
+    en: 'Position: © OpenStreetMap contributors (ODbL)'
+    de: 'Position: © OpenStreetMap-Mitwirkende (ODbL)'
   date: '2026-02'
   dateKind: version
   url: https://www.openstreetmap.org/copyright
 swissnames:
-  name: "Position: swisstopo, swissNAMES3D"
+  name: 'Position: swisstopo, swissNAMES3D'
   date: '2020'
   dateKind: version
 
@@ -447,6 +447,11 @@ isyours:
   name: Switzerland Is Yours
   date: '2027-01'
   dateKind: consulted
+  isSecondary: true
+hotel-revue-2016:
+  name: htr hotel revue
+  date: '2016-02'
+  dateKind: published
   isSecondary: true
 sda-2004:
   name:

@@ -6,7 +6,7 @@ const SIGNAL_SIZE = { width: 288, height: 288 };
 
 type Size = typeof FULL_SIZE;
 
-export interface RenderedImage {
+interface RenderedImage {
   /** File extension of both images, without the dot. */
   extension: 'png' | 'jpg';
   full: Uint8Array;

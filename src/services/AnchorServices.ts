@@ -23,12 +23,17 @@ export interface BackgroundService {
 /** `alarm` and `watchdog` use the alarm sound. `battery` and `volume` use the default sound. */
 export type NotificationKind = 'alarm' | 'watchdog' | 'battery' | 'volume';
 
+export interface AnchorNotification extends NotificationText {
+  /** The name under which Android's settings list notifications of this kind. */
+  channelName: string;
+}
+
 /** There is at most one notification of each kind. Calls apply in call order. */
 export interface AnchorNotifier {
-  showNotification(kind: NotificationKind, text: NotificationText): Promise<void>;
+  showNotification(kind: NotificationKind, notification: AnchorNotification): Promise<void>;
   dismissNotification(kind: NotificationKind): Promise<void>;
   /** Has the system show `watchdog` after `delayMs`. It replaces the previous schedule. */
-  scheduleWatchdog(text: NotificationText, delayMs: number): Promise<void>;
+  scheduleWatchdog(notification: AnchorNotification, delayMs: number): Promise<void>;
   cancelWatchdog(): Promise<void>;
 }
 

@@ -36,7 +36,7 @@ export const anchor: typeof english = {
     noFix: 'Warten auf GPS. Zum Aktivieren braucht es eine Position der letzten 10 Sekunden.',
     poorFix: 'GPS ist zum Aktivieren zu ungenau. Gib dem Gerät freie Sicht zum Himmel.',
   },
-  useMyPosition: 'Meine Position verwenden',
+  useMyPosition: 'Meine Position',
   stop: {
     hold: 'Stopp: halten',
     keepHolding: 'Weiter halten',
@@ -197,6 +197,8 @@ export const anchor: typeof english = {
     acknowledge: 'Verstanden',
   },
   notification: {
+    alarmChannel: 'Ankeralarm',
+    warningChannel: 'Warnungen der Ankerwache',
     service: {
       title: 'Ankerwache ist aktiv',
       body: 'Deine Position wird auch bei ausgeschaltetem Bildschirm überwacht.',

@@ -186,6 +186,8 @@ export const anchor = {
     acknowledge: 'Understood',
   },
   notification: {
+    alarmChannel: 'Anchor alarm',
+    warningChannel: 'Anchor watch warnings',
     service: {
       title: 'Anchor watch is armed',
       body: 'Watching your position with the screen off.',

@@ -28,6 +28,7 @@ export function connectAlarmOutput(context: WatchContext): Unsubscribe {
       dismissNotification(context, 'alarm');
     } else {
       showNotification(context, 'alarm', {
+        channelName: i18n.t('anchor.notification.alarmChannel'),
         title: i18n.t(`anchor.alarm.${alarmReason}.title`),
         body: i18n.t(`anchor.alarm.${alarmReason}.advice`),
       });

@@ -26,6 +26,7 @@ export function startDeviceMonitor(context: WatchContext): Unsubscribe {
   function updateWarning(kind: 'battery' | 'volume', isLow: boolean): void {
     if (isLow && !isWarningShown[kind]) {
       showNotification(context, kind, {
+        channelName: i18n.t('anchor.notification.warningChannel'),
         title: i18n.t(`anchor.notification.${kind}.title`),
         body: i18n.t(`anchor.notification.${kind}.body`),
       });

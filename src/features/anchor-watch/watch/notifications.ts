@@ -1,4 +1,4 @@
-import type { NotificationKind, NotificationText } from '../../../services/AnchorServices';
+import type { AnchorNotification, NotificationKind } from '../../../services/AnchorServices';
 import type { WatchContext } from './WatchContext';
 
 // No caller waits for a notification, and none stops because one fails.
@@ -10,9 +10,9 @@ function reportFailure({ services }: WatchContext, operation: Promise<void>): vo
 export function showNotification(
   context: WatchContext,
   kind: NotificationKind,
-  text: NotificationText,
+  notification: AnchorNotification,
 ): void {
-  reportFailure(context, context.services.anchor.notifier.showNotification(kind, text));
+  reportFailure(context, context.services.anchor.notifier.showNotification(kind, notification));
 }
 
 export function dismissNotification(context: WatchContext, kind: NotificationKind): void {

@@ -32,11 +32,12 @@ export function startWatchdog(
 
   function postponeWatchdog(): void {
     schedule = { createdAtMs: clock.getMonotonicTimeMs(), clockOffsetMs: getClockOffsetMs() };
-    const text = {
+    const notification = {
+      channelName: i18n.t('anchor.notification.alarmChannel'),
       title: i18n.t('anchor.notification.watchdog.title'),
       body: i18n.t('anchor.notification.watchdog.body'),
     };
-    anchor.notifier.scheduleWatchdog(text, WATCHDOG_DELAY_MS).then(
+    anchor.notifier.scheduleWatchdog(notification, WATCHDOG_DELAY_MS).then(
       () => setFailing(false),
       () => setFailing(true),
     );

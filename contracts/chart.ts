@@ -33,7 +33,8 @@ export type ChartFeatureKind =
   | 'nature'
   | 'water_protection'
   | 'sport_ban'
-  // labels.geojson, which also has a label of each zone kind above
+  | 'sport_ban_boundary'
+  // labels.geojson, whose zone labels have the kind of their zone
   | 'town'
   | 'basin'
   | 'peak'

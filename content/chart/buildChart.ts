@@ -56,7 +56,7 @@ export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> 
         createFeature('lake', lake.shoreline),
         createFeature('beyond_inner_zone', waterBeyond.innerZone),
         createFeature('open_water', toMultiPolygon(openWater)),
-        ...createZoneAreas(zones),
+        ...createZoneAreas(zones, lake.shoreline),
       ]),
       [CHART_PATHS.labels]: encodeFeatures([
         ...placeLabels,

@@ -13,7 +13,7 @@ const PALETTES = {
 
 /** A unit vector to the light: from the north-west, 45° high, as on Swiss maps. */
 const LIGHT = { east: -0.5, south: -0.5, up: Math.SQRT1_2 };
-const SHADOW_STRENGTH = 0.72;
+const SHADOW_STRENGTH = 0.85;
 const LIGHT_STRENGTH = 2.6;
 /** The GPU magnifies bilinearly, which shows the grid. Resampling first hides it. */
 const UPSCALING_FACTOR = 1.5;
@@ -54,7 +54,7 @@ export function renderRelief(
       const slopeTint = illumination < 0 ? shadow : light;
       const strength = illumination < 0 ? -SHADOW_STRENGTH : LIGHT_STRENGTH;
       const slopeFraction = Math.min(illumination * strength, 1);
-      const forestFraction = smoothStep(450, 950, elevationsM[index]!);
+      const forestFraction = smoothStep(430, 800, elevationsM[index]!);
       const rockFraction = smoothStep(1_300, 2_100, elevationsM[index]!);
       const fade = calculateEdgeFade(terrain, x, y);
       for (let channel = 0; channel < 3; channel++) {

@@ -15,7 +15,7 @@ import { createLabel } from './features';
 
 /** Half the width of the outer zone. */
 const DISTANCE_FROM_OPEN_WATER_M = 75;
-const SIGN_SPACING_M = 375;
+const SIGN_SPACING_M = 280;
 /** Each zoom doubles the number of signs, which keeps their spacing on the screen. */
 const MIN_ZOOM_CYCLE = [11, 15, 14, 15, 13, 15, 14, 15, 12, 15, 14, 15, 13, 15, 14, 15];
 

@@ -5,6 +5,7 @@ import {
   BADGE_ICON_RATIO,
   BADGE_STYLES,
   type BadgeName,
+  getSignColors,
   VESSEL_SHAPES,
   VESSEL_SYMBOL_SIZE,
 } from '../../src/features/chart/symbolStyles';
@@ -81,8 +82,6 @@ function drawVessels(colors: Colors): SpriteSymbol[] {
 
 export function drawSymbols(themeName: ThemeName): SpriteSymbol[] {
   const colors = THEME_COLORS[themeName];
-  // A real sign is white in the Dark theme too.
-  const signFill = THEME_COLORS[themeName === 'night' ? 'night' : 'day'].surface;
   return [
     ...(Object.keys(BADGE_STYLES) as BadgeName[]).map((name) => drawBadge(name, colors)),
     ...AREA_TYPES.map((type) => drawPattern(type, colors)),
@@ -93,7 +92,7 @@ export function drawSymbols(themeName: ThemeName): SpriteSymbol[] {
       name: 'speed-sign',
       width: 24,
       height: 24,
-      svg: `<rect x="1.5" y="1.5" width="21" height="21" rx="2.5" fill="${signFill}"
+      svg: `<rect x="1.5" y="1.5" width="21" height="21" rx="2.5" fill="${getSignColors(themeName).surface}"
         stroke="${colors.danger}" stroke-width="2.5"/>`,
     },
     {

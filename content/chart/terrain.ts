@@ -8,7 +8,7 @@ import { unprojectFromMercator } from '../../src/geo/mercator';
 /** The window of the zoom 12 elevation tiles that `terrain.png` holds, in global pixels. */
 const ORIGIN = { x: 548_251, y: 368_310 };
 const WORLD_SIZE_PX = 256 * 2 ** 12;
-const FADE_WIDTH_PX = 110;
+const FADE_WIDTH_PX = 170;
 
 /** At the lake's latitude. */
 export const CELL_SIZE_M = 26.1;

@@ -1,8 +1,10 @@
-import type { Feature } from 'geojson';
+import { Clipper64, ClipType, FillRule, type Paths64 } from 'clipper2-ts';
+import type { Feature, MultiLineString } from 'geojson';
 
 import { getSportsKey, SPORT_SELECTIONS } from '../../contracts/chart';
 import type { MultiPolygon } from '../../contracts/geometry';
 import type { Sport, Zone } from '../../contracts/zone';
+import { getRingVertex, toCoordinate } from '../lake/plane';
 import {
   offsetRegion,
   type Region,
@@ -29,15 +31,32 @@ export function selectBans(zones: Zone[], sports: readonly Sport[]): Zone[] {
 
 /** Returns the water without a speed limit: beyond the outer zone, and outside the bays. */
 export function calculateOpenWater(beyondOuterZone: MultiPolygon, zones: Zone[]): Region {
-  const speedZones = zones.filter((zone) => zone.type === 'shore_speed');
-  return subtractRegion(toRegion(beyondOuterZone), mergeZones(speedZones));
+  const limitedWater = zones
+    .filter((zone) => zone.type === 'shore_speed')
+    .flatMap((zone) => toRegion(zone.polygon));
+  return subtractRegion(offsetRegion(toRegion(beyondOuterZone), -SEAM_WIDTH_M), limitedWater);
+}
+
+/** Returns the parts of the outline of `region` that cross water, which leaves the shoreline clear. */
+function clipOutline(region: Region, water: Region): MultiLineString {
+  const clipper = new Clipper64();
+  clipper.addOpenSubject(region.map((ring) => [...ring, getRingVertex(ring, 0)]));
+  clipper.addClip(water);
+  const lines: Paths64 = [];
+  clipper.execute(ClipType.Intersection, FillRule.NonZero, [], lines);
+  return { type: 'MultiLineString', coordinates: lines.map((line) => line.map(toCoordinate)) };
 }
 
 /** Sport bans overlap, so each selection is merged into one area with one outline. */
-export function createZoneAreas(zones: Zone[]): Feature[] {
-  const sportBans = Object.values(SPORT_SELECTIONS).map((sports) => {
-    const geometry = toMultiPolygon(mergeZones(selectBans(zones, sports)));
-    return createFeature('sport_ban', geometry, { sports: getSportsKey(sports) });
+export function createZoneAreas(zones: Zone[], shoreline: MultiPolygon): Feature[] {
+  const water = toRegion(shoreline);
+  const sportBans = Object.values(SPORT_SELECTIONS).flatMap((sports) => {
+    const region = mergeZones(selectBans(zones, sports));
+    const properties = { sports: getSportsKey(sports) };
+    return [
+      createFeature('sport_ban', toMultiPolygon(region), properties),
+      createFeature('sport_ban_boundary', clipOutline(region, water), properties),
+    ];
   });
   const otherAreas = zones.flatMap(({ type, polygon }) =>
     type === 'shore_speed' || type === 'sport_ban' ? [] : [createFeature(type, polygon)],

@@ -16,7 +16,7 @@ function updateLayer(map: MapLibreMap, { id, filter, layout = {} }: ChartLayer):
   }
 }
 
-export function WebSource({ id, data, layers }: ChartSource) {
+export function WebSource({ id, data, tolerance, layers }: ChartSource) {
   const map = use(WebMapContext);
 
   useEffect(() => {
@@ -24,9 +24,9 @@ export function WebSource({ id, data, layers }: ChartSource) {
     if (source) {
       void source.setData(data);
     } else {
-      map?.addSource(id, { type: 'geojson', data });
+      map?.addSource(id, { type: 'geojson', data, ...(tolerance !== undefined && { tolerance }) });
     }
-  }, [map, id, data]);
+  }, [map, id, data, tolerance]);
 
   useEffect(() => {
     for (const layer of layers) {

@@ -26,7 +26,7 @@ function OverlaySource({ Source, overlays, themeName }: OverlaySourceProps) {
   const state = useStore(overlays);
   const features = useMemo(() => createOverlayFeatures(state), [state]);
   const layers = useMemo(() => createOverlayLayers(themeName), [themeName]);
-  return <Source id="overlays" data={features} layers={layers} />;
+  return <Source id="overlays" data={features} tolerance={0} layers={layers} />;
 }
 
 type ChartSourcesProps = SourceRenderer & Pick<MapViewProps, 'appearance' | 'markers' | 'overlays'>;

@@ -1,5 +1,5 @@
 import type { MarkerIcon } from '../../services/MapView';
-import type { ColorName } from '../../ui/theme/colors';
+import { type ColorName, type Colors, THEME_COLORS, type ThemeName } from '../../ui/theme/colors';
 
 export type BadgeName = MarkerIcon | 'overboard' | 'anchor' | 'nature' | 'water_protection';
 
@@ -37,6 +37,11 @@ export const BADGE_STYLES: Record<BadgeName, BadgeStyle> = {
   nature: createOutlinedStyle(22, 'zoneNature'),
   water_protection: createOutlinedStyle(22, 'zoneWaterProtection'),
 };
+
+/** A speed sign is black on white in the Dark theme too, like the real one. */
+export function getSignColors(themeName: ThemeName): Colors {
+  return THEME_COLORS[themeName === 'night' ? 'night' : 'day'];
+}
 
 export type VesselSymbol = `vessel-${'arrow' | 'dot'}${'' | '-hollow'}`;
 

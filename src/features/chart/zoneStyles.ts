@@ -14,7 +14,10 @@ export interface LineStyle {
 interface AreaStyle {
   color: ColorName;
   boundary: LineStyle;
-  /** A seamless tile. `path` is SVG path data, stroked with round caps. */
+  /**
+   * A seamless tile. `path` is SVG path data, stroked with round caps. The engines magnify a
+   * pattern up to twofold between whole zooms.
+   */
   pattern: { width: number; height: number; path: string; strokeWidth: number; opacity: number };
 }
 
@@ -22,13 +25,7 @@ export const AREA_STYLES: Record<AreaType, AreaStyle> = {
   sport_ban: {
     color: 'zoneSportBan',
     boundary: { width: 1.5 },
-    pattern: {
-      width: 14,
-      height: 14,
-      path: 'M-1 8L8-1M6 15L15 6',
-      strokeWidth: 1.3,
-      opacity: 0.5,
-    },
+    pattern: { width: 10, height: 10, path: 'M-1 6L6-1M4 11L11 4', strokeWidth: 1, opacity: 0.5 },
   },
   water_protection: {
     color: 'zoneWaterProtection',
@@ -64,8 +61,12 @@ export const BUOYS = { spacing: 13, diameter: 4, casingDiameter: 6 };
 /** Returns the flat fill under an area's pattern. */
 export function getAreaTint(type: AreaType, themeName: ThemeName) {
   const colors = THEME_COLORS[themeName];
-  if (type === 'lock') {
-    return { color: colors.buoy, opacity: themeName === 'day' ? 0.55 : 0.16 };
-  }
-  return { color: colors[AREA_STYLES[type].color], opacity: type === 'nature' ? 0.16 : 0.05 };
+  const opacities = {
+    sport_ban: 0,
+    water_protection: 0.05,
+    nature: 0.16,
+    lock: themeName === 'day' ? 0.55 : 0.16,
+  };
+  const color = colors[type === 'lock' ? 'buoy' : AREA_STYLES[type].color];
+  return { color, opacity: opacities[type] };
 }

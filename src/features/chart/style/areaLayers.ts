@@ -1,3 +1,5 @@
+import type { FillLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+
 import type { MapAppearance } from '../../../services/MapView';
 import { THEME_COLORS } from '../../../ui/theme/colors';
 import { AREA_STYLES, type AreaType, BUOYS, getAreaTint } from '../zoneStyles';
@@ -5,7 +7,7 @@ import { type ChartLayer, createLinePaint, getVisibility, interpolateByZoom } fr
 import { matchArea } from './zoneFilter';
 
 /** Below this zoom a closed area is too small for a ring of buoys. */
-const BUOY_MIN_ZOOM = 12.5;
+const BUOY_MIN_ZOOM = 13;
 /** With round caps, a dash this short is a dot. */
 const DOT_LENGTH = 0.01;
 
@@ -20,37 +22,48 @@ function createBuoyLayer(id: string, color: string, width: number, appearance: M
   } satisfies ChartLayer;
 }
 
+function createFill(
+  id: string,
+  type: AreaType,
+  paint: FillLayerSpecification['paint'],
+  appearance: MapAppearance,
+): ChartLayer {
+  const layout = getVisibility(appearance.layerVisibility[type]);
+  return { id: `${type}-${id}`, type: 'fill', filter: matchArea(type, appearance), layout, paint };
+}
+
+/** The backing hides the hatching below, because two patterns on top of each other are illegible. */
+function createTintLayers(type: AreaType, appearance: MapAppearance): ChartLayer[] {
+  const { shoreOuterFill } = THEME_COLORS[appearance.themeName];
+  const tint = getAreaTint(type, appearance.themeName);
+  return [
+    createFill('backing', type, { 'fill-color': shoreOuterFill }, appearance),
+    createFill(
+      'tint',
+      type,
+      { 'fill-color': tint.color, 'fill-opacity': tint.opacity },
+      appearance,
+    ),
+  ];
+}
+
 /** Returns the tint, pattern and boundary of one zone type. */
 export function createAreaLayers(type: AreaType, appearance: MapAppearance): ChartLayer[] {
   const colors = THEME_COLORS[appearance.themeName];
   const { color, boundary } = AREA_STYLES[type];
-  const tint = getAreaTint(type, appearance.themeName);
-  const filter = matchArea(type, appearance);
-  const layout = getVisibility(appearance.layerVisibility[type]);
+  const isSportBan = type === 'sport_ban';
 
   const layers: ChartLayer[] = [
-    {
-      id: `${type}-tint`,
-      type: 'fill',
-      filter,
-      layout,
-      paint: { 'fill-color': tint.color, 'fill-opacity': tint.opacity },
-    },
-    {
-      id: `${type}-pattern`,
-      type: 'fill',
-      filter,
-      layout,
-      paint: { 'fill-pattern': `pattern-${type}` },
-    },
+    ...(isSportBan ? [] : createTintLayers(type, appearance)),
+    createFill('pattern', type, { 'fill-pattern': `pattern-${type}` }, appearance),
     {
       id: `${type}-boundary`,
       type: 'line',
-      filter,
-      layout: { ...layout, 'line-join': 'round' },
+      filter: matchArea(isSportBan ? 'sport_ban_boundary' : type, appearance),
+      layout: { ...getVisibility(appearance.layerVisibility[type]), 'line-join': 'round' },
       paint: {
         ...createLinePaint(colors[color], boundary),
-        'line-width': interpolateByZoom([9, boundary.width / 3], [12, boundary.width]),
+        'line-width': interpolateByZoom([9, boundary.width / 3], [13, boundary.width]),
       },
     },
   ];

@@ -16,10 +16,14 @@ export interface ChartSource {
   id: string;
   /** A URL, or the features. */
   data: string | FeatureCollection;
+  /** The simplification tolerance, in pixels. */
+  tolerance?: number;
   layers: ChartLayer[];
 }
 
 export const CHART_FONTS = { upright: FONTS.semiBold, italic: FONTS.mediumItalic };
+
+export const MARKER_NAME_MIN_ZOOM = 11;
 
 /** For symbols that no collision may hide. */
 export const ALWAYS_VISIBLE = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };

@@ -9,10 +9,9 @@ import {
   type ChartLayer,
   createTextPaint,
   interpolateByZoom,
+  MARKER_NAME_MIN_ZOOM,
   matchKind,
 } from './layerParts';
-
-const NAME_MIN_ZOOM = 11;
 
 function createMarkerFeature(marker: MapMarker): Feature {
   const { icon, label } = marker;
@@ -34,7 +33,7 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
     {
       id: 'marker-names',
       type: 'symbol',
-      minzoom: NAME_MIN_ZOOM,
+      minzoom: MARKER_NAME_MIN_ZOOM,
       filter: matchKind('marker'),
       layout: {
         'text-field': ['get', 'label'],

@@ -1,7 +1,13 @@
 import { THEME_COLORS, type ThemeName } from '../../../ui/theme/colors';
 import { OVERLAY_STYLES } from '../overlayShapes';
 import type { LineStyle } from '../zoneStyles';
-import { ALWAYS_VISIBLE, type ChartLayer, createLinePaint, matchKind } from './layerParts';
+import {
+  ALWAYS_VISIBLE,
+  type ChartLayer,
+  createLinePaint,
+  interpolateByZoom,
+  matchKind,
+} from './layerParts';
 import type { OverlayKind } from './overlayFeatures';
 
 const CASING_WIDTH = 2.5;
@@ -34,6 +40,17 @@ export function createOverlayLayers(themeName: ThemeName): ChartLayer[] {
     ...createCasedLine('anchor_ring', successText, surface, OVERLAY_STYLES.anchorRing),
     ...createCasedLine('go_to', primary, surface, OVERLAY_STYLES.goToLine),
     ...createCasedLine('course', vessel, surface, OVERLAY_STYLES.courseLine),
+    {
+      // Makes the vessel easy to find at zooms where the accuracy circle hides beneath it.
+      id: 'vessel-halo',
+      type: 'circle',
+      filter: matchKind<OverlayKind>('vessel'),
+      paint: {
+        'circle-color': primary,
+        'circle-radius': 25,
+        'circle-opacity': interpolateByZoom([14, OVERLAY_STYLES.accuracyOpacity], [15, 0]),
+      },
+    },
     {
       id: 'marks',
       type: 'symbol',

@@ -1,8 +1,8 @@
 import { CHART_PATHS, type ChartFeatureKind } from '../../../../contracts/chart';
 import type { MapAppearance } from '../../../services/MapView';
 import { THEME_COLORS } from '../../../ui/theme/colors';
-import { createAreaLayers } from './areaLayers';
 import { AREA_TYPES, type LineStyle, SHORE_BOUNDARIES } from '../zoneStyles';
+import { createAreaLayers } from './areaLayers';
 import {
   type ChartLayer,
   type ChartSource,
@@ -54,18 +54,6 @@ export function createWaterSource(appearance: MapAppearance): ChartSource {
     id: 'water',
     data: appearance.pack.getFileUrl(CHART_PATHS.water),
     layers: [
-      {
-        id: 'shore-shadow',
-        type: 'line',
-        filter: LAKE_FILTER,
-        layout: { 'line-join': 'round' },
-        paint: {
-          'line-color': appearance.themeName === 'day' ? colors.zoneNature : colors.water,
-          'line-width': interpolateByZoom([9, 10], [14, 36]),
-          'line-blur': interpolateByZoom([9, 8], [14, 28]),
-          'line-opacity': appearance.themeName === 'day' ? 0.12 : 0.3,
-        },
-      },
       { id: 'water', type: 'fill', filter: LAKE_FILTER, paint: { 'fill-color': colors.water } },
       ...createShoreLayers(appearance),
       ...AREA_TYPES.flatMap((type) => createAreaLayers(type, appearance)),

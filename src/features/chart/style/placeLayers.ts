@@ -1,0 +1,82 @@
+import type { SymbolLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+
+import { type Colors, THEME_COLORS, type ThemeName } from '../../../ui/theme/colors';
+import { createLabelLayer } from './labelLayer';
+import {
+  CHART_FONTS,
+  type ChartLayer,
+  createTextPaint,
+  interpolateByZoom,
+  MARKER_NAME_MIN_ZOOM,
+} from './layerParts';
+
+const OVERVIEW_MAX_ZOOM = 10;
+
+function createTownLayers(colors: Colors): ChartLayer[] {
+  function createTownLayer(layout: SymbolLayerSpecification['layout']): ChartLayer {
+    return createLabelLayer(
+      'town',
+      {
+        'text-field': ['get', 'name'],
+        'text-font': [CHART_FONTS.upright],
+        'text-size': 13,
+        ...layout,
+      },
+      createTextPaint(colors.textSecondary, colors.land),
+    );
+  }
+
+  // In the overview, clusters cover most towns, so a name takes whichever side is free.
+  const overview = createTownLayer({
+    'text-max-width': 7,
+    'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
+    'text-radial-offset': 1.3,
+  });
+  const inland = createTownLayer({ 'text-anchor': ['get', 'anchor'], 'text-radial-offset': 1 });
+  // Capitals tell a town from its boat station of the same name.
+  const capitals = createTownLayer({
+    'text-anchor': ['get', 'anchor'],
+    'text-radial-offset': interpolateByZoom([11, 1], [14, 0]),
+    'text-size': interpolateByZoom([11, 12], [15, 15]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.1,
+  });
+  return [
+    { ...overview, id: 'town-overview', maxzoom: OVERVIEW_MAX_ZOOM },
+    { ...inland, id: 'town-inland', minzoom: OVERVIEW_MAX_ZOOM, maxzoom: MARKER_NAME_MIN_ZOOM },
+    { ...capitals, id: 'town-capitals', minzoom: MARKER_NAME_MIN_ZOOM },
+  ];
+}
+
+export function createPlaceLayers(themeName: ThemeName): ChartLayer[] {
+  const colors = THEME_COLORS[themeName];
+  return [
+    createLabelLayer(
+      'peak',
+      {
+        'icon-image': 'peak',
+        'text-field': ['get', 'name'],
+        'text-font': [CHART_FONTS.italic],
+        'text-size': 13,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.5],
+        'text-padding': 6,
+      },
+      createTextPaint(colors.textSecondary, colors.land),
+    ),
+    createLabelLayer(
+      'basin',
+      {
+        'text-field': ['get', 'name'],
+        'text-font': [CHART_FONTS.italic],
+        'text-size': interpolateByZoom([10, 12], [12, 15], [14, 18]),
+        'text-letter-spacing': 0.16,
+        'text-max-width': 7,
+        'text-variable-anchor': ['center', 'top', 'bottom'],
+        'text-radial-offset': 1.4,
+      },
+      createTextPaint(colors.waterLabel, colors.water),
+    ),
+    ...createTownLayers(colors),
+  ];
+}

@@ -19,6 +19,7 @@ export const lakeSchema = z.object({
   bounds: boundsSchema,
   /** The water surface. Islands are holes. */
   shoreline: multiPolygonSchema,
+  /** The largest come first. */
   towns: z.array(placeNameSchema),
   basins: z.array(placeNameSchema),
   credits: z.array(dataCreditSchema),

@@ -1,7 +1,13 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { hashInputs, isBuildCurrent, listLoadedModules, recordBuild } from '../pack/buildCache';
+import {
+  getCachePath,
+  hashInputs,
+  isBuildCurrent,
+  listLoadedModules,
+  recordBuild,
+} from '../pack/buildCache';
 import { findSources, getExplicitSourceDirectory } from '../pack/sources';
 import { runCommand } from './runCommand';
 
@@ -16,8 +22,9 @@ runCommand(async () => {
   const sources = values.sample ? null : findSources(getExplicitSourceDirectory(values.sources));
   const packKind = sources === null ? 'sample' : 'official';
 
+  const cachePath = getCachePath(values.output);
   const inputHash = hashInputs(sources);
-  if (isBuildCurrent(values.output, inputHash)) {
+  if (isBuildCurrent(cachePath, inputHash)) {
     console.log(`The ${packKind} pack in ${values.output} is up to date.`);
     return;
   }
@@ -27,7 +34,7 @@ runCommand(async () => {
   const { writePack } = await import('../pack/writePack');
   const { url, sizeBytes } = writePack(await buildPackFiles(sources), values.output, Date.now());
   const outputPaths = ['pack.json', url].map((name) => resolve(values.output, name));
-  recordBuild(values.output, inputHash, [...outputPaths, ...listLoadedModules()]);
+  recordBuild(cachePath, inputHash, [...outputPaths, ...listLoadedModules()]);
   console.log(
     `Built the ${packKind} pack ${url} (${(sizeBytes / 1e6).toFixed(1)} MB) in ${values.output}.`,
   );

@@ -4,7 +4,8 @@ import { z } from 'zod';
 
 import type { Bounds } from '../../contracts/common';
 import type { MultiPolygon } from '../../contracts/geometry';
-import { type Lake, lakeSchema } from '../../contracts/lake';
+import { type DataCredit, type Lake, lakeSchema } from '../../contracts/lake';
+import type { Timetable } from '../../contracts/timetable';
 import { readYaml } from '../pack/readYaml';
 import { type Region, toMultiPolygon } from './region';
 
@@ -22,7 +23,16 @@ function calculateBounds({ coordinates }: MultiPolygon): Bounds {
   ];
 }
 
-export function buildLake(water: Region, isSample: boolean): Lake {
+/** The sample timetable has no dates and no publisher. */
+function createTimetableCredits({ lastDate }: Timetable): DataCredit[] {
+  if (lastDate === null) {
+    return [];
+  }
+  const subject = { en: 'Timetable', de: 'Fahrplan' };
+  return [{ subject, publisher: 'opentransportdata.swiss', dataDate: lastDate.slice(0, 4) }];
+}
+
+export function buildLake(water: Region, isSample: boolean, timetable: Timetable): Lake {
   const shoreline = toMultiPolygon(water);
   const credits = readYaml(join(__dirname, 'credits.yaml'), creditsSchema);
   return {
@@ -30,6 +40,10 @@ export function buildLake(water: Region, isSample: boolean): Lake {
     bounds: calculateBounds(shoreline),
     shoreline,
     ...readYaml(join(__dirname, 'placeNames.yaml'), placeNamesSchema),
-    credits: [...(isSample ? credits.sample : credits.official), ...credits.common],
+    credits: [
+      ...(isSample ? credits.sample : credits.official),
+      ...createTimetableCredits(timetable),
+      ...credits.common,
+    ],
   };
 }

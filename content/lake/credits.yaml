@@ -5,9 +5,6 @@ official:
   - subject: { en: Relief, de: Relief }
     publisher: Mapzen Terrain Tiles (SRTM, EU-DEM)
     dataDate: null
-  - subject: { en: Timetable, de: Fahrplan }
-    publisher: opentransportdata.swiss
-    dataDate: null
 
 sample:
   - subject: { en: Simplified shoreline, de: Vereinfachte Uferlinie }

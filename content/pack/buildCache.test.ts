@@ -6,35 +6,37 @@ import { hashInputs, isBuildCurrent, recordBuild } from './buildCache';
 import { getSourcePaths } from './sources';
 
 let directory;
+let cachePath;
 let dependencyPath;
 
 beforeEach(() => {
   directory = createTemporaryDirectory();
+  cachePath = join(directory, 'cache');
   dependencyPath = join(directory, 'pack.json');
   writeFileSync(dependencyPath, 'content');
-  recordBuild(directory, 'input-hash', [dependencyPath]);
+  recordBuild(cachePath, 'input-hash', [dependencyPath]);
 });
 
 test('a recorded build is current', () => {
-  expect(isBuildCurrent(directory, 'input-hash')).toBe(true);
+  expect(isBuildCurrent(cachePath, 'input-hash')).toBe(true);
 });
 
-test('a directory without a build is not current', () => {
-  expect(isBuildCurrent(createTemporaryDirectory(), 'input-hash')).toBe(false);
+test('a build without a record is not current', () => {
+  expect(isBuildCurrent(join(directory, 'missing'), 'input-hash')).toBe(false);
 });
 
 test('other inputs invalidate the build', () => {
-  expect(isBuildCurrent(directory, 'other-hash')).toBe(false);
+  expect(isBuildCurrent(cachePath, 'other-hash')).toBe(false);
 });
 
 test('a changed file invalidates the build', () => {
   writeFileSync(dependencyPath, 'changed');
-  expect(isBuildCurrent(directory, 'input-hash')).toBe(false);
+  expect(isBuildCurrent(cachePath, 'input-hash')).toBe(false);
 });
 
 test('a deleted file invalidates the build', () => {
   rmSync(dependencyPath);
-  expect(isBuildCurrent(directory, 'input-hash')).toBe(false);
+  expect(isBuildCurrent(cachePath, 'input-hash')).toBe(false);
 });
 
 test('the input hash depends on the content of the sources', () => {

@@ -8,7 +8,12 @@ import { writeFileAtomically } from './writeFileAtomically';
 // This module runs before every test run, so it imports only Node's own modules.
 
 const PROJECT_DIRECTORY = resolve(__dirname, '../..');
-const CACHE_FILE_NAME = '.build-cache';
+
+/** The record names local paths, so it stays out of `outputDirectory`, which gets published. */
+export function getCachePath(outputDirectory: string): string {
+  const fileName = createHash('sha256').update(resolve(outputDirectory)).digest('hex');
+  return join(PROJECT_DIRECTORY, 'build', 'pack-cache', fileName);
+}
 
 function listFiles(directory: string): string[] {
   return readdirSync(directory, { recursive: true, withFileTypes: true })
@@ -42,9 +47,8 @@ export function listLoadedModules(): string[] {
   return Object.keys(require.cache).filter((path) => !path.includes(`${sep}node_modules${sep}`));
 }
 
-/** Returns whether the pack in `outputDirectory` was built from the same inputs and is intact. */
-export function isBuildCurrent(outputDirectory: string, inputHash: string): boolean {
-  const cachePath = join(outputDirectory, CACHE_FILE_NAME);
+/** Returns whether the recorded build had the same inputs, and its files are unchanged. */
+export function isBuildCurrent(cachePath: string, inputHash: string): boolean {
   if (!existsSync(cachePath)) {
     return false;
   }
@@ -53,7 +57,7 @@ export function isBuildCurrent(outputDirectory: string, inputHash: string): bool
 }
 
 /** The build stays current until `inputHash` or one of the files at `paths` changes. */
-export function recordBuild(outputDirectory: string, inputHash: string, paths: string[]): void {
+export function recordBuild(cachePath: string, inputHash: string, paths: string[]): void {
   const lines = [inputHash, hashFiles(paths), ...paths];
-  writeFileAtomically(join(outputDirectory, CACHE_FILE_NAME), lines.join('\n'));
+  writeFileAtomically(cachePath, lines.join('\n'));
 }

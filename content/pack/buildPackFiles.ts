@@ -35,13 +35,14 @@ function serializeContent(content: PackContent): PackPart['files'] {
 export async function buildPackFiles(sources: SourcePaths | null): Promise<PackPart['files']> {
   const isSample = sources === null;
   const lakes = isSample ? await readSampleLakes() : readOfficialLakes(sources.lakes);
-  const lake = buildLake(lakes.water, isSample);
+  const timetable = await buildTimetable(sources?.gtfs ?? null);
+  const lake = buildLake(lakes.water, isSample, timetable.content.timetable);
   const { zones, waterBeyond } = buildZones({
     water: lakes.water,
     marginM: isSample ? SAMPLE_MARGIN_M : 0,
   });
 
-  const [chart, guide, timetable, posters] = await Promise.all([
+  const [chart, guide, posters] = await Promise.all([
     buildChart({
       lake,
       neighbouringLakes: toMultiPolygon(lakes.neighbouringWater),
@@ -50,7 +51,6 @@ export async function buildPackFiles(sources: SourcePaths | null): Promise<PackP
       terrainPath: sources?.terrain ?? null,
     }),
     buildGuide(calculateLakeArea(lake.bounds)),
-    buildTimetable(sources?.gtfs ?? null),
     buildPosters(),
   ]);
 

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { type Zippable, zipSync } from 'fflate';
@@ -77,7 +77,6 @@ export function writePack(
 
   // In this order, pack.json always names a complete zip.
   const manifest = createManifest(zip, nowMs, previous);
-  mkdirSync(outputDirectory, { recursive: true });
   writeFileAtomically(join(outputDirectory, manifest.url), zip);
   writeFileAtomically(manifestPath, `${JSON.stringify(manifest, null, 2)}\n`);
   for (const name of readdirSync(outputDirectory)) {

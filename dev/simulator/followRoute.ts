@@ -6,7 +6,7 @@ import {
 } from '../../src/geo/sphere';
 import type { Route } from './routes';
 
-export interface Pose extends LatLon {
+interface Pose extends LatLon {
   headingDeg: number;
 }
 

@@ -13,7 +13,7 @@ const ANCHORAGE = { lat: 47.0275, lon: 8.4105 };
 export const ROUTES = {
   crossing: {
     name: 'Crossing',
-    description: 'Enters the shore zone off Weggis too fast, then crosses the lake.',
+    description: 'Speeds into the shore zone off Weggis, then crosses the lake.',
     speedKmh: 24,
     waypoints: [
       { lat: 47.0284, lon: 8.4336 },

@@ -30,7 +30,7 @@ interface Readings {
   isAlarmSounding: boolean;
 }
 
-export type SimulationState = Controls & Readings;
+type SimulationState = Controls & Readings;
 
 function createInitialState(wallTimeMs: number): SimulationState {
   return {

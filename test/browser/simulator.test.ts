@@ -20,7 +20,7 @@ afterEach(() => page.close());
 afterAll(() => browser.close());
 
 test('the preview shows the speed warning without any interaction', async () => {
-  await app.getByText(t('zones.banner.speeding')).first().waitFor();
+  await app.getByText(t('zones.alert.speeding')).first().waitFor();
   await page.getByLabel('Vibrations').getByText('1').waitFor();
   expect(await page.getByRole('switch', { name: 'Online' }).isChecked()).toBe(false);
 });

@@ -1,3 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../ui/Screen';
+import { TwoPane } from '../../ui/TwoPane';
+import { useLayout } from '../../ui/useLayout';
+import { usePack } from '../content-pack/usePack';
+import { sortByDistance } from '../guide/sortByDistance';
+import { useCoarsePosition } from '../guide/useCoarsePosition';
+import { EMPTY_PORT_FILTER, filterPorts } from './filterPorts';
+import { PortDetail } from './PortDetail';
+import { PortList } from './PortList';
+
 export default function PortsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasSidePanel } = useLayout();
+  const { ports } = usePack().content;
+  const position = useCoarsePosition();
+  const [filter, setFilter] = useState(EMPTY_PORT_FILTER);
+  const [selectedPortId, setSelectedPortId] = useState<string>();
+
+  const rows = useMemo(
+    () => sortByDistance(filterPorts(ports, filter), position),
+    [ports, filter, position],
+  );
+  const openDetail = useCallback(
+    (portId: string) => navigation.navigate('PortDetail', { portId }),
+    [navigation],
+  );
+  const selectedPort = (rows.find(({ place }) => place.id === selectedPortId) ?? rows[0])?.place;
+  if (hasSidePanel && selectedPort !== undefined && selectedPort.id !== selectedPortId) {
+    // The first row is only the default: the open detail must not follow when the order changes.
+    setSelectedPortId(selectedPort.id);
+  }
+
+  const list = (
+    <PortList
+      rows={rows}
+      filter={filter}
+      onChangeFilter={setFilter}
+      selectedPortId={hasSidePanel ? selectedPortId : undefined}
+      onSelect={hasSidePanel ? setSelectedPortId : openDetail}
+    />
+  );
+  const detail = selectedPort && (
+    <PortDetail key={selectedPort.id} port={selectedPort} presentation="pane" />
+  );
+  return (
+    <Screen title={t('shell.drawer.Ports')} navigationButton="menu" fill="surface">
+      {hasSidePanel ? <TwoPane side={list} main={detail} /> : list}
+    </Screen>
+  );
 }

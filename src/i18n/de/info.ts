@@ -4,13 +4,12 @@ export const info: typeof english = {
   searchLabel: 'Infos durchsuchen',
   noMatchesTitle: 'Nichts gefunden',
   noMatchesMessage: 'Versuche ein kürzeres Wort, etwa «Anker» oder «Licht».',
-  resultCount_one: '{{count}} Treffer',
-  resultCount_other: '{{count}} Treffer',
+  bestMatches: 'Beste Treffer',
   emergency: {
     title: 'Im Notfall',
     message: 'Ruf 112 oder 117 an. Die Polizei leitet die Seerettung.',
     open: 'Notfallhilfe',
-    allNumbers: 'Alle Nummern',
+    allNumbers: 'Nummern',
   },
   sections: {
     rules: { title: 'Regeln und Vorschriften', summary: 'Uferzonen, Vortritt, Ausrüstung' },
@@ -38,6 +37,8 @@ export const info: typeof english = {
   },
   checklistProgress: '{{checkedCount}} von {{itemCount}} erledigt',
   flashRate: 'Etwa {{flashesPerMinute}} Blitze pro Minute',
+  nightColors:
+    'Im Modus Nacht erscheinen alle Signale rot. Die echten Farben siehst du im Modus Dunkel.',
   pauseFlashing: 'Blinken anhalten',
   playFlashing: 'Blinken zeigen',
   sources: {

@@ -2,13 +2,12 @@ export const info = {
   searchLabel: 'Search the library',
   noMatchesTitle: 'Nothing found',
   noMatchesMessage: 'Try a shorter word, such as “anchor” or “light”.',
-  resultCount_one: '{{count}} result',
-  resultCount_other: '{{count}} results',
+  bestMatches: 'Best matches',
   emergency: {
     title: 'In an emergency',
     message: 'Call 112 or 117. The police run the lake rescue.',
     open: 'Emergency help',
-    allNumbers: 'All numbers',
+    allNumbers: 'Numbers',
   },
   sections: {
     rules: { title: 'Rules and regulations', summary: 'Shore zones, right of way, equipment' },
@@ -36,6 +35,7 @@ export const info = {
   },
   checklistProgress: '{{checkedCount}} of {{itemCount}} done',
   flashRate: 'About {{flashesPerMinute}} flashes a minute',
+  nightColors: 'The Night theme shows every signal in red. Switch to Dark for the true colours.',
   pauseFlashing: 'Pause flashing',
   playFlashing: 'Show flashing',
   sources: {

@@ -1,1 +1,4 @@
-export const landmarks = {};
+export const landmarks = {
+  sightCount_one: '{{count}} sight around the lake',
+  sightCount_other: '{{count}} sights around the lake',
+};

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../ui/theme/useTheme';
+import { useLayout } from '../../ui/useLayout';
+
+interface DetailFrameProps {
+  /** A map or picture that takes the right half of a wide screen. Narrow screens omit it. */
+  companion?: ReactNode;
+  children: ReactNode;
+}
+
+/** The root of a screen that shows a `PosterLayout`. */
+export function DetailFrame({ companion, children }: DetailFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasCompanion = useLayout().hasSidePanel && Boolean(companion);
+  const insetStyle = { paddingLeft: insets.left, paddingRight: hasCompanion ? 0 : insets.right };
+  return (
+    <View style={[styles.frame, insetStyle]}>
+      <View style={styles.half}>{children}</View>
+      {hasCompanion && <View style={[styles.half, styles.companion]}>{companion}</View>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
+  half: { flex: 1 },
+  companion: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+}));

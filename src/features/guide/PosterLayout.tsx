@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../ui/AppText';
+import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
+import { useLayout } from '../../ui/useLayout';
+import { Poster, type PosterProps } from './Poster';
+import { POSTER_BAR_HEIGHT, PosterBar } from './PosterBar';
+
+const POSTER_HEIGHT = { landscapePhone: 140, phone: 236, tablet: 300 };
+
+interface PosterLayoutProps {
+  /** Null when the picture is shown elsewhere on the screen. */
+  poster: Pick<PosterProps, 'path' | 'caption'> | null;
+  title: string;
+  subtitle: string;
+  /** A button beside the title. */
+  titleAction?: ReactNode;
+  /**
+   * `screen` adds the back button and keeps clear of the status bar. `pane` is for the detail
+   * pane of a list screen, whose header already does both.
+   */
+  presentation: 'screen' | 'pane';
+  /** Pinned to the bottom, or placed under the title where pinning would crowd the content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A detail view: a poster, a title and scrolling content. The caller handles the side insets. */
+export function PosterLayout(props: PosterLayoutProps) {
+  const { title, subtitle, titleAction, presentation, footer, children } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isTablet, hasSidePanel, isLargeText, screenMargin } = useLayout();
+  const { themeName } = useTheme();
+  const [isScrolledUnderBar, setIsScrolledUnderBar] = useState(false);
+
+  const isLandscapePhone = hasSidePanel && !isTablet;
+  const poster = themeName === 'night' ? null : props.poster;
+  const posterHeight =
+    POSTER_HEIGHT[isTablet ? 'tablet' : isLandscapePhone ? 'landscapePhone' : 'phone'];
+  const barHeight = presentation === 'screen' ? insets.top + POSTER_BAR_HEIGHT : 0;
+  const barThreshold = poster === null ? 0 : posterHeight - barHeight;
+  const isFooterPinned = footer !== undefined && !isLandscapePhone && !isLargeText;
+  const bottomPadding = Math.max(insets.bottom, SPACING.md);
+
+  return (
+    <View style={styles.container}>
+      {presentation === 'screen' && <PosterBar title={title} isOpaque={isScrolledUnderBar} />}
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledUnderBar(nativeEvent.contentOffset.y > barThreshold)
+        }
+        contentContainerStyle={{ paddingBottom: SPACING.xl + (isFooterPinned ? 0 : bottomPadding) }}
+      >
+        {poster ? (
+          <Poster {...poster} style={{ height: posterHeight }} />
+        ) : (
+          <View style={{ height: barHeight }} />
+        )}
+        <View style={[styles.column, styles.content, { paddingHorizontal: screenMargin }]}>
+          <View style={styles.titleRow}>
+            <View style={styles.titleText}>
+              <AppText role="heading" variant={isLargeText ? 'title' : 'display'}>
+                {title}
+              </AppText>
+              <AppText color="textSecondary">{subtitle}</AppText>
+            </View>
+            {titleAction}
+          </View>
+          {!isFooterPinned && footer}
+          {children}
+        </View>
+      </ScrollView>
+      {isFooterPinned && (
+        <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+          <View style={[styles.column, { paddingHorizontal: screenMargin }]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, backgroundColor: colors.surface },
+  column: { width: '100%', maxWidth: MAX_READING_WIDTH + 2 * SPACING.xl, alignSelf: 'center' },
+  content: { gap: SPACING.xl, paddingTop: SPACING.lg },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  titleText: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACING.xs },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -1,0 +1,68 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check-big';
+import type { Tokens } from 'marked';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { AppText } from '../../../ui/AppText';
+import { Icon } from '../../../ui/Icon';
+import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../../ui/theme/metrics';
+import { RowCard } from '../../guide/RowCard';
+import { InlineText } from './InlineText';
+
+/** The ticks last until the article closes, because each change of waters needs a fresh list. */
+export function Checklist({ items }: { items: Tokens.ListItem[] }) {
+  const { t } = useTranslation();
+  const [checkedFlags, setCheckedFlags] = useState(() =>
+    items.map((item) => item.checked === true),
+  );
+  const checkedCount = checkedFlags.filter(Boolean).length;
+
+  function toggleItem(itemIndex: number) {
+    setCheckedFlags((flags) => flags.map((flag, index) => (index === itemIndex ? !flag : flag)));
+  }
+
+  return (
+    <RowCard>
+      {items.map((item, index) => (
+        <Pressable
+          key={index}
+          role="checkbox"
+          aria-checked={checkedFlags[index]}
+          onPress={() => toggleItem(index)}
+          style={({ pressed }) => [styles.item, pressed && PRESSED_STYLE]}
+        >
+          <Icon
+            glyph={checkedFlags[index] ? SquareCheck : Square}
+            color={checkedFlags[index] ? 'successText' : 'outline'}
+            size={26}
+          />
+          <AppText color={checkedFlags[index] ? 'textSecondary' : 'textPrimary'}>
+            <InlineText tokens={item.tokens} />
+          </AppText>
+        </Pressable>
+      ))}
+      <AppText
+        variant="label"
+        color={checkedCount === items.length ? 'successText' : 'textSecondary'}
+        hasTabularDigits
+        style={styles.progress}
+      >
+        {t('info.checklistProgress', { checkedCount, itemCount: items.length })}
+      </AppText>
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { boundsSchema } from './common';
-import type { Sport } from './zone';
+import type { Sport, Zone } from './zone';
 
 /** The content of `chart.json`. The geometry is in `CHART_PATHS`, which only the engine reads. */
 export const chartSchema = z.object({
@@ -51,4 +51,9 @@ export const SPORT_SELECTIONS = {
 /** Returns the `sports` property of the `sport_ban` features for one of `SPORT_SELECTIONS`. */
 export function getSportsKey(sports: readonly Sport[]): string {
   return sports.join('+');
+}
+
+/** Returns the zones that ban any of `sports`. */
+export function selectBans(zones: Zone[], sports: readonly Sport[]): Zone[] {
+  return zones.filter((zone) => zone.bannedSports.some((sport) => sports.includes(sport)));
 }

@@ -1,9 +1,9 @@
 import { Clipper64, ClipType, FillRule, type Paths64 } from 'clipper2-ts';
 import type { Feature, MultiLineString } from 'geojson';
 
-import { getSportsKey, SPORT_SELECTIONS } from '../../contracts/chart';
+import { getSportsKey, selectBans, SPORT_SELECTIONS } from '../../contracts/chart';
 import type { MultiPolygon } from '../../contracts/geometry';
-import type { Sport, Zone } from '../../contracts/zone';
+import type { Zone } from '../../contracts/zone';
 import { getRingVertex, toCoordinate } from '../lake/plane';
 import {
   offsetRegion,
@@ -23,10 +23,6 @@ function mergeZones(zones: Zone[]): Region {
     zones.flatMap((zone) => toRegion(zone.polygon)),
     SEAM_WIDTH_M,
   );
-}
-
-export function selectBans(zones: Zone[], sports: readonly Sport[]): Zone[] {
-  return zones.filter((zone) => zone.bannedSports.some((sport) => sports.includes(sport)));
 }
 
 /** Returns the water without a speed limit: beyond the outer zone, and outside the bays. */

@@ -1,13 +1,17 @@
 import type { Feature } from 'geojson';
 import polylabel from 'polylabel';
 
-import { type ChartFeatureKind, getSportsKey, SPORT_SELECTIONS } from '../../contracts/chart';
+import {
+  type ChartFeatureKind,
+  getSportsKey,
+  selectBans,
+  SPORT_SELECTIONS,
+} from '../../contracts/chart';
 import type { LocalizedText } from '../../contracts/common';
 import type { Coordinate } from '../../contracts/geometry';
 import type { Sport, Zone } from '../../contracts/zone';
 import { toCoordinate, toPoint, UNITS_PER_METRE } from '../lake/plane';
 import { createLabel } from './features';
-import { selectBans } from './zoneAreas';
 
 /** At the lake's latitude. */
 const METRES_PER_DP_AT_ZOOM_0 = 53_400;

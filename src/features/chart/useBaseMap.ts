@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
 import { useSetting } from '../settings/useSetting';
@@ -12,27 +14,29 @@ const NOTICE_DURATION_MS = 8_000;
  */
 export function useBaseMap() {
   const { services, settingsStore } = useRuntime();
-  const { clock, crashReporter, mapViews } = services;
+  const { appLifecycle, clock, crashReporter, mapViews } = services;
   const [baseMap] = useSetting('baseMap');
   const GoogleMap = baseMap === 'google' ? mapViews.GoogleMap : null;
+  const isGoogle = GoogleMap !== null;
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
+  const isFocused = useIsFocused();
+  const isForeground = useStore(appLifecycle, (state) => state.isForeground);
+  // A hidden map loads no tiles, so its time does not count.
+  const isLoading = isGoogle && !isLoaded && isFocused && isForeground;
+
+  if (isLoaded && !isGoogle) {
+    setIsLoaded(false);
+  }
 
   useEffect(() => {
-    if (GoogleMap === null) {
-      setIsLoaded(false);
-      return undefined;
-    }
-    setHasTimedOut(false);
-    if (isLoaded) {
-      return undefined;
-    }
-    return clock.startTimeout(() => {
+    function fallBackToChart() {
       crashReporter.reportError('google_map_timeout');
       setHasTimedOut(true);
       void settingsStore.updateSettings({ baseMap: 'chart' });
-    }, GOOGLE_MAP_TIMEOUT_MS);
-  }, [GoogleMap, isLoaded, clock, crashReporter, settingsStore]);
+    }
+    return isLoading ? clock.startTimeout(fallBackToChart, GOOGLE_MAP_TIMEOUT_MS) : undefined;
+  }, [isLoading, clock, crashReporter, settingsStore]);
 
   useEffect(
     () =>
@@ -42,7 +46,7 @@ export function useBaseMap() {
 
   return {
     BaseMap: GoogleMap ?? mapViews.ChartMap,
-    onLoad: GoogleMap ? () => setIsLoaded(true) : undefined,
-    hasTimedOut,
+    onLoad: () => setIsLoaded(isGoogle),
+    hasTimedOut: hasTimedOut && !isGoogle,
   };
 }

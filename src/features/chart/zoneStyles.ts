@@ -63,7 +63,7 @@ export function getAreaTint(type: AreaType, themeName: ThemeName) {
   const colors = THEME_COLORS[themeName];
   const opacities = {
     sport_ban: 0,
-    water_protection: 0.05,
+    water_protection: 0.1,
     nature: 0.16,
     lock: themeName === 'day' ? 0.55 : 0.16,
   };

@@ -1,0 +1,135 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { type Camera, PROVIDER_GOOGLE } from 'react-native-maps';
+import { createStore } from 'zustand/vanilla';
+
+import { MapPin } from '../../features/chart/MapPin';
+import {
+  type CameraPosition,
+  type MapRegion,
+  type MapViewProps,
+  ZOOM_LIMITS,
+} from '../../services/MapView';
+import { fromLatLng, GOOGLE_ZOOM_OFFSET, toLatLng } from './google/conversions';
+import { GoogleOverlays } from './google/GoogleOverlays';
+import { GOOGLE_STYLES } from './google/googleStyle';
+import { GoogleZones } from './google/GoogleZones';
+import { RegionContent } from './google/RegionContent';
+import { ViewMarker } from './google/ViewMarker';
+import { ignoreUnmountedMap } from './ignoreUnmountedMap';
+import { useDeferredCamera } from './useDeferredCamera';
+
+const PIN_ANCHOR = { x: 0.5, y: 1 };
+
+function toGoogleCamera({ center, zoom }: Partial<CameraPosition>): Partial<Camera> {
+  return {
+    ...(center && { center: toLatLng(center) }),
+    ...(zoom !== undefined && { zoom: zoom + GOOGLE_ZOOM_OFFSET }),
+  };
+}
+
+async function readRegion(map: MapView): Promise<MapRegion> {
+  const [{ center, zoom = 0 }, { southWest, northEast }] = await Promise.all([
+    map.getCamera(),
+    map.getMapBoundaries(),
+  ]);
+  return {
+    center: fromLatLng(center),
+    zoom: zoom - GOOGLE_ZOOM_OFFSET,
+    bounds: [southWest.longitude, southWest.latitude, northEast.longitude, northEast.latitude],
+  };
+}
+
+/** The pack's zones on Google's tiles. Mounting it without an API key crashes the app. */
+export function GoogleMap(props: MapViewProps) {
+  const { appearance, initialCamera, markers, overlays, draggablePin } = props;
+  const map = useRef<MapView>(null);
+  const isLoaded = useRef(false);
+  const [regionStore] = useState(() => createStore<MapRegion | null>(() => null));
+  const [initialGoogleCamera] = useState({
+    center: toLatLng(initialCamera.center),
+    zoom: initialCamera.zoom + GOOGLE_ZOOM_OFFSET,
+    heading: 0,
+    pitch: 0,
+  });
+
+  const releaseCamera = useDeferredCamera(props.cameraRef, {
+    moveTo(target, { durationMs }) {
+      // `animateCamera` replaces a duration of 0 with 500 ms. Android reports a loaded map only
+      // while the camera rests, which a following camera would never do.
+      if (durationMs === 0 || !isLoaded.current) {
+        map.current?.setCamera(toGoogleCamera(target));
+      } else {
+        map.current?.animateCamera(toGoogleCamera(target), { duration: durationMs });
+      }
+    },
+    fitBounds([west, south, east, north], { durationMs }) {
+      const corners = [toLatLng({ lat: south, lon: west }), toLatLng({ lat: north, lon: east })];
+      map.current?.fitToCoordinates(corners, { animated: durationMs > 0 });
+    },
+  });
+
+  function reportRegion() {
+    if (map.current) {
+      readRegion(map.current).then((region) => {
+        regionStore.setState(region, true);
+        props.onRegionChange?.(region);
+      }, ignoreUnmountedMap);
+    }
+  }
+
+  return (
+    <MapView
+      ref={map}
+      testID="map"
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      customMapStyle={GOOGLE_STYLES[appearance.themeName]}
+      userInterfaceStyle={appearance.themeName === 'day' ? 'light' : 'dark'}
+      initialCamera={initialGoogleCamera}
+      mapPadding={props.padding}
+      minZoomLevel={ZOOM_LIMITS.min + GOOGLE_ZOOM_OFFSET}
+      maxZoomLevel={ZOOM_LIMITS.max + GOOGLE_ZOOM_OFFSET}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      onMapReady={() => {
+        releaseCamera();
+        reportRegion();
+      }}
+      onMapLoaded={() => {
+        isLoaded.current = true;
+        props.onLoad?.();
+      }}
+      onPress={({ nativeEvent }) => props.onPress?.(fromLatLng(nativeEvent.coordinate))}
+      // A marker swallows the map's press, and the screen hit-tests markers itself.
+      onMarkerPress={({ nativeEvent }) => props.onPress?.(fromLatLng(nativeEvent.coordinate))}
+      onLongPress={({ nativeEvent }) => props.onLongPress?.(fromLatLng(nativeEvent.coordinate))}
+      onRegionChangeStart={(_region, { isGesture }) => {
+        if (isGesture) {
+          props.onGestureStart?.();
+        }
+      }}
+      onRegionChangeComplete={reportRegion}
+    >
+      <GoogleZones appearance={appearance} />
+      <RegionContent regionStore={regionStore} appearance={appearance} markers={markers} />
+      {overlays && <GoogleOverlays overlays={overlays} />}
+      {draggablePin && (
+        <ViewMarker
+          identifier="pin"
+          position={draggablePin.position}
+          anchor={PIN_ANCHOR}
+          draggable
+          zIndex={5}
+          onDragEnd={({ nativeEvent }) =>
+            draggablePin.onDragEnd(fromLatLng(nativeEvent.coordinate))
+          }
+        >
+          <MapPin />
+        </ViewMarker>
+      )}
+    </MapView>
+  );
+}

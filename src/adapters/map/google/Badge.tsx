@@ -1,0 +1,60 @@
+import Anchor from 'lucide-react-native/icons/anchor';
+import Landmark from 'lucide-react-native/icons/landmark';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Sailboat from 'lucide-react-native/icons/sailboat';
+import Ship from 'lucide-react-native/icons/ship';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BADGE_BORDER_WIDTH,
+  BADGE_ICON_RATIO,
+  BADGE_STYLES,
+  type BadgeName,
+} from '../../../features/chart/symbolStyles';
+import { AppText } from '../../../ui/AppText';
+import { Icon, type IconGlyph } from '../../../ui/Icon';
+import { useTheme } from '../../../ui/theme/useTheme';
+
+const GLYPHS: Partial<Record<BadgeName, IconGlyph>> = {
+  port: Sailboat,
+  station: Ship,
+  landmark: Landmark,
+  anchorage: Anchor,
+  hazard: TriangleAlert,
+  favourite: Star,
+  other: MapPin,
+  overboard: LifeBuoy,
+  anchor: Anchor,
+};
+
+/** The chart sprite's badge as a view. A cluster shows `count` in place of an icon. */
+export function Badge({ name, count }: { name: BadgeName; count?: string }) {
+  const { colors } = useTheme();
+  const { size, cornerRadius, fill, border, content } = BADGE_STYLES[name];
+  const glyph = GLYPHS[name];
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: cornerRadius,
+    borderColor: colors[border],
+    backgroundColor: colors[fill],
+  };
+  return (
+    <View style={[styles.badge, shape]}>
+      {glyph ? (
+        <Icon glyph={glyph} color={content} size={size * BADGE_ICON_RATIO} />
+      ) : (
+        <AppText variant="label" color={content} allowFontScaling={false}>
+          {count}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderWidth: BADGE_BORDER_WIDTH },
+});

@@ -1,11 +1,5 @@
 import Anchor from 'lucide-react-native/icons/anchor';
-import Landmark from 'lucide-react-native/icons/landmark';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Sailboat from 'lucide-react-native/icons/sailboat';
-import Ship from 'lucide-react-native/icons/ship';
-import Star from 'lucide-react-native/icons/star';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -14,18 +8,13 @@ import {
   BADGE_STYLES,
   type BadgeName,
 } from '../../../features/chart/symbolStyles';
+import { PLACE_ICONS } from '../../../features/map/placeIcons';
 import { AppText } from '../../../ui/AppText';
 import { Icon, type IconGlyph } from '../../../ui/Icon';
 import { useTheme } from '../../../ui/theme/useTheme';
 
 const GLYPHS: Partial<Record<BadgeName, IconGlyph>> = {
-  port: Sailboat,
-  station: Ship,
-  landmark: Landmark,
-  anchorage: Anchor,
-  hazard: TriangleAlert,
-  favourite: Star,
-  other: MapPin,
+  ...PLACE_ICONS,
   overboard: LifeBuoy,
   anchor: Anchor,
 };

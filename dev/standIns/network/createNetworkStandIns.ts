@@ -1,11 +1,24 @@
+import type { Clock } from '../../../src/services/Clock';
 import type { Connectivity } from '../../../src/services/DeviceStatus';
-import type { ManualClock } from '../ManualClock';
 import type { MemoryFileSystem } from '../MemoryFileSystem';
+import { FakeConditionsSource } from './FakeConditionsSource';
+import { FakeDeparturesSource } from './FakeDeparturesSource';
+import { FakeDownloader } from './FakeDownloader';
+import { FakePackSource } from './FakePackSource';
 
-export function createNetworkStandIns(_device: {
-  clock: ManualClock;
+interface Device {
+  clock: Clock;
   connectivity: Connectivity;
   fileSystem: MemoryFileSystem;
-}) {
-  return {};
+}
+
+export function createNetworkStandIns({ clock, connectivity, fileSystem }: Device) {
+  return {
+    backend: {
+      departuresSource: new FakeDeparturesSource(connectivity, fileSystem),
+      conditionsSource: new FakeConditionsSource(connectivity, clock),
+      packSource: new FakePackSource(connectivity),
+      downloader: new FakeDownloader(fileSystem),
+    },
+  };
 }

@@ -1,5 +1,7 @@
 import type { Departure, DeparturesQuery, DeparturesResponse } from './departures';
-import { addCalendarDays, getUtcOffsetMinutes, type UtcOffsets } from './lakeTime';
+import { findPatterns } from './findPatterns';
+import { formatLakeDateTime } from './formatLakeDateTime';
+import { addCalendarDays, type UtcOffsets } from './lakeTime';
 import { findTimetable, getMidnightMs, listServiceDays, type ServiceDay } from './serviceDay';
 import type { Pattern, Timetable } from './timetable';
 
@@ -13,25 +15,19 @@ interface Boarding {
   departureMs: number;
 }
 
-function formatLakeDateTime(timeMs: number, utcOffsets: UtcOffsets): string {
-  const offsetMinutes = getUtcOffsetMinutes(timeMs, utcOffsets);
-  const localText = new Date(timeMs + offsetMinutes * 60_000).toISOString().slice(0, 19);
-  return `${localText}+${String(offsetMinutes / 60).padStart(2, '0')}:00`;
-}
-
 function listBoardings(
   { timetable, startMs, isServiceRunning }: ServiceDay,
   station: string,
 ): Boarding[] {
+  const patterns = findPatterns(timetable, station);
   const boardings: Boarding[] = [];
-  for (const pattern of timetable.patterns) {
-    pattern.calls.forEach((call, callIndex) => {
-      if (call[0] !== station) {
+  for (const pattern of patterns) {
+    pattern.calls.forEach(([stationKey, pier, , departureS], callIndex) => {
+      if (stationKey !== station || departureS === null) {
         return;
       }
-      const [, pier, , departureS] = call;
       for (const [serviceIndex, startS] of pattern.trips) {
-        if (departureS !== null && isServiceRunning(serviceIndex)) {
+        if (isServiceRunning(serviceIndex)) {
           const tripStartMs = startMs + startS * 1_000;
           const departureMs = tripStartMs + departureS * 1_000;
           boardings.push({ timetable, pattern, callIndex, pier, tripStartMs, departureMs });
@@ -44,20 +40,22 @@ function listBoardings(
 
 function toDeparture(boarding: Boarding, utcOffsets: UtcOffsets): Departure {
   const { timetable, pattern, callIndex, pier, tripStartMs, departureMs } = boarding;
+  const followingCalls = [];
+  for (const [stationKey, , arrivalS] of pattern.calls.slice(callIndex + 1)) {
+    if (arrivalS !== null) {
+      followingCalls.push({
+        stationKey,
+        stationName: timetable.stationNames[stationKey] ?? stationKey,
+        arrivalTime: formatLakeDateTime(tripStartMs + arrivalS * 1_000, utcOffsets),
+      });
+    }
+  }
   return {
     departureTime: formatLakeDateTime(departureMs, utcOffsets),
     line: pattern.line,
     headsign: pattern.headsign,
     pier,
-    followingCalls: pattern.calls.slice(callIndex + 1).flatMap(([stationKey, , arrivalS]) =>
-      arrivalS === null
-        ? []
-        : {
-            stationKey,
-            stationName: timetable.stationNames[stationKey] ?? stationKey,
-            arrivalTime: formatLakeDateTime(tripStartMs + arrivalS * 1_000, utcOffsets),
-          },
-    ),
+    followingCalls,
   };
 }
 

@@ -2,19 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { Client } from 'pg';
 
-export interface TestDatabase {
+import requireDatabaseUrl from './requireDatabaseUrl';
+
+interface TestDatabase {
   url: string;
   drop: () => Promise<void>;
-}
-
-export function requireDatabaseUrl(): string {
-  if (!process.env.DATABASE_URL) {
-    const error = new Error(
-      'DATABASE_URL is not set. The server tests need PostgreSQL, such as postgres://postgres@localhost/postgres',
-    );
-    throw Object.assign(error, { stack: error.message });
-  }
-  return process.env.DATABASE_URL;
 }
 
 async function execute(sql: string): Promise<void> {

@@ -29,12 +29,12 @@ export type Pattern = z.infer<typeof patternSchema>;
 
 export const timetableSchema = z.object({
   /** The first and last service date. Both are null in the sample, whose trips run every day. */
-  firstDate: z.iso.date().nullable().default(null),
-  lastDate: z.iso.date().nullable().default(null),
+  firstDate: z.iso.date().nullable(),
+  lastDate: z.iso.date().nullable(),
   /** The stations that the timetable covers, by `transitStopKey`. */
-  stationNames: z.record(z.string(), z.string()).default({}),
+  stationNames: z.record(z.string(), z.string()),
   /** Per service, one character for each day from `firstDate`: `1` if it runs, otherwise `0`. */
-  services: z.array(z.string().regex(/^[01]*$/)).default([]),
-  patterns: z.array(patternSchema).default([]),
+  services: z.array(z.string().regex(/^[01]*$/)),
+  patterns: z.array(patternSchema),
 });
 export type Timetable = z.infer<typeof timetableSchema>;

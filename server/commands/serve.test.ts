@@ -53,14 +53,17 @@ test.each([SERVE_SCRIPT, IMPORT_SCRIPT])('%s needs DATABASE_URL', async (scriptP
 });
 
 describe('a PostgreSQL outage', () => {
-  test.each(['reset', 'stall'] as const)('gives 503 while connections %s, then ends', async (mode) => {
-    await startServer();
-    proxy.setMode(mode);
-    const paths = [DEPARTURES_PATH, '/conditions.json', '/health'];
-    expect(await Promise.all(paths.map((path) => fetchStatus(path)))).toEqual([503, 503, 503]);
-    proxy.setMode('forward');
-    expect(await fetchStatus(DEPARTURES_PATH)).toBe(200);
-  });
+  test.each(['reset', 'stall'] as const)(
+    'gives 503 while connections %s, then ends',
+    async (mode) => {
+      await startServer();
+      proxy.setMode(mode);
+      const paths = [DEPARTURES_PATH, '/conditions.json', '/health'];
+      expect(await Promise.all(paths.map((path) => fetchStatus(path)))).toEqual([503, 503, 503]);
+      proxy.setMode('forward');
+      expect(await fetchStatus(DEPARTURES_PATH)).toBe(200);
+    },
+  );
 
   test('at the start delays the migration until PostgreSQL is up', async () => {
     proxy.setMode('reset');

@@ -7,6 +7,7 @@ import { runCommand } from './runCommand';
 
 /** A pack download that is cut after this time resumes with a range request. */
 const SHUTDOWN_GRACE_MS = 8_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** The listeners stay, because npm and the terminal can both deliver the same signal. */
 function waitForTermination(): Promise<NodeJS.Signals> {
@@ -41,6 +42,8 @@ runCommand(async () => {
 
   server.log.info({ signal: await termination }, 'Shutting down');
   polling.abort();
+  // `close` ends only the connections that are idle now, not those whose response ends later.
+  setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   await Promise.all([server.close(), poller]);
   await database.close();

@@ -101,7 +101,7 @@ test('a flood at the record level is plausible', async () => {
 
 test('the hourly means apply while the live values fail', async () => {
   foen.state.data_1hour_mean = foen.state.data_live;
-  foen.state.failure = { status: 500, body: '', series: 'data_live' };
+  foen.state.override = { status: 500, body: '', series: 'data_live' };
   expect((await pollAndLoad())?.levelM).toBe(433.62);
 });
 
@@ -134,6 +134,6 @@ test.each([
   ],
 ])('a response with %s changes nothing', async (_name, status, body) => {
   const expected = await pollAndLoad();
-  foen.state.failure = { status, body };
+  foen.state.override = { status, body };
   expect(await pollAndLoad()).toEqual(expected);
 });

@@ -33,6 +33,7 @@ test.each<[string, FeedFiles]>([
   ['row 5: Quoted field unterminated', editFile('stop_times.txt', 'zug,1', '"zug,1')],
   ['stops.txt lacks stop_id "weggis"', editFile('stops.txt', 'weggis,', 'other,')],
   ['trips.txt repeats trip_id "boat"', editFile('trips.txt', 'zug-boat', 'boat')],
+  ['no row for trip_id "cut"', editFile('trips.txt', 'zug,daily,zug-boat', 'lake,daily,cut')],
   ['"boat" repeats a stop_sequence', editFile('stop_times.txt', 'weggis,2', 'weggis,1')],
   ['"boat" has decreasing times', editFile('stop_times.txt', '10:09:00', '00:09:00')],
   ['"boat" runs past 48:00:00', editFile('stop_times.txt', '10:09:00', '48:00:01')],

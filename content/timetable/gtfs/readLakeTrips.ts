@@ -67,5 +67,13 @@ export async function readLakeTrips(archive: FeedArchive): Promise<LakeTrip[]> {
   if (lakeTrips.length === 0) {
     throw new FeedError('The feed has no boats that call at a station of Lake Lucerne');
   }
+
+  // A spreadsheet cuts stop_times.txt off at its row limit, which leaves a well-formed file.
+  const lakeRouteIds = new Set(lakeTrips.map((trip) => trip.route_id));
+  for (const trip of trips.values()) {
+    if (lakeRouteIds.has(trip.route_id) && trip.stopTimes.length === 0) {
+      throw new FeedError(`stop_times.txt has no row for trip_id "${trip.trip_id}"`);
+    }
+  }
   return lakeTrips;
 }

@@ -4,7 +4,7 @@ export default function requireDatabaseUrl(): string {
     const error = new Error(
       'DATABASE_URL is not set. The server tests need PostgreSQL, such as postgres://postgres@localhost/postgres',
     );
-    throw Object.assign(error, { stack: error.message });
+    throw Object.assign(error, { stack: `${error.message}\n` });
   }
   return process.env.DATABASE_URL;
 }

@@ -14,7 +14,7 @@ interface FoenState {
   data_live: Observation[];
   data_1hour_mean: Observation[];
   /** Replaces the regular response to a query that contains `series`. */
-  failure?: { status: number; body: string; series?: string };
+  override?: { status: number; body: string; series?: string };
 }
 
 /** A stand-in for FOEN's GraphQL interface. It answers from `state`, which tests change. */
@@ -22,8 +22,8 @@ export async function startFakeFoen() {
   const state: FoenState = { data_live: [], data_1hour_mean: [] };
 
   function respond(query: string): { status: number; body: string } {
-    if (state.failure && query.includes(state.failure.series ?? '')) {
-      return state.failure;
+    if (state.override && query.includes(state.override.series ?? '')) {
+      return state.override;
     }
     const means = state.data_1hour_mean.map(({ stationNo, ...row }) => ({
       ...row,

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ZONE_POSITIONS } from '../../dev/simulation/zonePositions';
 import { launchApp } from '../support/launchApp';
+import { tapMapZoomedIn } from '../support/tapMapZoomedIn';
 
 const { lucerneBay, openWater } = ZONE_POSITIONS;
 const SPEEDING = { from: lucerneBay, speedKmh: 15, headingDeg: 290, durationS: 6 };
@@ -32,7 +33,7 @@ test('acceptance check 4: 8 km/h for 6 s then clears the banner', async () => {
 
 test('acceptance check 5: a tap on a hatched area lists the banned sports', async () => {
   await launchApp();
-  await fireEvent(await screen.findByTestId('map'), 'press', lucerneBay);
+  await tapMapZoomedIn(lucerneBay);
   for (const sport of ['Windsurfing', 'Kitesurfing', 'Wakeboarding']) {
     expect(await screen.findByText(sport)).toBeOnTheScreen();
   }

@@ -28,7 +28,9 @@ describe("the app's lookup of the reference positions", () => {
   });
 
   test('gives the speed limit', () => {
-    const limits = rows.map(({ location }) => findStrictestSpeedZone(location.zones)?.speedLimitKmh);
+    const limits = rows.map(
+      ({ location }) => findStrictestSpeedZone(location.zones)?.speedLimitKmh,
+    );
     expect(limits.map((limit) => String(limit ?? ''))).toEqual(
       rows.map((row) => row.speed_limit_kmh),
     );

@@ -25,5 +25,11 @@ export function createPolygon(...rings) {
 
 /** Returns a closed area, unless `fields` say otherwise. */
 export function createTestZone(fields) {
-  return { type: 'lock', restriction: 'no_entry', speedLimitKmh: null, bannedSports: [], ...fields };
+  return {
+    type: 'lock',
+    restriction: 'no_entry',
+    speedLimitKmh: null,
+    bannedSports: [],
+    ...fields,
+  };
 }

@@ -53,7 +53,10 @@ export function describeSeededCourses(content) {
 
   /** Moves the start, so that the course reaches its first zone at the last fix. */
   function toApproach({ from, headingDeg, speedMps }) {
-    const [entry] = zones.findCrossings(from, calculateDestination(from, headingDeg, MAX_APPROACH_M));
+    const [entry] = zones.findCrossings(
+      from,
+      calculateDestination(from, headingDeg, MAX_APPROACH_M),
+    );
     const startM = (entry?.fraction ?? 0) * MAX_APPROACH_M - speedMps * RUN_DURATION_S;
     const start = calculateDestination(from, headingDeg, startM);
     return startM > 0 ? { from: start, headingDeg, speedMps } : null;

@@ -1,6 +1,13 @@
 import { acceptFix } from './fix';
 
-const RAW_FIX = { timestampMs: 50_000, lat: 47, lon: 8.5, accuracyM: 5, speedMps: 1, headingDeg: 9 };
+const RAW_FIX = {
+  timestampMs: 50_000,
+  lat: 47,
+  lon: 8.5,
+  accuracyM: 5,
+  speedMps: 1,
+  headingDeg: 9,
+};
 const RECEIPT = { previousTimestampMs: 49_000, wallTimeMs: 50_000, monotonicTimeMs: 7 };
 
 test('a fix carries its monotonic time of receipt', () => {

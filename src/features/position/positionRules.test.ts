@@ -104,7 +104,9 @@ describe('the heading', () => {
 
   test('ignores the first fix at rest, while the smoothed speed still lags', () => {
     const movingFix = { speedMps: 5, headingDeg: 90 };
-    expect(trackFixes([movingFix, movingFix, { speedMps: 0, headingDeg: 200 }]).headingDeg).toBe(90);
+    expect(trackFixes([movingFix, movingFix, { speedMps: 0, headingDeg: 200 }]).headingDeg).toBe(
+      90,
+    );
   });
 
   test('is unknown until the vessel has moved', () => {

@@ -1,4 +1,3 @@
-import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,17 +5,9 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../app/useRuntime';
 import { AppText } from '../../ui/AppText';
 import { PRESSED_STYLE, SPACING } from '../../ui/theme/metrics';
-import { FontScaleContext, useLayout } from '../../ui/useLayout';
 import { useSetting } from '../settings/useSetting';
 import { formatSpeedValue, SPEED_UNIT_SYMBOLS } from './formatSpeed';
-
-const MIN_FONT_SIZE = 36;
-const MAX_FONT_SIZE = { phone: 80, tablet: 112 };
-const MAX_FONT_SCALE = 1.3;
-const UNIT_COLUMN_WIDTH = 72;
-/** The average width of a character in "18.0", as a share of the font size. */
-const CHARACTER_WIDTH_EM = 0.42;
-const MIN_CHARACTER_COUNT = 4;
+import { useSpeedFontSize } from './useSpeedFontSize';
 
 /** The speed in both units. A press swaps them. */
 export function SpeedCell() {
@@ -28,7 +19,7 @@ export function SpeedCell() {
   const otherUnit = unit === 'kmh' ? 'kn' : 'kmh';
   const value = formatSpeedValue(speedMps, unit);
   const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
-  const { fontSize, setCellWidth } = useFittedFontSize(value.length);
+  const { fontSize, setCellWidth } = useSpeedFontSize(value.length);
 
   return (
     <Pressable
@@ -50,7 +41,6 @@ export function SpeedCell() {
         <AppText
           variant="readoutLarge"
           color={isSpeeding ? 'dangerText' : 'textPrimary'}
-          allowFontScaling={false}
           style={[styles.value, { fontSize, lineHeight: fontSize }]}
         >
           {value}
@@ -64,17 +54,6 @@ export function SpeedCell() {
       </View>
     </Pressable>
   );
-}
-
-/** Returns the largest size at which the number fits beside its units. */
-function useFittedFontSize(characterCount: number) {
-  const [cellWidth, setCellWidth] = useState(Infinity);
-  const fontScale = Math.min(useContext(FontScaleContext), MAX_FONT_SCALE);
-  const maxFontSize = useLayout().isTablet ? MAX_FONT_SIZE.tablet : MAX_FONT_SIZE.phone;
-  const widthEm = Math.max(characterCount, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH_EM;
-  const fittedSize = (cellWidth - UNIT_COLUMN_WIDTH * fontScale) / widthEm;
-  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize * fontScale, fittedSize));
-  return { fontSize: Math.floor(fontSize), setCellWidth };
 }
 
 const styles = StyleSheet.create({

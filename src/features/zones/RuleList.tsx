@@ -15,6 +15,10 @@ import { useCraft } from './useCraft';
 export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: boolean }) {
   const { t } = useTranslation();
   const craft = useCraft();
+  // Without their explanations, two rules of one kind would read the same.
+  const shownRules = isExplained
+    ? rules
+    : rules.filter(({ kind }, index) => kind !== rules[index - 1]?.kind);
   return (
     <Section title={t('zones.sheet.forCraft', { craft: describeCraft(craft, t) })}>
       <View style={isExplained ? styles.explainedRules : styles.rules}>
@@ -24,7 +28,7 @@ export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: b
             <AppText variant="headline">{summarizeAbsenceOfRules(craft, t)}</AppText>
           </View>
         )}
-        {rules.map((rule) => (
+        {shownRules.map((rule) => (
           <RuleRow
             key={'zone' in rule ? rule.zone.id : rule.kind}
             rule={rule}

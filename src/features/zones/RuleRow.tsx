@@ -4,7 +4,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Route from 'lucide-react-native/icons/route';
-import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +29,7 @@ const RULE_ICONS: Record<Exclude<Rule['kind'], `speed_limit${string}`>, IconGlyp
   no_disturbance: Leaf,
   riding_not_started: Clock,
   riding_ended: Clock,
-  riding_ends: Sunset,
+  riding_ends: Clock,
   guide_speed: Gauge,
 };
 

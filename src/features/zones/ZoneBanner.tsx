@@ -18,9 +18,6 @@ import { describeAlert } from './describeAlert';
 import { LimitSign } from './LimitSign';
 import type { ZoneAlert } from './selectAlert';
 
-/** The text is already large, and at 200% the banner would cover the map. */
-const MAX_FONT_SCALE = 1.3;
-
 export function ZoneBanner() {
   const alert = useStore(useRuntime().zoneMonitor, (status) => status.alert);
   return alert && <AlertStrip alert={alert} />;
@@ -41,6 +38,7 @@ function AlertStrip({ alert }: { alert: ZoneAlert }) {
 
   const isSpeeding = alert.kind === 'speeding';
   const color = isSpeeding ? 'onDanger' : 'warningText';
+  const titleVariant = isSpeeding ? 'alert' : 'title';
   const limitKmh = alert.zone.speedLimitKmh;
   return (
     <View accessible role="alert" style={[styles.strip, isSpeeding ? styles.red : styles.amber]}>
@@ -52,19 +50,13 @@ function AlertStrip({ alert }: { alert: ZoneAlert }) {
         </View>
       )}
       <View style={styles.text}>
-        <AppText
-          variant={isSpeeding ? 'alert' : 'title'}
-          color={color}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <AppText variant={isLargeText ? 'headline' : titleVariant} color={color}>
           {title}
         </AppText>
         <AppText
-          variant="bodyStrong"
+          variant={isLargeText ? 'caption' : 'bodyStrong'}
           color={color}
           hasTabularDigits={!isSpeeding}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.detail}
         >
           {detail}
         </AppText>
@@ -88,5 +80,4 @@ const useStyles = createThemedStyles((colors) => ({
   amber: { minHeight: 72, backgroundColor: colors.warningSurface },
   signRim: { padding: 2, borderRadius: 10, backgroundColor: colors.onDanger },
   text: { flex: 1 },
-  detail: { lineHeight: 22 },
 }));

@@ -58,7 +58,7 @@ export function ZoneSheet({ position, onClose, onAddPoint }: ZoneSheetProps) {
       <RuleList rules={findRules(zones, craft, moment)} isExplained={false} />
       {zones.length > 0 && (
         <Section title={t('zones.sheet.zoneCount', { count: zones.length })}>
-          {sortZones(zones, moment.date).map((zone) => (
+          {sortZones(zones, craft.activity, moment.date).map((zone) => (
             <ZoneCard key={zone.id} zone={zone} lakeDate={moment.date} />
           ))}
         </Section>

@@ -51,9 +51,11 @@ export function describeCraft({ activity, isEngineOff }: Craft, t: TFunction): s
   return t(`zones.activity.${activity}`);
 }
 
-/** Tells whether the rule forbids the activity altogether. */
+/** Tells whether the rule forbids the activity, or its start. */
 export function isProhibition({ kind }: Rule): boolean {
-  return ['closed', 'no_riding', 'riding_not_started', 'riding_ended'].includes(kind);
+  return ['closed', 'no_riding', 'no_launching', 'riding_not_started', 'riding_ended'].includes(
+    kind,
+  );
 }
 
 /** Tells whether the rule restricts nothing at present. */

@@ -111,6 +111,13 @@ test('every rule is listed, strictest first', () => {
   ]);
 });
 
+test('a launch ban replaces "launch and land only"', () => {
+  expect(listRules('isleten', 'kitesurf', `${JULY}T12:00+02:00`)).toEqual([
+    NO_LAUNCHING,
+    ENDS_AT_21,
+  ]);
+});
+
 test('travel along the shore of the Alpnachersee needs no shortest route', () => {
   expect(listRules('alpnacherseeShore', 'motor', `${JULY}T12:00+02:00`)).toEqual([LIMIT]);
 });

@@ -35,6 +35,8 @@ const RULE_ORDER: Rule['kind'][] = [
   'guide_speed',
 ];
 
+const LAUNCH_BANS: Rule['kind'][] = ['closed', 'no_riding', 'no_launching'];
+
 /** Returns the zone with the lowest limit. Among equal limits, the shortest-route rule decides. */
 export function findStrictestSpeedZone(zones: readonly Zone[]): SpeedZone | null {
   const rankRoute = (zone: Zone) => (zone.restriction === 'speed_limit_shortest_route' ? 0 : 1);
@@ -93,11 +95,14 @@ export function findRules(zones: readonly Zone[], craft: Craft, moment: LakeMome
     return [];
   }
   const activeZones = zones.filter((zone) => isInSeason(zone, moment.date));
-  return [
+  const rules = [
     ...activeZones.map((zone) => getAreaRule(zone, craft)),
     isMotorVessel(craft) ? getSpeedRule(activeZones, moment) : null,
     getSport(craft.activity) ? getRidingHoursRule(moment) : null,
   ]
     .filter((rule) => rule !== null)
     .sort((first, second) => RULE_ORDER.indexOf(first.kind) - RULE_ORDER.indexOf(second.kind));
+  // "Launch and land only" would contradict a rule that bans launching or riding.
+  const isLaunchBanned = rules.some(({ kind }) => LAUNCH_BANS.includes(kind));
+  return isLaunchBanned ? rules.filter(({ kind }) => kind !== 'launch_and_land_only') : rules;
 }

@@ -6,5 +6,7 @@ test.each([
   ['2027-01-31', true],
   ['2027-02-01', false],
 ])('a season across the new year includes %s: %s', (lakeDate, isExpected) => {
-  expect(isInSeason({ season: { firstDay: '12-01', lastDay: '01-31' } }, lakeDate)).toBe(isExpected);
+  expect(isInSeason({ season: { firstDay: '12-01', lastDay: '01-31' } }, lakeDate)).toBe(
+    isExpected,
+  );
 });

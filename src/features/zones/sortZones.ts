@@ -1,4 +1,5 @@
 import type { Restriction, Zone } from '../../../contracts/zone';
+import type { Activity } from '../settings/settings';
 import { isInSeason } from './season';
 
 const RESTRICTION_RANKS: Record<Restriction, number> = {
@@ -13,11 +14,17 @@ const RESTRICTION_RANKS: Record<Restriction, number> = {
   no_disturbance: 8,
 };
 
+/** The wakeboard ban covers the whole shore, so it would head the list for every other craft. */
+function isBackgroundBan({ bannedSports }: Zone, activity: Activity): boolean {
+  return activity !== 'wakeboard' && bannedSports.length === 1 && bannedSports[0] === 'wakeboard';
+}
+
 /** Returns the zones strictest first, and those that are out of season on `lakeDate` last. */
-export function sortZones(zones: readonly Zone[], lakeDate: string): Zone[] {
+export function sortZones(zones: readonly Zone[], activity: Activity, lakeDate: string): Zone[] {
   return [...zones].sort(
     (first, second) =>
       Number(isInSeason(second, lakeDate)) - Number(isInSeason(first, lakeDate)) ||
+      Number(isBackgroundBan(first, activity)) - Number(isBackgroundBan(second, activity)) ||
       RESTRICTION_RANKS[first.restriction] - RESTRICTION_RANKS[second.restriction],
   );
 }

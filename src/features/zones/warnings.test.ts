@@ -104,7 +104,10 @@ describe('the closed-area notice', () => {
   test('stays inside the area, and entry vibrates once without sound', async () => {
     const { device, alertKinds } = await startTestMonitor();
     const approach = approachArea('harderband', harderband, 230, 30);
-    simulateLeg(device, { from: simulateLeg(device, { ...approach, durationS: 30 }), durationS: 130 });
+    simulateLeg(device, {
+      from: simulateLeg(device, { ...approach, durationS: 30 }),
+      durationS: 130,
+    });
     expect(alertKinds).toEqual(['advance_warning', 'closed_area']);
     expect(device.warningFeedback).toEqual({ vibrationCount: 1, soundCount: 0 });
   });

@@ -51,7 +51,10 @@ describe('sound and vibration', () => {
   ])('speeding for %d s signals %d times', async (durationS, signalCount) => {
     const { device } = await startTestMonitor();
     simulateLeg(device, { ...SPEEDING, durationS });
-    expect(device.warningFeedback).toEqual({ vibrationCount: signalCount, soundCount: signalCount });
+    expect(device.warningFeedback).toEqual({
+      vibrationCount: signalCount,
+      soundCount: signalCount,
+    });
   });
 
   test('a second warning within a minute shows the banner in silence', async () => {
@@ -114,7 +117,10 @@ describe('without a good fix', () => {
     const { device, zoneMonitor } = await startTestMonitor();
     simulateLeg(device, SPEEDING);
     device.clock.advanceTime(10_001);
-    expect(zoneMonitor.getState()).toMatchObject({ alert: null, situation: { kind: 'no_position' } });
+    expect(zoneMonitor.getState()).toMatchObject({
+      alert: null,
+      situation: { kind: 'no_position' },
+    });
   });
 });
 

@@ -1,39 +1,31 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { ZONE_POSITIONS } from '../../../dev/simulation/zonePositions';
 import { createTestDevice } from '../../../test/support/createTestDevice';
 import { launchApp } from '../../../test/support/launchApp';
+import { tapMapZoomedIn } from '../../../test/support/tapMapZoomedIn';
 
 const { harderband, isleten, lucerneBay, northOfShoreZone, offBrunnen, openWater, rigi } =
   ZONE_POSITIONS;
 
-/** Taps the map at a high zoom, where no marker is within reach. */
-async function tapMap(position) {
-  const map = await screen.findByTestId('map');
-  const { lat, lon } = position;
-  const bounds = [lon - 0.001, lat - 0.001, lon + 0.001, lat + 0.001];
-  await fireEvent(map, 'regionChange', { center: position, zoom: 17, bounds });
-  await fireEvent(map, 'press', position);
-}
-
 describe('the zone sheet', () => {
   test("answers for the user's activity without a fix", async () => {
     await launchApp({ settings: { activity: 'kitesurf' } });
-    await tapMap(offBrunnen);
+    await tapMapZoomedIn(offBrunnen);
     expect(await screen.findByText('No kitesurfing here')).toBeOnTheScreen();
   });
 
   test('lists the strictest zone first, with its source and the approximate note', async () => {
     await launchApp();
-    await tapMap(harderband);
+    await tapMapZoomedIn(harderband);
     expect((await screen.findAllByText(/^Source: /))[0]).toHaveTextContent(/UR 50\.2115/);
     expect(screen.getAllByText('Exact outline unknown; follow the buoys')[0]).toBeOnTheScreen();
   });
 
   test('marks a zone that is out of season', async () => {
     await launchApp({ device: createTestDevice({ time: '2026-10-06T10:00:00Z' }) });
-    await tapMap(isleten);
+    await tapMapZoomedIn(isleten);
     expect(
       await screen.findByText('Not in force today. Applies from 15 Jun to 31 Aug'),
     ).toBeOnTheScreen();
@@ -41,13 +33,13 @@ describe('the zone sheet', () => {
 
   test('says that open water has no restriction on record', async () => {
     await launchApp();
-    await tapMap(openWater);
+    await tapMapZoomedIn(openWater);
     expect(await screen.findByText('No restriction on record here')).toBeOnTheScreen();
   });
 
   test('gives no rules for land', async () => {
     await launchApp();
-    await tapMap(rigi);
+    await tapMapZoomedIn(rigi);
     expect(await screen.findByRole('heading', { name: 'On land' })).toBeOnTheScreen();
     expect(screen.queryByText('No restriction on record here')).not.toBeOnTheScreen();
   });

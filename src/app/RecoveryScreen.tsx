@@ -32,7 +32,7 @@ export function RecoveryScreen({ cause, onRetry, onStartEmpty }: RecoveryScreenP
           {cause === 'database' && (
             <Button
               variant="text"
-              label={t('shell.recovery.startAfresh')}
+              label={t('shell.recovery.startEmpty')}
               onPress={() => setIsConfirming(true)}
             />
           )}
@@ -42,7 +42,7 @@ export function RecoveryScreen({ cause, onRetry, onStartEmpty }: RecoveryScreenP
         <ConfirmDialog
           title={t('shell.recovery.confirmTitle')}
           message={t('shell.recovery.confirmMessage')}
-          confirmLabel={t('shell.recovery.startAfresh')}
+          confirmLabel={t('shell.recovery.confirmLabel')}
           onConfirm={onStartEmpty}
           onCancel={() => setIsConfirming(false)}
         />

@@ -66,7 +66,7 @@ export async function startRuntime(
     positionTracker,
     zoneMonitor: trackResource(createZoneMonitor(core, positionTracker)),
     pointStore: await openPointStore(core),
-    overboardStore: await openOverboardStore(core, positionTracker),
+    overboardStore: trackResource(await openOverboardStore(core, positionTracker)),
     goToStore: createGoToStore(core),
   };
 }

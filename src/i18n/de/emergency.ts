@@ -1,3 +1,47 @@
 import type { emergency as english } from '../en/emergency';
 
-export const emergency: typeof english = {};
+export const emergency: typeof english = {
+  title: 'Notfall',
+  call: '{{number}} anrufen',
+  moreNumbers: 'Weitere Nummern',
+  directions: {
+    n: 'nördlich',
+    ne: 'nordöstlich',
+    e: 'östlich',
+    se: 'südöstlich',
+    s: 'südlich',
+    sw: 'südwestlich',
+    w: 'westlich',
+    nw: 'nordwestlich',
+  },
+  position: {
+    title: 'Deine Position',
+    relative: '{{distance}} {{direction}} von {{place}}',
+    at: 'Bei {{place}}',
+    fixAge: 'GPS-Position {{age}} · ±{{accuracy}} m',
+    lastKnown: 'Letzte bekannte Position',
+    waiting: 'Warte auf GPS',
+    noAccess: 'Die App darf deinen Standort nicht verwenden',
+    allowLocation: 'Standort erlauben',
+    describeSurroundings: 'Ruf trotzdem an. Nenne das nächste Dorf und was du um dich siehst.',
+  },
+  script: {
+    title: 'Was du sagst',
+    where: '«Ich bin auf dem Vierwaldstättersee.» Lies deine Position vor.',
+    what: 'Was passiert ist',
+    people: 'Wie viele Personen, und wer verletzt oder im Wasser ist',
+    craft: 'Deinen Namen, und wie dein Boot oder Brett aussieht',
+    stay: 'Bleib am Telefon, bis man dich bittet aufzulegen',
+  },
+  overboard: {
+    title: 'Person über Bord',
+    marked: 'Markiert um {{time}} · ±{{accuracy}} m. Menschen treiben mit dem Wind.',
+    waitingTitle: 'Noch nicht markiert: keine GPS-Position',
+    waitingMessage: 'Die Markierung wird gesetzt, sobald es eine gibt. Behalte die Person im Auge.',
+    saveFailed: 'Die Markierung liess sich nicht speichern. Lass die App geöffnet.',
+    clear: 'Markierung entfernen',
+    clearTitle: 'Markierung entfernen?',
+    clearMessage: 'Tu das erst, wenn die Person wieder an Bord oder an Land ist.',
+    confirmClear: 'Entfernen',
+  },
+};

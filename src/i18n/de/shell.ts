@@ -30,8 +30,9 @@ export const shell: typeof english = {
       message:
         'Vielleicht ist der Speicher voll, oder die Datei mit deinen Punkten und Einstellungen ist beschädigt. Die Datei bleibt unverändert. Die Ankerwache läuft nicht.',
     },
-    startAfresh: 'Mit leeren Daten starten',
+    startEmpty: 'Mit leeren Daten starten',
     confirmTitle: 'Mit leeren Daten starten?',
+    confirmLabel: 'Leer starten',
     confirmMessage:
       'Die App startet ohne deine Punkte und Einstellungen. Die alte Datei bleibt unter einem anderen Namen auf diesem Gerät.',
   },

@@ -28,8 +28,9 @@ export const shell = {
       message:
         'The storage may be full, or the file with your points and settings is damaged. The file is kept as it is. The anchor watch is not running.',
     },
-    startAfresh: 'Start with empty data',
+    startEmpty: 'Start with empty data',
     confirmTitle: 'Start with empty data?',
+    confirmLabel: 'Start empty',
     confirmMessage:
       'The app starts without your points and settings. The old file stays on this device under another name.',
   },

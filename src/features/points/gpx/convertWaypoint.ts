@@ -10,7 +10,7 @@ import {
   truncateText,
   type UserPoint,
 } from '../userPoint';
-import type { Waypoint } from './readWaypoints';
+import type { FieldPath, Waypoint } from './readWaypoints';
 
 const timestampSchema = z.iso.datetime({ offset: true, local: true });
 
@@ -53,7 +53,7 @@ export function convertWaypoint(
   { lat, lon, fields }: Waypoint,
   defaults: ImportDefaults,
 ): ConvertedWaypoint {
-  const readField = (path: string) => normalizeNote(fields.get(path) ?? '');
+  const readField = (path: FieldPath) => normalizeNote(fields[path] ?? '');
   const fullName = normalizeName(readField('name')) || defaults.name;
   // Garmin writes the same text to both elements.
   const fullNote = [...new Set([readField('desc'), readField('cmt')])].join('\n').trim();

@@ -15,9 +15,21 @@ const positionSchema = z.object({
   lon: decimalSchema.pipe(longitudeSchema),
 });
 
+/** The elements of a waypoint that are read, as paths without namespace prefixes. */
+const FIELD_PATHS = [
+  'name',
+  'desc',
+  'cmt',
+  'sym',
+  'type',
+  'time',
+  'extensions/pointId',
+  'extensions/updatedAt',
+] as const;
+export type FieldPath = (typeof FIELD_PATHS)[number];
+
 export interface Waypoint extends LatLon {
-  /** The text of each descendant by its path without prefixes, such as `extensions/pointId`. */
-  fields: Map<string, string>;
+  fields: Partial<Record<FieldPath, string>>;
   lineNumber: number;
 }
 
@@ -28,8 +40,11 @@ function createWaypointParser(onWaypoint: (waypoint: Waypoint) => void): SaxesPa
 
   function appendText(text: string): void {
     if (waypoint !== null && path.length > 2) {
-      const fieldPath = path.slice(2).join('/');
-      waypoint.fields.set(fieldPath, (waypoint.fields.get(fieldPath) ?? '') + text);
+      const elementPath = path.slice(2).join('/');
+      const fieldPath = FIELD_PATHS.find((candidate) => candidate === elementPath);
+      if (fieldPath !== undefined) {
+        waypoint.fields[fieldPath] = (waypoint.fields[fieldPath] ?? '') + text;
+      }
     }
   }
 
@@ -43,7 +58,7 @@ function createWaypointParser(onWaypoint: (waypoint: Waypoint) => void): SaxesPa
       if (!position.success) {
         throw new GpxError('invalid_position', parser.line);
       }
-      waypoint = { ...position.data, fields: new Map(), lineNumber: parser.line };
+      waypoint = { ...position.data, fields: {}, lineNumber: parser.line };
     }
   });
   parser.on('closetag', () => {

@@ -1,0 +1,45 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { LatLon } from '../../../contracts/common';
+import { useRuntime } from '../../app/useRuntime';
+import { formatDistance } from '../../i18n/formatDistance';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import type { ColorName } from '../../ui/theme/colors';
+import { SPACING } from '../../ui/theme/metrics';
+import { calculateCourse } from '../go-to/calculateCourse';
+import { formatDirection } from './describePosition';
+
+const METRE_PRECISION_LIMIT_M = 100;
+
+/** The distance and bearing from the vessel to `mark`. The arrow is north-up, like the map. */
+export function CourseToMark({ mark, color }: { mark: LatLon; color: ColorName }) {
+  const { t } = useTranslation();
+  const { fix, quality } = useStore(useRuntime().positionTracker);
+  if (fix === null || quality === 'stale') {
+    return <AppText color={color}>{t('emergency.position.waiting')}</AppText>;
+  }
+  const { distanceM, bearingDeg } = calculateCourse(fix, mark, null);
+  return (
+    <View accessible style={styles.course}>
+      <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
+        <Icon glyph={ArrowUp} color={color} size={32} />
+      </View>
+      <AppText variant="readoutMedium" color={color}>
+        {distanceM < METRE_PRECISION_LIMIT_M
+          ? `${Math.round(distanceM)} m`
+          : formatDistance(distanceM)}
+      </AppText>
+      <AppText variant="headline" color={color} hasTabularDigits>
+        {`${String(bearingDeg).padStart(3, '0')}° ${formatDirection(bearingDeg, t)}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  course: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+});

@@ -13,7 +13,12 @@ test.each([
 ])(`20 MB of %s is read within a heap of ${HEAP_LIMIT_MB} MB`, (shape, expectedOutput) => {
   const child = spawnSync(
     process.execPath,
-    [`--max-old-space-size=${HEAP_LIMIT_MB}`, '--import=tsx', join(__dirname, 'importLargeGpx.ts'), shape],
+    [
+      `--max-old-space-size=${HEAP_LIMIT_MB}`,
+      '--import=tsx',
+      join(__dirname, 'importLargeGpx.ts'),
+      shape,
+    ],
     { encoding: 'utf8' },
   );
 

@@ -6,7 +6,9 @@ import { openPointStore } from '../../src/features/points/pointStore';
 import { openDatabase } from '../../src/storage/openDatabase';
 import { createPoints } from '../support/createPoints';
 
-const { dataDirectory, databaseName, pointCount, keyword, occurrence } = JSON.parse(process.argv[2]);
+const { dataDirectory, databaseName, pointCount, keyword, occurrence } = JSON.parse(
+  process.argv[2],
+);
 
 function killAtStatement() {
   const { prepare } = Sqlite.prototype;

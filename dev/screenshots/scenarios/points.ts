@@ -4,9 +4,27 @@ import type { Scenario } from '../Scenario';
 
 const DRAFTS: PointDraft[] = [
   { name: 'Floating logs', note: '', category: 'hazard', lat: 46.905, lon: 8.61 },
-  { name: 'Meeting point with Anna', note: 'Saturday, 10:00', category: 'other', lat: 47.02, lon: 8.37 },
-  { name: 'Swim bay', note: 'Warm in the evening. Bring the ladder, the rocks are slippery after rain.', category: 'favourite', lat: 47.0, lon: 8.468 },
-  { name: 'Lunch stop', note: 'Out of the west wind', category: 'anchorage', lat: 47.0245, lon: 8.4065 },
+  {
+    name: 'Meeting point with Anna',
+    note: 'Saturday, 10:00',
+    category: 'other',
+    lat: 47.02,
+    lon: 8.37,
+  },
+  {
+    name: 'Swim bay',
+    note: 'Warm in the evening. Bring the ladder, the rocks are slippery after rain.',
+    category: 'favourite',
+    lat: 47.0,
+    lon: 8.468,
+  },
+  {
+    name: 'Lunch stop',
+    note: 'Out of the west wind',
+    category: 'anchorage',
+    lat: 47.0245,
+    lon: 8.4065,
+  },
 ];
 
 async function openPointList(app: AppPage): Promise<void> {
@@ -48,7 +66,8 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'points-imported',
-    prepareScreen: (app) => importFile(app, '<gpx><wpt lat="47" lon="8.4"/><wpt lat="1" lon="1"/></gpx>'),
+    prepareScreen: (app) =>
+      importFile(app, '<gpx><wpt lat="47" lon="8.4"/><wpt lat="1" lon="1"/></gpx>'),
   },
   { name: 'points-import-refused', prepareScreen: (app) => importFile(app, '<gpx><wpt') },
   { name: 'points-editor-new', prepareScreen: (app) => openNewPoint(app) },

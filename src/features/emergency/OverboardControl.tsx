@@ -26,7 +26,10 @@ function MarkCard({ mark, onClear }: { mark: OverboardMark; onClear(): void }) {
   const showOnMap = useShowOnMap();
   const [isConfirming, setIsConfirming] = useState(false);
   const { time } = toLakeTime(Date.parse(mark.markedAt), usePack().content.utcOffsets);
-  const markedText = t('emergency.overboard.marked', { time, accuracy: Math.round(mark.accuracyM) });
+  const markedText = t('emergency.overboard.marked', {
+    time,
+    accuracy: Math.round(mark.accuracyM),
+  });
   useAnnouncement(markedText);
   return (
     <Card style={styles.card}>

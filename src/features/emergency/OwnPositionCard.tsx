@@ -30,7 +30,11 @@ function FixAge({ fix, isStale }: { fix: Fix; isStale: boolean }) {
     return <Notice tone="warning" title={t('emergency.position.lastKnown')} message={text} />;
   }
   return (
-    <AppText variant="caption" color={fix.isUsable ? 'textSecondary' : 'warningText'} hasTabularDigits>
+    <AppText
+      variant="caption"
+      color={fix.isUsable ? 'textSecondary' : 'warningText'}
+      hasTabularDigits
+    >
       {text}
     </AppText>
   );

@@ -29,7 +29,9 @@ function findBasin(content: PackContent, position: LatLon): PlaceName | undefine
     return undefined;
   }
   const basins = sortByDistance(content.lake.basins, position);
-  return basins.find((basin) => index.water.findCrossings(position, basin).length === 0) ?? basins[0];
+  return (
+    basins.find((basin) => index.water.findCrossings(position, basin).length === 0) ?? basins[0]
+  );
 }
 
 /** Returns words such as "400 m north-east of Isleten, Urnersee", or null away from the lake. */

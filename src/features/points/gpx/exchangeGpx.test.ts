@@ -89,7 +89,9 @@ test('a time without a zone is UTC', async () => {
 });
 
 test('shortening never splits a character', async () => {
-  const { points } = await importIntoEmptyApp(createGpx().replace('Flüelen', `a${'🦆'.repeat(70)}`));
+  const { points } = await importIntoEmptyApp(
+    createGpx().replace('Flüelen', `a${'🦆'.repeat(70)}`),
+  );
 
   expect(points).toMatchObject([{ name: `a${'🦆'.repeat(59)}` }]);
 });
@@ -134,13 +136,19 @@ test('an export restores deleted points', async () => {
   await exportPoints(runtime);
   await runtime.pointStore.deletePoints(originalPoints.map(({ id }) => id));
 
-  const { points } = await importFile(runtime, runtime.device.documentExchange.savedDocuments[0].text);
+  const { points } = await importFile(
+    runtime,
+    runtime.device.documentExchange.savedDocuments[0].text,
+  );
 
   expect(points).toEqual(originalPoints);
 });
 
 test('export then import returns every field of any point unchanged', async () => {
-  const unit = fc.oneof(fc.constantFrom(...'<>&"\' \n\r\t]'), fc.string({ unit: 'binary', maxLength: 1 }));
+  const unit = fc.oneof(
+    fc.constantFrom(...'<>&"\' \n\r\t]'),
+    fc.string({ unit: 'binary', maxLength: 1 }),
+  );
   const timestamp = fc.integer({ min: 0, max: 4e12 }).map((ms) => new Date(ms).toISOString());
   const points = fc.record({
     id: fc.uuid({ version: 4 }),

@@ -3,10 +3,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPoints } from '../support/createPoints';
 import { launchApp } from '../support/launchApp';
 
-test('acceptance check 6: a long press creates a point on the map and in the list', async () => {
-  const app = await launchApp();
+const OPEN_WATER = { lat: 46.98, lon: 8.5 };
 
-  await fireEvent(screen.getByTestId('map'), 'longPress', { lat: 46.98, lon: 8.5 });
+/** Zooms in far enough for a point there not to join a cluster. */
+async function launchAtOpenWater() {
+  const app = await launchApp();
+  await app.openDrawerScreen('Map', { focus: OPEN_WATER });
+  return app;
+}
+
+test('acceptance check 6: a long press creates a point on the map and in the list', async () => {
+  const app = await launchAtOpenWater();
+
+  await fireEvent(screen.getByTestId('map'), 'longPress', OPEN_WATER);
   await app.user.type(await screen.findByLabelText('Name'), 'Swim bay');
   await app.user.type(screen.getByLabelText('Note'), 'Warm in the evening');
   await app.pressButton('Save');
@@ -17,8 +26,8 @@ test('acceptance check 6: a long press creates a point on the map and in the lis
 });
 
 test('acceptance check 7: an edited and then deleted point leaves the map and the list', async () => {
-  const app = await launchApp();
-  await act(() => app.runtime.pointStore.addPoints(createPoints(1, { name: 'Swim bay' })));
+  const app = await launchAtOpenWater();
+  await act(() => app.runtime.pointStore.addPoints(createPoints(1, { name: 'Swim bay', ...OPEN_WATER })));
   expect(await screen.findByTestId('marker-other')).toBeOnTheScreen();
   await app.openDrawerScreen('Points');
 

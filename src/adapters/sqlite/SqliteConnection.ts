@@ -5,7 +5,7 @@ type Row = Record<string, Scalar>;
 function openVerifiedFile(directory: string, fileName: string): DB {
   const database = open({ name: fileName, location: directory });
   try {
-    const [result] = database.executeSync('SELECT * FROM pragma_quick_check(1)').rows;
+    const [result] = database.executeSync('SELECT * FROM pragma_quick_check').rows;
     if (result?.quick_check !== 'ok') {
       throw new Error(`${fileName} failed its integrity check`);
     }

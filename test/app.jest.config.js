@@ -14,6 +14,7 @@ module.exports = {
     '^@op-engineering/op-sqlite$':
       '<rootDir>/node_modules/@op-engineering/op-sqlite/node/dist/index.js',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: createTransformIgnorePatterns([
     '(lucide-)?react-native[^/]*',
     '@react-native[^/]*',

@@ -1,5 +1,3 @@
-import type { TextStyle } from 'react-native';
-
 /** PostScript names, which match the file names in `assets/fonts` so that both platforms agree. */
 export const FONTS = {
   medium: 'Barlow-Medium',
@@ -9,7 +7,7 @@ export const FONTS = {
   numeric: 'BarlowSemiCondensed-SemiBold',
 } as const;
 
-function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
+function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number) {
   return { fontFamily, fontSize, lineHeight };
 }
 

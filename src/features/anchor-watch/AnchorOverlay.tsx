@@ -1,3 +1,16 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../app/useRuntime';
+import { AlarmScreen } from './overlay/AlarmScreen';
+import { ReportDialog } from './overlay/ReportDialog';
+
+/** Covers every screen with the alarm, or else with a report that awaits acknowledgement. */
 export function AnchorOverlay() {
-  return null;
+  const { anchorWatch } = useRuntime();
+  const alarmReason = useStore(anchorWatch, (view) => view.alarmReason);
+  const report = useStore(anchorWatch, (view) => view.report);
+  if (alarmReason !== null) {
+    return <AlarmScreen reason={alarmReason} />;
+  }
+  return report && <ReportDialog report={report} />;
 }

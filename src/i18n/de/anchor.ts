@@ -122,8 +122,6 @@ export const anchor: typeof english = {
       problem:
         'Die App kann die Weckerlautstärke nicht lesen. Teste sie einmal vor dem Aktivieren.',
     },
-    settingsFailed:
-      'Die Einstellungen liessen sich nicht öffnen. Öffne sie vom Startbildschirm aus.',
   },
   failure: {
     permission: {

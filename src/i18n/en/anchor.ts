@@ -119,7 +119,6 @@ export const anchor = {
       ready: 'Tested. The alarm uses the same volume as your alarm clock.',
       problem: 'The app cannot read the alarm volume. Test it once before arming.',
     },
-    settingsFailed: 'The settings could not be opened. Open them from your home screen.',
   },
   failure: {
     permission: {

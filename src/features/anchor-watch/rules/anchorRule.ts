@@ -44,7 +44,10 @@ export function createWatchState(ring: Ring, lastUsableFixAtMs: number): WatchSt
   };
 }
 
-export function calculateThresholdM(ring: Ring, fix: Pick<Fix, 'accuracyM'>): number {
+export function calculateThresholdM(
+  ring: Pick<Ring, 'radiusM'>,
+  fix: Pick<Fix, 'accuracyM'>,
+): number {
   return ring.radiusM + fix.accuracyM;
 }
 

@@ -1,3 +1,4 @@
+import type { LatLon } from '../../../../contracts/common';
 import type { Ring } from '../rules/anchorRule';
 import { clampRadius } from '../rules/radius';
 import { type ArmingFailure, prepareWatch } from './arming';
@@ -14,8 +15,10 @@ import { OFF_VIEW } from './watchView';
 export interface WatchController {
   /** Resolves to the cause if the watch could not be armed. It shows no prompt. */
   armWatch(ring: Ring): Promise<ArmingFailure | null>;
-  /** Corrects the anchor or the radius of a running watch. */
-  changeRing(ring: Ring): void;
+  /** Corrects the anchor of a running watch. */
+  moveAnchor(center: LatLon): void;
+  /** Applies to the running watch and to the next one. */
+  setRadius(radiusM: number): void;
   silenceAlarm(): void;
   /** Takes effect at once, also during arming. Resolves when the write has settled. */
   stopWatch(): Promise<void>;
@@ -73,6 +76,16 @@ export function createWatchController(context: SessionContext): WatchController 
     return result.failure;
   }
 
+  function changeRing(changes: Partial<Ring>): void {
+    const { ring } = view.getState();
+    if (ring !== null) {
+      session?.dispatchEvent({
+        type: 'ring_changed',
+        ring: normalizeRing({ ...ring, ...changes }),
+      });
+    }
+  }
+
   if (savedState.initialWatch === 'unreadable') {
     // The previous process's watchdog stays scheduled until the user has seen the report.
     services.crashReporter.reportError('stored_state_unreadable');
@@ -86,10 +99,10 @@ export function createWatchController(context: SessionContext): WatchController 
   return {
     armWatch,
     stopWatch,
-    changeRing(requestedRing) {
-      const ring = normalizeRing(requestedRing);
-      view.setState({ lastRadiusM: ring.radiusM });
-      session?.dispatchEvent({ type: 'ring_changed', ring });
+    moveAnchor: (center) => changeRing({ center }),
+    setRadius(radiusM) {
+      view.setState({ lastRadiusM: clampRadius(radiusM) });
+      changeRing({ radiusM });
     },
     silenceAlarm: () => session?.dispatchEvent({ type: 'silenced' }),
     acknowledgeReport() {

@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRuntime } from '../../../app/useRuntime';
+import { RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { HoldToStopButton } from '../HoldToStopButton';
+import { RingMap } from '../ring/RingMap';
+import type { AlarmReason } from '../rules/anchorRule';
+import { useLiveWatch } from '../useLiveWatch';
+import { AlarmSummary } from './AlarmSummary';
+import { PulsingBorder } from './PulsingBorder';
+import { SilenceButton } from './SilenceButton';
+
+/** Keeps the keyboard off "Silence", and Android's back button off the screens beneath. */
+function useExclusiveInput(): void {
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    return () => subscription.remove();
+  }, []);
+}
+
+export function AlarmScreen({ reason }: { reason: AlarmReason }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { crashReporter } = useRuntime().services;
+  const watch = useLiveWatch(true);
+  useExclusiveInput();
+  const isWide = width > height;
+  const insetStyle = {
+    paddingTop: insets.top + SPACING.lg,
+    paddingRight: insets.right + SPACING.xl,
+    paddingBottom: Math.max(insets.bottom, SPACING.xl),
+    paddingLeft: insets.left + SPACING.xl,
+  };
+  const map = (
+    <View style={styles.map}>
+      <ErrorBoundary fallback={null} onError={() => crashReporter.reportError('render_failed')}>
+        {watch.ring && <RingMap watch={watch} {...watch.ring} />}
+      </ErrorBoundary>
+    </View>
+  );
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-label={t(`anchor.alarm.${reason}.title`)}
+      style={[styles.screen, isWide && styles.wide, insetStyle]}
+    >
+      <View style={styles.column}>
+        <AlarmSummary watch={watch} reason={reason} />
+        {!isWide && map}
+        <View style={styles.actions}>
+          <SilenceButton />
+          <HoldToStopButton isOnAlarm />
+        </View>
+      </View>
+      {isWide && map}
+      <PulsingBorder />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { position: 'absolute', inset: 0, backgroundColor: colors.danger },
+  wide: { flexDirection: 'row', gap: SPACING.xl },
+  column: { flex: 1, justifyContent: 'space-evenly', gap: SPACING.md },
+  map: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.water,
+  },
+  actions: { gap: SPACING.xl },
+}));

@@ -1,0 +1,76 @@
+import Anchor from 'lucide-react-native/icons/anchor';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../ui/AppText';
+import { Icon } from '../../../ui/Icon';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { getAnchorDistanceParts } from '../anchorDistance';
+import type { AlarmReason } from '../rules/anchorRule';
+import { isFreshFix } from '../rules/freshFix';
+import type { LiveWatch } from '../useLiveWatch';
+
+const ICONS = { dragging: Anchor, gps_lost: LocateOff, interrupted: ShieldAlert };
+
+interface AlarmDetail {
+  readout?: string;
+  caption: string;
+}
+
+function formatElapsedTime(durationMs: number): string {
+  const totalS = Math.floor(durationMs / 1_000);
+  return `${Math.floor(totalS / 60)}:${String(totalS % 60).padStart(2, '0')}`;
+}
+
+function useAlarmDetail(watch: LiveWatch, reason: AlarmReason): AlarmDetail {
+  const { t } = useTranslation();
+  const { ring, lastDistanceM, usableFix, nowMs } = watch;
+  if (reason === 'dragging') {
+    const { value, unit } = getAnchorDistanceParts(lastDistanceM);
+    return {
+      readout: `${value} ${unit}`,
+      caption: t('anchor.alarm.fromAnchor', { radius: ring?.radiusM }),
+    };
+  }
+  if (reason === 'interrupted' || usableFix === null) {
+    return { caption: t(`anchor.alarm.${reason}.advice`) };
+  }
+  const elapsedMs = nowMs - usableFix.receivedAtMs;
+  return isFreshFix(usableFix, nowMs)
+    ? { caption: t('anchor.alarm.gpsReturned') }
+    : { readout: formatElapsedTime(elapsedMs), caption: t('anchor.alarm.withoutFix') };
+}
+
+export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: AlarmReason }) {
+  const { t } = useTranslation();
+  const { readout, caption } = useAlarmDetail(watch, reason);
+  const title = t(`anchor.alarm.${reason}.title`);
+  useAnnouncement(`${title}. ${t(`anchor.alarm.${reason}.advice`)}`);
+  return (
+    <View style={styles.summary}>
+      <View style={styles.title}>
+        <Icon glyph={ICONS[reason]} color="onDanger" size={30} />
+        <AppText role="heading" variant="display" color="onDanger" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+      </View>
+      {readout && (
+        <AppText variant="readoutLarge" color="onDanger">
+          {readout}
+        </AppText>
+      )}
+      <AppText variant="headline" color="onDanger" style={styles.caption}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', gap: SPACING.xs },
+  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  caption: { textAlign: 'center' },
+});

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+
+import type { LatLon } from '../../../../contracts/common';
+import { calculateDistanceM } from '../../../geo/sphere';
+import { calculateThresholdM } from '../rules/anchorRule';
+import { isFreshFix } from '../rules/freshFix';
+import type { LiveWatch } from '../useLiveWatch';
+import { AnchorMarker } from './AnchorMarker';
+import { BoatLayer } from './BoatLayer';
+import { CompassRing } from './CompassRing';
+import { calculateRangeM, type Point, projectPosition, unprojectPoint } from './projection';
+import { ShoreLayer } from './ShoreLayer';
+import { TrackLayer } from './TrackLayer';
+
+/** The drawing extends this far above and below the view, behind the header and the legend. */
+const BLEED_DP = 240;
+const EDGE_MARGIN_DP = 4;
+const ORIGIN: Point = { x: 0, y: 0 };
+const RING_COLORS = { off: 'primary', armed: 'successText', alarm: 'dangerText' } as const;
+
+interface RingMapProps {
+  watch: LiveWatch;
+  /** Null until there is a position. */
+  center: LatLon | null;
+  radiusM: number;
+  /** Makes the anchor draggable. */
+  onMoveAnchor?(center: LatLon): void;
+}
+
+/** Keeps a distant boat at the edge of the map, in its true direction. */
+function limitDistance({ x, y }: Point, maxDistance: number): Point {
+  const factor = Math.min(1, maxDistance / Math.hypot(x, y));
+  return { x: x * factor, y: y * factor };
+}
+
+/** A north-up map around the anchor. Its parent supplies the water colour and clips it. */
+export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) {
+  const { t } = useTranslation();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [dragOffset, setDragOffset] = useState<Point | null>(null);
+  const { usableFix: fix, track, nowMs } = watch;
+  const accuracyM = fix?.accuracyM ?? 0;
+  const distanceM = center && fix ? calculateDistanceM(center, fix) : 0;
+  const rangeDp = Math.min(width, height) / 2 - EDGE_MARGIN_DP;
+  const dpPerMetre = rangeDp / calculateRangeM(radiusM, accuracyM, distanceM);
+  const projection = center && { center, dpPerMetre };
+  const anchor = dragOffset ?? ORIGIN;
+  const color = watch.isInterrupted ? 'warningText' : RING_COLORS[watch.state];
+
+  return (
+    <View
+      role="img"
+      aria-label={t('anchor.map.description', { radius: radiusM })}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={styles.map}
+    >
+      {rangeDp > 0 && (
+        <View style={styles.drawing}>
+          <Svg width={width} height={height + 2 * BLEED_DP}>
+            <G transform={`translate(${width / 2} ${height / 2 + BLEED_DP})`}>
+              {projection && <ShoreLayer {...projection} />}
+              <G transform={`translate(${anchor.x} ${anchor.y})`}>
+                <CompassRing
+                  radiusM={radiusM}
+                  radiusDp={radiusM * dpPerMetre}
+                  thresholdDp={calculateThresholdM({ radiusM }, { accuracyM }) * dpPerMetre}
+                  color={color}
+                />
+              </G>
+              {projection && <TrackLayer track={track} {...projection} />}
+              {projection && fix && (
+                <BoatLayer
+                  boat={limitDistance(projectPosition(projection, fix), rangeDp)}
+                  anchor={anchor}
+                  accuracyDp={accuracyM * dpPerMetre}
+                  isStale={!isFreshFix(fix, nowMs)}
+                />
+              )}
+            </G>
+          </Svg>
+        </View>
+      )}
+      <AnchorMarker
+        offset={anchor}
+        color={color}
+        isDraggable={projection !== null && onMoveAnchor !== undefined}
+        onDrag={setDragOffset}
+        onDrop={(offset) => projection && onMoveAnchor?.(unprojectPoint(projection, offset))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
+  drawing: { position: 'absolute', top: -BLEED_DP, left: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,79 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useTheme } from '../../../ui/theme/useTheme';
+
+const SAMPLE_WIDTH = 16;
+const MAX_LABEL_SCALE = 1.3;
+
+function LegendItem({ label, line }: { label: string; line?: 'solid' | 'dashed' }) {
+  const { colors } = useTheme();
+  const lineProps =
+    line === 'solid'
+      ? { stroke: colors.primary, strokeWidth: 2 }
+      : { stroke: colors.shoreline, strokeDasharray: '3 3' };
+  return (
+    <View style={styles.item}>
+      {line && (
+        <Svg width={SAMPLE_WIDTH} height={4}>
+          <Line x1={0} y1={2} x2={SAMPLE_WIDTH} y2={2} {...lineProps} />
+        </Svg>
+      )}
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+interface MapLegendProps {
+  hasTrack: boolean;
+  /** Null until there is a fix. */
+  thresholdM: number | null;
+  onAdjust(): void;
+}
+
+export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.legend}>
+      <View style={styles.items}>
+        {thresholdM !== null && (
+          <>
+            {hasTrack ? (
+              <LegendItem line="solid" label={t('anchor.map.track')} />
+            ) : (
+              <LegendItem label={t('anchor.map.dragHint')} />
+            )}
+            <LegendItem
+              line="dashed"
+              label={t('anchor.map.threshold', { distance: Math.round(thresholdM) })}
+            />
+          </>
+        )}
+      </View>
+      <Button
+        variant="text"
+        icon={SlidersHorizontal}
+        label={t('anchor.adjust.open')}
+        onPress={onAdjust}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  items: { flex: 1, gap: 2 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

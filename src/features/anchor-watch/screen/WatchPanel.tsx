@@ -1,0 +1,101 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useRuntime } from '../../../app/useRuntime';
+import { calculateDistanceM } from '../../../geo/sphere';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useLayout } from '../../../ui/useLayout';
+import { HoldToStopButton } from '../HoldToStopButton';
+import { ControlPair } from './ControlPair';
+import { RadiusControl } from './RadiusControl';
+import { ReadinessSummary } from './ReadinessSummary';
+import type { ScreenModel } from './ScreenModel';
+import { useArmingObstacle } from './useArmingObstacle';
+import { WatchNotices } from './WatchNotices';
+import { WatchReadouts } from './WatchReadouts';
+
+const MIN_WIDTH_FOR_TWO_ACTIONS = 360;
+
+/** The readouts and controls scroll. The main action stays in view. */
+export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenModel) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { anchorWatch } = useRuntime();
+  const { hasSidePanel, isLargeText, sidePanelWidth } = useLayout();
+  const { width } = useWindowDimensions();
+  const obstacle = useArmingObstacle(watch);
+  const { center, radiusM } = editor;
+  const { usableFix, isArming } = watch;
+  const isOff = watch.state === 'off';
+  const panelWidth = hasSidePanel ? sidePanelWidth : width;
+  const isTestPinned = !isOff && !isLargeText && panelWidth >= MIN_WIDTH_FOR_TWO_ACTIONS;
+  const testButton = (
+    <Button icon={BellRing} label={t('anchor.test.start')} onPress={anchorWatch.startAlarmTest} />
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        {obstacle && <Notice tone="warning" message={t(`anchor.armBlocked.${obstacle}`)} />}
+        <WatchNotices watch={watch} />
+        <WatchReadouts
+          watch={watch}
+          distanceM={center && usableFix && calculateDistanceM(center, usableFix)}
+          radiusM={radiusM}
+        />
+        <View style={styles.controls}>
+          <RadiusControl radiusM={radiusM} onChange={anchorWatch.setRadius} />
+          <ReadinessSummary
+            checks={checks}
+            device={watch.device}
+            onPress={() => setSheet('readiness')}
+          />
+          {isOff ? (
+            <ControlPair>
+              <Button
+                icon={LocateFixed}
+                label={t('anchor.useMyPosition')}
+                isDisabled={usableFix === null || obstacle !== null}
+                onPress={() => editor.moveAnchor(usableFix)}
+              />
+              {testButton}
+            </ControlPair>
+          ) : (
+            !isTestPinned && testButton
+          )}
+        </View>
+      </ScrollView>
+      <View style={[styles.actions, !isTestPinned && styles.separated]}>
+        {isOff && (
+          <Button
+            variant="primary"
+            icon={ShieldCheck}
+            label={t(isArming ? 'anchor.status.arming' : 'anchor.arm')}
+            isDisabled={obstacle !== null || isArming}
+            onPress={arming.startArming}
+          />
+        )}
+        {isTestPinned && (
+          <ControlPair>
+            {testButton}
+            <HoldToStopButton />
+          </ControlPair>
+        )}
+        {!isOff && !isTestPinned && <HoldToStopButton />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
+  controls: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  actions: { paddingHorizontal: SPACING.lg },
+  separated: { paddingTop: SPACING.sm },
+}));

@@ -32,7 +32,10 @@ interface StandInOptions {
 /** Returns a simulated device: offline, in the foreground, with every permission granted. */
 export function createStandIns(options: StandInOptions) {
   const clock = new ManualClock(options.wallTimeMs);
-  const connectivity = createStore<{ isOnline: boolean; isUnmetered: boolean }>(() => ({ isOnline: false, isUnmetered: false }));
+  const connectivity = createStore<{ isOnline: boolean; isUnmetered: boolean }>(() => ({
+    isOnline: false,
+    isUnmetered: false,
+  }));
   const fileSystem = new MemoryFileSystem(options.createFileUrl);
   const bundledPack: BundledPack = {
     readManifest: async () => new TextDecoder().decode(await options.readBundledFile('pack.json')),

@@ -44,14 +44,19 @@ describe.each(THEME_NAMES)('the %s theme', (themeName) => {
   const colors = THEME_COLORS[themeName];
 
   function calculateLowestContrast(foreground, backgrounds) {
-    return Math.min(...backgrounds.map((name) => calculateContrast(colors[foreground], colors[name])));
+    return Math.min(
+      ...backgrounds.map((name) => calculateContrast(colors[foreground], colors[name])),
+    );
   }
 
   test.each(Object.entries(TEXT_PAIRS))('%s has a contrast of 4.5 on %j', (text, backgrounds) => {
     expect(calculateLowestContrast(text, backgrounds)).toBeGreaterThanOrEqual(4.5);
   });
 
-  test.each(Object.entries(GRAPHIC_PAIRS))('%s has a contrast of 3 on %j', (graphic, backgrounds) => {
-    expect(calculateLowestContrast(graphic, backgrounds)).toBeGreaterThanOrEqual(3);
-  });
+  test.each(Object.entries(GRAPHIC_PAIRS))(
+    '%s has a contrast of 3 on %j',
+    (graphic, backgrounds) => {
+      expect(calculateLowestContrast(graphic, backgrounds)).toBeGreaterThanOrEqual(3);
+    },
+  );
 });

@@ -1,0 +1,168 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestDevice } from '../../../test/support/createTestDevice';
+import { launchApp } from '../../../test/support/launchApp';
+import * as appTextModule from '../../ui/AppText';
+import * as buttonModule from '../../ui/Button';
+import * as squareButtonModule from '../../ui/SquareButton';
+
+const OPEN_WATER = { lat: 46.98, lon: 8.51 };
+const LAKE_ZURICH = { lat: 47.3, lon: 8.57 };
+const CRUISE = { from: OPEN_WATER, speedKmh: 18, headingDeg: 90, durationS: 3 };
+
+function launchWithAccess(access) {
+  const device = createTestDevice();
+  device.locationPermissions.status = { access, isBackgroundGranted: false };
+  return launchApp({ device });
+}
+
+function expectCenter({ mapRecording }, { lat, lon }) {
+  expect(mapRecording.region.center).toEqual({
+    lat: expect.closeTo(lat, 6),
+    lon: expect.closeTo(lon, 6),
+  });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('camera', () => {
+  test('it follows the vessel', async () => {
+    const { device, runtime, simulateLeg } = await launchApp();
+    await simulateLeg(CRUISE);
+    expectCenter(device, runtime.positionTracker.getState().fix);
+    expect(screen.getByRole('button', { name: 'Centre, following your position' })).toBeVisible();
+  });
+
+  test('a gesture ends following', async () => {
+    const { device, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await fireEvent(screen.getByTestId('map'), 'gestureStart');
+    await simulateLeg(CRUISE);
+    expectCenter(device, OPEN_WATER);
+  });
+
+  test('Centre resumes following', async () => {
+    const { device, pressButton, runtime, simulateLeg } = await launchApp();
+    await fireEvent(screen.getByTestId('map'), 'gestureStart');
+    await simulateLeg({ from: OPEN_WATER });
+    await pressButton('Centre');
+    await simulateLeg(CRUISE);
+    expectCenter(device, runtime.positionTracker.getState().fix);
+  });
+
+  test('it does not follow a poor fix', async () => {
+    const { device, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await simulateLeg({ from: { lat: 47, lon: 8.45 }, accuracyM: 4_000 });
+    expectCenter(device, OPEN_WATER);
+  });
+
+  test('it stays on the lake when the fix is outside coverage', async () => {
+    const { device, simulateLeg } = await launchApp();
+    const { region } = device.mapRecording;
+    await simulateLeg({ from: LAKE_ZURICH, durationS: 2 });
+    expect(device.mapRecording.region).toBe(region);
+  });
+
+  test('it does not move while another screen is shown', async () => {
+    const { device, openDrawerScreen, simulateLeg } = await launchApp();
+    await openDrawerScreen('Settings');
+    const { region } = device.mapRecording;
+    await simulateLeg(CRUISE);
+    expect(device.mapRecording.region).toBe(region);
+  });
+
+  test('the zoom buttons change the scale bar', async () => {
+    const { pressButton, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    expect(screen.getByLabelText('Scale: 500 m')).toBeVisible();
+    await pressButton('Zoom out');
+    expect(screen.getByLabelText('Scale: 1 km')).toBeVisible();
+  });
+
+  test('the focus parameter shows the same position twice', async () => {
+    const { device, openDrawerScreen, pressButton } = await launchApp();
+    await openDrawerScreen('Map', { focus: { ...OPEN_WATER } });
+    await pressButton('Centre');
+    await openDrawerScreen('Map', { focus: { ...OPEN_WATER } });
+    expectCenter(device, OPEN_WATER);
+  });
+});
+
+describe('states', () => {
+  test('the offline badge shows only while offline', async () => {
+    const { device } = await launchApp();
+    expect(screen.getByText(/^Offline – lake data from \d+ \w+/)).toBeVisible();
+    await act(async () => device.connectivity.setState({ isOnline: true }));
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+
+  test('the sample pack is marked', async () => {
+    await launchApp();
+    expect(screen.getByText('Sample data')).toBeVisible();
+  });
+
+  test.each([
+    ['denied', 'Location is off'],
+    ['approximate', 'Approximate location only'],
+  ])('%s access shows "%s" with a link to the settings', async (access, title) => {
+    const { device, pressButton } = await launchWithAccess(access);
+    expect(screen.getByText(title)).toBeVisible();
+    await pressButton('Open settings');
+    expect(device.locationPermissions.openSettingsCount).toBe(1);
+  });
+
+  test('granting undetermined access replaces the banner with the readouts', async () => {
+    const { pressButton } = await launchWithAccess('undetermined');
+    expect(screen.queryByText('To shore')).toBeNull();
+    await pressButton('Use my location');
+    expect(await screen.findByText('To shore')).toBeVisible();
+  });
+
+  test('outside coverage, "Show lake" shows the whole lake', async () => {
+    const { device, pressButton, runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: LAKE_ZURICH });
+    await pressButton('Zoom in');
+    expect(screen.getByText('Outside coverage')).toBeVisible();
+    await pressButton('Show lake');
+    const { bounds } = runtime.packStore.getState().pack.content.lake;
+    expect(device.mapRecording.cameraMoves.at(-1)).toEqual({ bounds });
+  });
+});
+
+describe('a new fix', () => {
+  test('moves the vessel', async () => {
+    const { simulateLeg } = await launchApp();
+    await simulateLeg(CRUISE);
+    const { vessel } = screen.getByTestId('map').props.overlays.getState();
+    expect(vessel).toMatchObject({ headingDeg: 90, speedMps: 5, isStale: false });
+  });
+
+  test('re-renders neither the map nor any control', async () => {
+    const controls = [
+      jest.spyOn(buttonModule, 'Button'),
+      jest.spyOn(squareButtonModule, 'SquareButton'),
+    ];
+    const { device, simulateLeg } = await launchApp();
+    const countRenders = () => [
+      device.mapRecording.renderCount,
+      ...controls.map(({ mock }) => mock.calls.length),
+    ];
+    await simulateLeg(CRUISE);
+    const renderCounts = countRenders();
+    await simulateLeg({ ...CRUISE, speedKmh: 25, durationS: 10 });
+    expect(renderCounts).not.toContain(0);
+    expect(countRenders()).toEqual(renderCounts);
+  });
+
+  test('re-renders the readouts, and no other text', async () => {
+    const appText = jest.spyOn(appTextModule, 'AppText');
+    const { simulateLeg } = await launchApp();
+    await simulateLeg(CRUISE);
+    appText.mockClear();
+    await simulateLeg({ ...CRUISE, speedKmh: 25 });
+    const renderedText = appText.mock.calls.map(([{ children }]) => children).join('|');
+    expect(renderedText).toContain('25.0');
+    expect(renderedText).not.toMatch(/Offline|Sample data|Search|500 m|©/);
+  });
+});

@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchApp } from '../../../test/support/launchApp';
+import { readTestPack } from '../../../test/support/readTestPack';
+
+const content = readTestPack();
+const [port] = content.ports;
+
+async function searchFor(query, position) {
+  const app = await launchApp();
+  if (position !== undefined) {
+    await app.simulateLeg({ from: position });
+  }
+  await app.pressButton('Search');
+  await fireEvent.changeText(await screen.findByRole('searchbox'), query);
+  return app;
+}
+
+test('before typing, the nearest place comes first', async () => {
+  await searchFor('', port);
+  expect(screen.getAllByRole('button', { name: /^Go to / })[0]).toHaveAccessibleName(
+    `Go to ${port.name}`,
+  );
+});
+
+test('a filter lists one kind', async () => {
+  const { user } = await searchFor('weggis');
+  await screen.findByText('Town');
+  await user.press(screen.getByRole('radio', { name: 'Boat stations' }));
+  expect(screen.queryByText('Town')).toBeNull();
+  expect(screen.getAllByText('Boat station')).not.toHaveLength(0);
+});
+
+test('a town is shown on the map', async () => {
+  const { device, pressButton } = await searchFor('flueelen');
+  await pressButton(/^Flüelen\s*Town/);
+  const { lat, lon } = content.lake.towns.find(({ name }) => name === 'Flüelen');
+  expect(device.mapRecording.region.center).toEqual({ lat, lon });
+});
+
+test('an article opens', async () => {
+  const title = content.articles[0].title.en;
+  const { user } = await searchFor(title);
+  await user.press(await screen.findByText(title));
+  expect(await screen.findByRole('heading', { name: title })).toBeVisible();
+});
+
+test('"Go to" on a result returns to the map with guidance', async () => {
+  const { pressButton } = await searchFor(port.name);
+  await pressButton(`Go to ${port.name}`);
+  expect(await screen.findByRole('button', { name: 'End guidance' })).toBeVisible();
+  expect(screen.queryByRole('searchbox')).toBeNull();
+});
+
+test('without a match, "Clear search" brings the suggestions back', async () => {
+  const { pressButton } = await searchFor('zzzzzz');
+  expect(await screen.findByText('Nothing found for “zzzzzz”')).toBeVisible();
+  await pressButton('Clear search');
+  expect(await screen.findByRole('heading', { name: 'Around the lake' })).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import { readTestPack } from '../../../test/support/readTestPack';
+import { createI18n } from '../../i18n/createI18n';
+import { listSearchEntries } from './searchEntries';
+import { createSearchIndex } from './searchIndex';
+
+const content = readTestPack();
+const POINT = {
+  id: 'point-id',
+  name: 'Swim bay',
+  note: 'Kingfisher at dusk',
+  category: 'favourite',
+  lat: 46.98,
+  lon: 8.51,
+};
+
+let searchIndex;
+beforeAll(async () => {
+  const localization = { language: 'en', t: createI18n('en').t };
+  searchIndex = await createSearchIndex(listSearchEntries(content, [POINT], localization));
+});
+
+const findTargets = (query) => searchIndex.findEntries(query).map(({ target }) => target);
+
+test.each(['Flüelen', 'fluelen', 'Fluelen', 'Flueelen', 'flüe', 'fluelem'])(
+  '"%s" finds the town of Flüelen first',
+  (query) => {
+    expect(findTargets(query)[0]).toMatchObject({ kind: 'town', name: 'Flüelen' });
+  },
+);
+
+test.each([
+  ['port', content.ports, ({ name }) => name],
+  ['station', content.stations, ({ name }) => name],
+  ['landmark', content.landmarks, ({ name }) => name.en],
+  ['landmark', content.landmarks, ({ name }) => name.de],
+  ['article', content.articles, ({ title }) => title.en],
+])('every %s is found by its name', (kind, items, getName) => {
+  expect(items.length).toBeGreaterThan(0);
+  for (const item of items) {
+    expect(findTargets(getName(item))).toContainEqual(
+      expect.objectContaining({ kind, id: item.id }),
+    );
+  }
+});
+
+test('a point is found by its note', () => {
+  expect(findTargets('kingfisher')).toMatchObject([{ kind: 'point', name: 'Swim bay' }]);
+});
+
+test('the kind of place narrows a query', () => {
+  expect(findTargets('weggis boat station')[0]).toMatchObject({ kind: 'station', name: 'Weggis' });
+});
+
+test.each(['zzzzzz', '(*)', 'x'.repeat(10_000)])('query %# finds nothing', (query) => {
+  expect(findTargets(query)).toEqual([]);
+});

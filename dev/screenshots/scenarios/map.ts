@@ -52,6 +52,19 @@ export const scenarios: Scenario[] = [
   createPermissionScenario('approximate'),
   { name: 'map-outside-coverage', prepareScreen: (app) => app.simulateLeg({ from: LAKE_ZURICH }) },
   {
+    name: 'map-anchor-armed',
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: OFF_VITZNAU });
+      await app.page.evaluate(
+        (center) => window.preview.getRuntime().anchorWatch.armWatch({ center, radiusM: 60 }),
+        OFF_VITZNAU,
+      );
+      await app.simulateLeg({ from: OFF_VITZNAU, speedKmh: 1.5, headingDeg: 220, durationS: 45 });
+      await app.pressButton(app.t('map.zoomIn'));
+      await app.pressButton(app.t('map.zoomIn'));
+    },
+  },
+  {
     name: 'map-nearest-port',
     async prepareScreen(app) {
       await crossUrnersee(app);

@@ -1,14 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../app/useRuntime';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
-import { createThemedStyles } from '../../ui/theme/useTheme';
+import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
 import { PackPicture } from '../content-pack/PackPicture';
 import { useSetting } from '../settings/useSetting';
@@ -19,6 +19,7 @@ import { StepIndicator } from './StepIndicator';
 export default function IntroductionScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { themeName } = useTheme();
   const insets = useSafeAreaInsets();
   const { hasSidePanel, isTablet } = useLayout();
   const { permissionStore } = useRuntime();
@@ -39,18 +40,24 @@ export default function IntroductionScreen() {
 
   return (
     <View style={styles.screen}>
+      {/* The poster's sky is light in the Dark theme too. */}
+      {themeName === 'dark' && !hasSidePanel && <StatusBar barStyle="dark-content" />}
       {hasSidePanel && <PackPicture path={posterPath} style={styles.sidePoster} />}
       <View style={[styles.column, columnInsets]}>
         <ScrollView key={step} bounces={false} contentContainerStyle={styles.scrollContent}>
           {!hasSidePanel && <PackPicture path={posterPath} style={styles.topPoster} />}
           <View
-            style={[styles.page, !hasSidePanel && styles.overPoster, isTablet && styles.tabletPage]}
+            style={[
+              styles.page,
+              !hasSidePanel && styles.overPoster,
+              isTablet && styles.tabletMargins,
+            ]}
           >
             <StepIndicator step={step} />
             <StepContent step={step} />
           </View>
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, isTablet && styles.tabletMargins]}>
           {previousStep && (
             <IconButton
               icon={ChevronLeft}
@@ -79,11 +86,11 @@ export default function IntroductionScreen() {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
   sidePoster: { width: '45%' },
-  topPoster: { flexGrow: 1, minHeight: 170, maxHeight: 380 },
+  topPoster: { flexGrow: 1, minHeight: 160, maxHeight: 380 },
   column: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   page: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.md },
-  tabletPage: { paddingHorizontal: 2 * SPACING.xl },
+  tabletMargins: { paddingHorizontal: 2 * SPACING.xl },
   overPoster: {
     minHeight: 430,
     marginTop: -RADIUS.sheet,

@@ -5,7 +5,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Lock from 'lucide-react-native/icons/lock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
@@ -14,6 +14,8 @@ import { useLayout } from '../../ui/useLayout';
 import { ActivityChoice } from '../zones/ActivityChoice';
 import { IntroductionPoint } from './IntroductionPoint';
 import type { IntroductionStep } from './introductionSteps';
+
+const MIN_DISPLAY_TITLE_WINDOW_HEIGHT = 700;
 
 function StepDetails({ step }: { step: IntroductionStep }) {
   const { t } = useTranslation();
@@ -42,11 +44,12 @@ function StepDetails({ step }: { step: IntroductionStep }) {
 export function StepContent({ step }: { step: IntroductionStep }) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const isShortWindow = useWindowDimensions().height < MIN_DISPLAY_TITLE_WINDOW_HEIGHT;
   const title = t(`introduction.${step}.title`);
   useAnnouncement(title);
   return (
     <View style={styles.content}>
-      <AppText role="heading" variant={isLargeText ? 'title' : 'display'}>
+      <AppText role="heading" variant={isLargeText || isShortWindow ? 'title' : 'display'}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.message}>

@@ -97,6 +97,14 @@ describe('states', () => {
     expect(screen.queryByText(/^Offline/)).toBeNull();
   });
 
+  test('the Anchor button shows the distance while the watch is armed', async () => {
+    const { runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await act(() => runtime.anchorWatch.armWatch({ center: OPEN_WATER, radiusM: 30 }));
+    await simulateLeg({ from: OPEN_WATER, speedKmh: 3.6, durationS: 12 });
+    expect(screen.getByRole('button', { name: /^Anchor watch armed/ })).toHaveTextContent('12 m');
+  });
+
   test('the sample pack is marked', async () => {
     await launchApp();
     expect(screen.getByText('Sample data')).toBeVisible();

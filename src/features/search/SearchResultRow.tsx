@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LatLon } from '../../../contracts/common';
 import { formatDistance } from '../../i18n/formatDistance';
-import type { IconGlyph } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
+import { Icon, type IconGlyph } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { SquareButton } from '../../ui/SquareButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { useLayout } from '../../ui/useLayout';
 import { useGoTo } from '../go-to/useGoTo';
@@ -71,17 +71,19 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
         />
       </View>
       {target.kind !== 'article' && (
-        <IconButton
-          icon={Navigation}
+        <SquareButton
+          variant="filled"
           accessibleName={t('goTo.actionWithName', { name: target.name })}
           onPress={() => goTo(target)}
-        />
+        >
+          <Icon glyph={Navigation} color="primary" size={22} />
+        </SquareButton>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
   main: { flex: 1 },
 });

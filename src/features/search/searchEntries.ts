@@ -25,14 +25,15 @@ interface Localization {
 
 const MARKDOWN_LINK_TARGET = /\]\([^)]*\)/g;
 
-function listPlaceWords({ kind, id }: Place, content: PackContent, { language }: Localization) {
+function listPlaceWords({ kind, id }: Place, content: PackContent, { language, t }: Localization) {
   const landmark = kind === 'landmark' && content.landmarks.find((other) => other.id === id);
   if (landmark) {
     // Visitors know a landmark by its name in either language.
     const names = LANGUAGES.map((code) => landmark.name[code]);
     return [...names, landmark.locality[language], landmark.description[language]];
   }
-  return [];
+  const port = kind === 'port' && content.ports.find((other) => other.id === id);
+  return port ? port.facilities.map((facility) => t(`ports.facility.${facility}`)) : [];
 }
 
 function listArticleWords(article: PackContent['articles'][number], language: Language): string[] {

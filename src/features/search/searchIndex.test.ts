@@ -47,6 +47,12 @@ test('a point is found by its note', () => {
   expect(findTargets('kingfisher')).toMatchObject([{ kind: 'point', name: 'Swim bay' }]);
 });
 
+test('a facility finds every port that has it', () => {
+  const fuelPorts = content.ports.filter(({ facilities }) => facilities.includes('fuel'));
+  const foundPorts = findTargets('fuel').filter(({ kind }) => kind === 'port');
+  expect(foundPorts.map(({ id }) => id).sort()).toEqual(fuelPorts.map(({ id }) => id).sort());
+});
+
 test('the kind of place narrows a query', () => {
   expect(findTargets('weggis boat station')[0]).toMatchObject({ kind: 'station', name: 'Weggis' });
 });

@@ -3,7 +3,7 @@ export const introduction = {
   continue: 'Continue',
   progress: 'Step {{stepNumber}} of {{stepCount}}',
   activity: {
-    title: 'Welcome to Lake Lucerne',
+    title: 'Welcome to Lake\u00a0Lucerne',
     message: 'How are you out on the water? The map shows the rules for your craft, even offline.',
   },
   limits: {

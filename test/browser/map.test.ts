@@ -1,0 +1,78 @@
+import { setUpBrowser } from './setUpBrowser';
+
+const OPEN_WATER = { lat: 46.98, lon: 8.51 };
+const LUCERNE_BAY = { lat: 47.051, lon: 8.3185 };
+const SPEEDING_LEG = { from: LUCERNE_BAY, speedKmh: 15, headingDeg: 80, durationS: 6 };
+/** Where the phone's map centres a position, between the top controls and the panel. */
+const MAP_CENTER = { x: 195, y: 345 };
+
+const openApp = setUpBrowser();
+
+async function clickMapCenter(app) {
+  await app.waitUntilSettled();
+  await app.page.mouse.click(MAP_CENTER.x, MAP_CENTER.y);
+}
+
+function measureButtons({ page }, names) {
+  return Promise.all(names.map((name) => page.getByRole('button', { name }).first().boundingBox()));
+}
+
+test('a crossing shows speed, warning and bans without an external request', async () => {
+  const app = await openApp();
+  const { page } = app;
+  const requestUrls = [];
+  page.on('request', (request) => requestUrls.push(request.url()));
+  await app.relaunchApp();
+
+  await app.simulateLeg({ from: OPEN_WATER, speedKmh: 18, headingDeg: 270, durationS: 3 });
+  await page.getByText('18.0', { exact: true }).waitFor();
+  await page.getByText('9.7 kn').waitFor();
+
+  const position = await app.simulateLeg(SPEEDING_LEG);
+  await page.getByText('Slow down').waitFor();
+  await app.simulateLeg({ ...SPEEDING_LEG, from: position, speedKmh: 8 });
+  await page.getByText('Slow down').waitFor({ state: 'detached' });
+
+  await clickMapCenter(app);
+  await page.getByRole('dialog').getByText('Kitesurfing', { exact: true }).first().waitFor();
+
+  const origins = new Set(requestUrls.map((url) => new URL(url).origin));
+  expect(origins).toEqual(new Set([process.env.PREVIEW_URL]));
+});
+
+test('no control moves when the speeding banner appears', async () => {
+  const app = await openApp();
+  const names = [/^Zoom in/, /^Zoom out/, /^Layers/, /^Anchor$/, /^Centre/, /^SOS/, /^Search/];
+  await app.simulateLeg({ from: OPEN_WATER });
+  await app.waitUntilSettled();
+  const boxes = await measureButtons(app, names);
+  await app.simulateLeg(SPEEDING_LEG);
+  await app.page.getByText('Slow down').waitFor();
+  expect(await measureButtons(app, names)).toEqual(boxes);
+});
+
+test('"Show on map" centres a port so that a tap there opens it again', async () => {
+  const app = await openApp();
+  await app.pressButton('Search');
+  await app.page.getByRole('searchbox').fill('bootshafen hergiswil');
+  await app.pressButton(/^Bootshafen Hergiswil/);
+  await app.pressButton('Show on map');
+  const heading = app.page.getByRole('heading', { name: 'Bootshafen Hergiswil' });
+  await heading.waitFor({ state: 'detached' });
+  await clickMapCenter(app);
+  await heading.waitFor();
+  expect(await heading.isVisible()).toBe(true);
+});
+
+test('dragging the map ends following', async () => {
+  const app = await openApp();
+  const { page } = app;
+  await app.simulateLeg({ from: OPEN_WATER });
+  await app.waitUntilSettled();
+  await page.mouse.move(MAP_CENTER.x, MAP_CENTER.y);
+  await page.mouse.down();
+  await page.mouse.move(MAP_CENTER.x - 80, MAP_CENTER.y, { steps: 4 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Centre', exact: true }).waitFor();
+  expect(await page.getByRole('button', { name: /following/ }).count()).toBe(0);
+});

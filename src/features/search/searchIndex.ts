@@ -18,6 +18,8 @@ export interface SearchIndex {
   findEntries(query: string): SearchEntry[];
 }
 
+const splitWords = MiniSearch.getDefault('tokenize') as (text: string) => string[];
+
 function getMaxEditDistance(term: string): number {
   return term.length >= MIN_FUZZY_TERM_LENGTH ? 1 : 0;
 }
@@ -25,7 +27,8 @@ function getMaxEditDistance(term: string): number {
 export async function createSearchIndex(entries: readonly SearchEntry[]): Promise<SearchIndex> {
   const miniSearch = new MiniSearch({
     fields: ['name', 'text'],
-    processTerm: foldText,
+    // Folding each text whole is much faster than folding each of its words.
+    tokenize: (text) => splitWords(foldText(text)),
     searchOptions: { boost: { name: NAME_BOOST }, combineWith: 'AND', prefix: true },
   });
   await miniSearch.addAllAsync(

@@ -61,7 +61,7 @@ export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> 
       [CHART_PATHS.labels]: encodeFeatures([
         ...placeLabels,
         ...createZoneLabels(zones),
-        ...createSpeedSigns(openWater, zones),
+        ...createSpeedSigns(waterBeyond.innerZone, zones),
       ]),
       ...glyphs,
       ...sprites,

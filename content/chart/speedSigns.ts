@@ -2,6 +2,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Path64, Point64 } from 'clipper2-ts';
 import type { Feature } from 'geojson';
 
+import type { MultiPolygon } from '../../contracts/geometry';
 import type { Zone } from '../../contracts/zone';
 import {
   calculateLength,
@@ -10,11 +11,11 @@ import {
   toCoordinate,
   UNITS_PER_METRE,
 } from '../lake/plane';
-import { offsetRegion, type Region } from '../lake/region';
+import { offsetRegion, toRegion } from '../lake/region';
 import { createLabel } from './features';
 
 /** Half the width of the outer zone. */
-const DISTANCE_FROM_OPEN_WATER_M = 75;
+const DISTANCE_FROM_INNER_ZONE_M = 75;
 const SIGN_SPACING_M = 280;
 /** Each zoom doubles the number of signs, which keeps their spacing on the screen. */
 const MIN_ZOOM_CYCLE = [11, 15, 14, 15, 13, 15, 14, 15, 12, 15, 14, 15, 13, 15, 14, 15];
@@ -33,10 +34,10 @@ function sampleRing(ring: Path64, spacing: number): Point64[] {
   return samples;
 }
 
-/** Returns signs along the outer zone, except where no boat may enter at any speed. */
-export function createSpeedSigns(openWater: Region, zones: Zone[]): Feature[] {
+/** Returns signs along the outer zone, except in closed and protected areas. */
+export function createSpeedSigns(beyondInnerZone: MultiPolygon, zones: Zone[]): Feature[] {
   const relevantZones = zones.filter((zone) => zone.type !== 'sport_ban');
-  return offsetRegion(openWater, DISTANCE_FROM_OPEN_WATER_M)
+  return offsetRegion(toRegion(beyondInnerZone), -DISTANCE_FROM_INNER_ZONE_M)
     .flatMap((ring) => sampleRing(ring, SIGN_SPACING_M * UNITS_PER_METRE))
     .map(toCoordinate)
     .flatMap((position, index) => {

@@ -31,7 +31,8 @@ export const BADGE_STYLES: Record<BadgeName, BadgeStyle> = {
   hazard: createOutlinedStyle(28, 'warningText'),
   favourite: createOutlinedStyle(28, 'primary'),
   other: createOutlinedStyle(28, 'primary'),
-  cluster: createOutlinedStyle(34, 'primary'),
+  // Filled, because a number on white reads as a speed sign.
+  cluster: createFilledStyle(36, 'primary', 'onPrimary'),
   overboard: createFilledStyle(36, 'danger', 'onDanger'),
   anchor: createOutlinedStyle(24, 'successText'),
   nature: createOutlinedStyle(22, 'zoneNature'),

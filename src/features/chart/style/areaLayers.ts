@@ -63,7 +63,7 @@ export function createAreaLayers(type: AreaType, appearance: MapAppearance): Cha
       layout: { ...getVisibility(appearance.layerVisibility[type]), 'line-join': 'round' },
       paint: {
         ...createLinePaint(colors[color], boundary),
-        'line-width': interpolateByZoom([9, boundary.width / 3], [13, boundary.width]),
+        'line-width': interpolateByZoom([9, boundary.width / 3], [14, boundary.width]),
       },
     },
   ];

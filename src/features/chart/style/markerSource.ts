@@ -38,7 +38,7 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
       layout: {
         'text-field': ['get', 'label'],
         'text-font': [CHART_FONTS.upright],
-        'text-size': 15,
+        'text-size': interpolateByZoom([12, 14], [15, 15]),
         'text-max-width': 8,
         'text-line-height': 1.1,
         'text-justify': 'auto',
@@ -64,7 +64,7 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
       filter: matchKind('cluster'),
       layout: {
         'icon-image': 'cluster',
-        'icon-size': interpolateByZoom([9, 0.8], [11, 1]),
+        'icon-size': interpolateByZoom([9, 0.72], [12, 0.9], [14, 1]),
         'icon-allow-overlap': true,
         'icon-padding': 0,
         'text-field': ['get', 'label'],

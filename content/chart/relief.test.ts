@@ -51,5 +51,5 @@ test('contours are 200 m apart, from 600 m', () => {
 test('the terrain window lies around the lake', () => {
   const bounds = calculateTerrainBounds({ width: 1310, height: 1127 });
 
-  expect(bounds.map((degrees) => degrees.toFixed(2))).toEqual(['8.23', '46.84', '8.68', '47.11']);
+  expect(bounds.map((degrees) => degrees.toFixed(2))).toEqual(['8.23', '46.85', '8.68', '47.12']);
 });

@@ -56,7 +56,7 @@ export default function AnchorWatchScreen() {
   );
 
   return (
-    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View style={[styles.screen, { paddingLeft: insets.left }]}>
       {hasSidePanel ? (
         <TwoPane
           side={
@@ -69,6 +69,7 @@ export default function AnchorWatchScreen() {
             <View
               style={[
                 styles.stage,
+                { paddingRight: insets.right },
                 { paddingTop: paddingTop + (isTablet ? SPACING.xxl : SPACING.md), paddingBottom },
               ]}
             >

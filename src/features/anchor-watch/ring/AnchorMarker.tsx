@@ -8,7 +8,7 @@ import { TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/useTheme';
 import type { Point } from './projection';
 
-const MARKER_SIZE = 38;
+export const MARKER_SIZE = 38;
 const MIN_DRAG_DISTANCE = 6;
 
 interface AnchorMarkerProps {

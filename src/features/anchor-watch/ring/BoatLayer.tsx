@@ -1,45 +1,52 @@
-import { Circle, G, Line, Path } from 'react-native-svg';
+import { Circle, Line, Path } from 'react-native-svg';
 
 import { useTheme } from '../../../ui/theme/useTheme';
-import { getPointBearingDeg, type Point } from './projection';
+import { MARKER_SIZE } from './AnchorMarker';
+import { createPolarPoint, getPointBearingDeg, type Point } from './projection';
 
-/** The bow points up. The stern is long enough to show from under the anchor's marker. */
-const HULL_PATH = 'M0 -12C7 -4 8.5 6 8.5 14L6.5 27H-6.5L-8.5 14C-8.5 6 -7 -4 0 -12Z';
+/** The bow points up. */
+const HULL_PATH = 'M0 -15C7 -7 8.5 2 8.5 9L6.5 20H-6.5L-8.5 9C-8.5 2 -7 -7 0 -15Z';
+const BOW_LENGTH = 13;
 
 interface BoatLayerProps {
   boat: Point;
   anchor: Point;
   accuracyDp: number;
+  hullScale: number;
   isStale: boolean;
 }
 
 /** A boat at anchor lies with its bow towards it, so the hull needs no heading. */
-export function BoatLayer({ boat, anchor, accuracyDp, isStale }: BoatLayerProps) {
+export function BoatLayer({ boat, anchor, accuracyDp, hullScale, isStale }: BoatLayerProps) {
   const { colors } = useTheme();
-  const toAnchor = { x: anchor.x - boat.x, y: anchor.y - boat.y };
-  const bearingDeg = Math.hypot(toAnchor.x, toAnchor.y) < 1 ? 0 : getPointBearingDeg(toAnchor);
+  const fromAnchor = { x: boat.x - anchor.x, y: boat.y - anchor.y };
+  const distanceDp = Math.hypot(fromAnchor.x, fromAnchor.y);
+  const bearingDeg = distanceDp < 1 ? 225 : getPointBearingDeg(fromAnchor);
+  // The hull stays clear of the anchor's marker. The accuracy circle keeps the true position.
+  const minDistanceDp = MARKER_SIZE / 2 + BOW_LENGTH * hullScale;
+  const offset = createPolarPoint(bearingDeg, Math.max(distanceDp, minDistanceDp));
+  const hull = { x: anchor.x + offset.x, y: anchor.y + offset.y };
   return (
     <>
+      <Circle cx={boat.x} cy={boat.y} r={accuracyDp} fill={colors.primary} fillOpacity={0.16} />
       <Line
         x1={anchor.x}
         y1={anchor.y}
-        x2={boat.x}
-        y2={boat.y}
+        x2={hull.x}
+        y2={hull.y}
         stroke={colors.vessel}
         strokeWidth={1.5}
         strokeDasharray="1 4"
         strokeLinecap="round"
       />
-      <G transform={`translate(${boat.x} ${boat.y}) rotate(${bearingDeg})`}>
-        <Circle r={accuracyDp} fill={colors.primary} fillOpacity={0.16} />
-        <Path
-          d={HULL_PATH}
-          fill={isStale ? colors.water : colors.vessel}
-          stroke={isStale ? colors.vessel : colors.water}
-          strokeWidth={1.75}
-          strokeLinejoin="round"
-        />
-      </G>
+      <Path
+        d={HULL_PATH}
+        transform={`translate(${hull.x} ${hull.y}) rotate(${bearingDeg + 180}) scale(${hullScale})`}
+        fill={isStale ? colors.water : colors.vessel}
+        stroke={isStale ? colors.vessel : colors.water}
+        strokeWidth={1.75}
+        strokeLinejoin="round"
+      />
     </>
   );
 }

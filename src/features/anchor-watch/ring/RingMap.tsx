@@ -15,9 +15,10 @@ import { calculateRangeM, type Point, projectPosition, unprojectPoint } from './
 import { ShoreLayer } from './ShoreLayer';
 import { TrackLayer } from './TrackLayer';
 
-/** The drawing extends this far above and below the view, behind the header and the legend. */
-const BLEED_DP = 240;
+/** The drawing extends this far beyond the view, behind the header, legend and insets. */
+const BLEED_DP = 160;
 const EDGE_MARGIN_DP = 4;
+const FULL_SIZE_RANGE_DP = 140;
 const ORIGIN: Point = { x: 0, y: 0 };
 const RING_COLORS = { off: 'primary', armed: 'successText', alarm: 'dangerText' } as const;
 
@@ -59,8 +60,8 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
     >
       {rangeDp > 0 && (
         <View style={styles.drawing}>
-          <Svg width={width} height={height + 2 * BLEED_DP}>
-            <G transform={`translate(${width / 2} ${height / 2 + BLEED_DP})`}>
+          <Svg width={width + 2 * BLEED_DP} height={height + 2 * BLEED_DP}>
+            <G transform={`translate(${width / 2 + BLEED_DP} ${height / 2 + BLEED_DP})`}>
               {projection && <ShoreLayer {...projection} />}
               <G transform={`translate(${anchor.x} ${anchor.y})`}>
                 <CompassRing
@@ -76,6 +77,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
                   boat={limitDistance(projectPosition(projection, fix), rangeDp)}
                   anchor={anchor}
                   accuracyDp={accuracyM * dpPerMetre}
+                  hullScale={Math.min(1, rangeDp / FULL_SIZE_RANGE_DP)}
                   isStale={!isFreshFix(fix, nowMs)}
                 />
               )}
@@ -96,5 +98,5 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
 
 const styles = StyleSheet.create({
   map: { flex: 1, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
-  drawing: { position: 'absolute', top: -BLEED_DP, left: 0, pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: -BLEED_DP, left: -BLEED_DP, pointerEvents: 'none' },
 });

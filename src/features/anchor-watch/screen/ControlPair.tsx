@@ -18,5 +18,5 @@ export function ControlPair({ children }: { children: [ReactNode, ReactNode] }) 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, flexBasis: 155 },
+  cell: { flexGrow: 1, flexBasis: 150 },
 });

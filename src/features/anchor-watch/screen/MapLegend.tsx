@@ -69,6 +69,8 @@ export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
 
 const styles = StyleSheet.create({
   legend: {
+    // The ring leaves the corners free, so the legend can reach into them.
+    marginTop: -SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,

@@ -34,7 +34,8 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
   const { usableFix, isArming } = watch;
   const isOff = watch.state === 'off';
   const panelWidth = hasSidePanel ? sidePanelWidth : width;
-  const isTestPinned = !isOff && !isLargeText && panelWidth >= MIN_WIDTH_FOR_TWO_ACTIONS;
+  const isCompact = isLargeText || panelWidth < MIN_WIDTH_FOR_TWO_ACTIONS;
+  const isTestPinned = !isOff && !isCompact;
   const testButton = (
     <Button icon={BellRing} label={t('anchor.test.start')} onPress={anchorWatch.startAlarmTest} />
   );
@@ -71,7 +72,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
           )}
         </View>
       </ScrollView>
-      <View style={[styles.actions, !isTestPinned && styles.separated]}>
+      <View style={[styles.actions, !isTestPinned && styles.spaced, isCompact && styles.separated]}>
         {isOff && (
           <Button
             variant="primary"
@@ -97,5 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
   controls: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
   actions: { paddingHorizontal: SPACING.lg },
-  separated: { paddingTop: SPACING.sm },
+  spaced: { paddingTop: SPACING.sm },
+  separated: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -1,0 +1,105 @@
+import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
+
+import { ManualClock } from '../../dev/standIns/ManualClock';
+import { createLocationSource } from './geolocation';
+
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
+}));
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+});
+
+function subscribeOn(platform, isBackgroundEnabled = true) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  const clock = new ManualClock(0);
+  const source = createLocationSource(clock);
+  const onFix = jest.fn();
+  const unsubscribe = source.subscribe({ isBackgroundEnabled }, onFix);
+  return { clock, source, onFix, unsubscribe };
+}
+
+function emitPosition(accuracy) {
+  const coords = { latitude: 47, longitude: 8.4, accuracy, speed: -1, heading: 90 };
+  Geolocation.watchPosition.mock.lastCall[0]({ coords, timestamp: 1_000 });
+}
+
+const emitError = () => Geolocation.watchPosition.mock.lastCall[1]({ code: 2 });
+
+test('the watch asks for every high-accuracy fix', () => {
+  subscribeOn('ios');
+  expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
+    enableHighAccuracy: true,
+    distanceFilter: 0,
+  });
+});
+
+test.each([true, false])('background updates are explicitly set to %s', (isEnabled) => {
+  subscribeOn('ios', isEnabled);
+  expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
+    skipPermissionRequests: true,
+    locationProvider: 'android',
+    enableBackgroundLocationUpdates: isEnabled,
+  });
+});
+
+test('a position arrives with its values unchanged', () => {
+  const { onFix } = subscribeOn('ios');
+  emitPosition(4);
+  expect(onFix).toHaveBeenCalledWith({
+    timestampMs: 1_000,
+    lat: 47,
+    lon: 8.4,
+    accuracyM: 4,
+    speedMps: -1,
+    headingDeg: 90,
+  });
+});
+
+test.each([
+  ['ios', 'negative'],
+  ['android', 'zero'],
+])('%s reports missing values as %s', (platform, convention) => {
+  expect(subscribeOn(platform).source.missingValueConvention).toBe(convention);
+});
+
+test('Android clears and restarts the watch 5 s after an error', () => {
+  const { clock } = subscribeOn('android');
+  emitError();
+  clock.advanceTime(5_000);
+  expect(Geolocation.clearWatch).toHaveBeenCalledTimes(1);
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  [50, 1],
+  [51, 2],
+])(
+  'with an accuracy of %i m, Android has started %i watches after 30 s',
+  (accuracyM, watchCount) => {
+    const { clock } = subscribeOn('android');
+    clock.advanceTime(15_000);
+    emitPosition(accuracyM);
+    clock.advanceTime(15_000);
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(watchCount);
+  },
+);
+
+test('iOS keeps its watch after an error', () => {
+  const { clock } = subscribeOn('ios');
+  emitError();
+  clock.advanceTime(600_000);
+  expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+});
+
+test('no restart follows unsubscribing', () => {
+  const { clock, unsubscribe } = subscribeOn('android');
+  unsubscribe();
+  clock.advanceTime(600_000);
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+});

@@ -83,6 +83,8 @@ export class AppPage {
   /** Waits for lazy screens, fonts, and every element that marks itself `data-busy`, as maps do. */
   async waitUntilSettled(): Promise<void> {
     await this.page.waitForLoadState('networkidle');
+    const spinners = this.page.getByRole('progressbar', { name: this.t('common.loading') });
+    await spinners.first().waitFor({ state: 'hidden' });
     await this.page.evaluate(() => document.fonts.ready);
     await this.page.waitForTimeout(400);
     await this.page.locator('[data-busy="true"]:visible').first().waitFor({ state: 'detached' });

@@ -63,7 +63,11 @@ export function Button({
       style={({ pressed }) => [styles.button, colorStyle, pressed && PRESSED_STYLE, style]}
     >
       {icon && <Icon glyph={icon} color={content} size={22} />}
-      <AppText variant="bodyStrong" color={content} style={styles.label}>
+      <AppText
+        variant={variant === 'emergency' ? 'title' : 'bodyStrong'}
+        color={content}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>

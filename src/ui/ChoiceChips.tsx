@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from './Chip';
 import type { IconGlyph } from './Icon';
 import { SPACING } from './theme/metrics';
+import { useLayout } from './useLayout';
 
 interface ChoiceChipsProps<Value> {
   accessibleName: string;
@@ -18,6 +19,8 @@ export function ChoiceChips<Value extends string>({
   selectedValue,
   onSelect,
 }: ChoiceChipsProps<Value>) {
+  // Four chips would wrap as three and one.
+  const isGrid = !useLayout().isLargeText && options.length === 4;
   return (
     <View role="radiogroup" aria-label={accessibleName} style={styles.group}>
       {options.map(({ value, label, icon }) => (
@@ -28,7 +31,7 @@ export function ChoiceChips<Value extends string>({
           icon={icon}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
-          style={styles.chip}
+          style={[styles.chip, isGrid && styles.gridChip]}
         />
       ))}
     </View>
@@ -38,4 +41,5 @@ export function ChoiceChips<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: { flexGrow: 1 },
+  gridChip: { flexBasis: '40%', paddingHorizontal: SPACING.xs },
 });

@@ -9,7 +9,6 @@ import { StyleSheet } from 'react-native';
 import { POSTER_PATHS } from '../../../contracts/posters';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { ScrollColumn } from '../../ui/ScrollColumn';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
@@ -61,7 +60,9 @@ export default function PointsScreen() {
       fill="surface"
       actions={
         hasPoints && (
-          <IconButton
+          <Button
+            variant="text"
+            label="GPX"
             icon={ArrowDownUp}
             accessibleName={t('points.gpx.title')}
             onPress={openGpxDialog}

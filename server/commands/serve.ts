@@ -1,9 +1,9 @@
+import { runCommand } from '../../content/commands/runCommand';
 import { runHydrologyPoller } from '../conditions/hydrologyPoller';
-import { readServerConfig } from '../config';
+import { readServerConfig, type ServerConfig } from '../config';
 import { createServer } from '../createServer';
 import { Database, DatabaseUnavailableError } from '../database/Database';
 import { createDeparturesFinder } from '../timetable/createDeparturesFinder';
-import { runCommand } from './runCommand';
 
 /** A pack download that is cut after this time resumes with a range request. */
 const SHUTDOWN_GRACE_MS = 8_000;
@@ -16,10 +16,8 @@ function waitForTermination(): Promise<NodeJS.Signals> {
   });
 }
 
-runCommand(async () => {
-  const config = readServerConfig(process.env);
+async function serve(config: ServerConfig, database: Database): Promise<void> {
   const termination = waitForTermination();
-  const database = new Database(config.DATABASE_URL);
   const server = await createServer(config, database, createDeparturesFinder(database));
 
   await database.ensureMigrated().catch((error: Error) => {
@@ -46,5 +44,10 @@ runCommand(async () => {
   setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   await Promise.all([server.close(), poller]);
-  await database.close();
+}
+
+runCommand(async () => {
+  const config = readServerConfig(process.env);
+  const database = new Database(config.DATABASE_URL);
+  await serve(config, database).finally(() => database.close());
 });

@@ -96,7 +96,7 @@ describe('importing into a running server', () => {
 
   test('the import shows its progress and its result', async () => {
     const { stdout } = await backend.importFeed(writeGtfsFeed());
-    expect(stdout).toMatch(/\d+% Reading stop_times.txt[^]*valid 2025-12-14 to 2026-12-12\n$/);
+    expect(stdout).toMatch(/Reading stop_times.txt: \d+%[^]*valid 2025-12-14 to 2026-12-12\n$/);
   });
 
   test('the next request sees a new release', async () => {

@@ -21,7 +21,9 @@ function checkHeader({ fileName, rowSchema }: Table<z.ZodObject>, header: string
   for (const [column, schema] of Object.entries<z.ZodType>(rowSchema.shape)) {
     if (!header.includes(column) && !schema.safeParse(undefined).success) {
       const headerText = JSON.stringify(header.join().slice(0, 120));
-      throw new FeedError(`${fileName} has no column ${column}; its header is ${headerText}`);
+      throw new FeedError(
+        `${fileName} has no column ${column}. Expected comma-separated GTFS names; found ${headerText}`,
+      );
     }
   }
 }

@@ -5,8 +5,8 @@ import type { Sport, Zone } from './zone';
 
 /** The content of `chart.json`. The geometry is in `CHART_PATHS`, which only the engine reads. */
 export const chartSchema = z.object({
-  /** The extent of the relief images and contours. Null if the pack has no terrain data. */
-  reliefBounds: boundsSchema.nullable(),
+  /** The extent of the images of the land: relief, or shading along the shore in the sample. */
+  backdropBounds: boundsSchema,
 });
 
 export const CHART_PATHS = {
@@ -15,7 +15,7 @@ export const CHART_PATHS = {
   labels: 'chart/labels.geojson',
   /** Holds `<font>/<first code point>-<last code point>.pbf`. */
   glyphs: 'chart/glyphs',
-  getRelief: (themeName: string) => `chart/relief-${themeName}.jpg`,
+  getBackdrop: (themeName: string) => `chart/backdrop-${themeName}.jpg`,
   /** The engine appends `.json`, `.png`, `@2x.json` or `@2x.png`. */
   getSprite: (themeName: string) => `chart/sprite-${themeName}`,
 };

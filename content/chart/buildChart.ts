@@ -8,7 +8,8 @@ import { createContours } from './contours';
 import { createFeature, encodeFeatures } from './features';
 import { buildGlyphs } from './glyphs';
 import { createPlaceLabels } from './placeLabels';
-import { RELIEF_THEME_NAMES, renderRelief } from './relief';
+import { BACKDROP_THEME_NAMES, renderRelief } from './relief';
+import { calculateShadingBounds, renderShoreShading } from './shoreShading';
 import { createSpeedSigns } from './speedSigns';
 import { buildSprites } from './sprites';
 import { calculateTerrainBounds, readTerrain, type Terrain } from './terrain';
@@ -25,12 +26,15 @@ interface ChartInput {
   terrainPath: string | null;
 }
 
-async function buildReliefs(terrain: Terrain): Promise<PackPart['files']> {
-  const entries = RELIEF_THEME_NAMES.map(
-    async (themeName) =>
-      [CHART_PATHS.getRelief(themeName), await renderRelief(terrain, themeName)] as const,
-  );
-  return Object.fromEntries(await Promise.all(entries));
+async function buildBackdrops(lake: Lake, terrain: Terrain | null) {
+  const bounds = terrain ? calculateTerrainBounds(terrain) : calculateShadingBounds(lake.bounds);
+  const entries = BACKDROP_THEME_NAMES.map(async (themeName) => {
+    const image = terrain
+      ? await renderRelief(terrain, themeName)
+      : await renderShoreShading(lake.shoreline, bounds, themeName);
+    return [CHART_PATHS.getBackdrop(themeName), image] as const;
+  });
+  return { bounds, files: Object.fromEntries(await Promise.all(entries)) };
 }
 
 export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> {
@@ -39,14 +43,14 @@ export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> 
   const openWater = calculateOpenWater(waterBeyond.outerZone, zones);
   const placeLabels = createPlaceLabels(lake);
 
-  const [glyphs, sprites, reliefs] = await Promise.all([
+  const [glyphs, sprites, backdrops] = await Promise.all([
     buildGlyphs(JSON.stringify(placeLabels)),
     buildSprites(),
-    terrain && buildReliefs(terrain),
+    buildBackdrops(lake, terrain),
   ]);
 
   return {
-    content: { chart: { reliefBounds: terrain && calculateTerrainBounds(terrain) } },
+    content: { chart: { backdropBounds: backdrops.bounds } },
     files: {
       [CHART_PATHS.land]: encodeFeatures([
         createFeature('neighbouring_lake', neighbouringLakes),
@@ -65,7 +69,7 @@ export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> 
       ]),
       ...glyphs,
       ...sprites,
-      ...reliefs,
+      ...backdrops.files,
     },
   };
 }

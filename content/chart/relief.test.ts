@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { THEME_COLORS } from '../../src/ui/theme/colors';
 import { createContours } from './contours';
-import { RELIEF_THEME_NAMES, renderRelief } from './relief';
+import { BACKDROP_THEME_NAMES, renderRelief } from './relief';
 import { calculateTerrainBounds } from './terrain';
 
 const SIZE = 480;
@@ -27,7 +27,7 @@ async function renderDiagonal(themeName) {
   };
 }
 
-describe.each(RELIEF_THEME_NAMES)('the %s relief', (themeName) => {
+describe.each(BACKDROP_THEME_NAMES)('the %s relief', (themeName) => {
   test('is lit from the north-west', async () => {
     const getColor = await renderDiagonal(themeName);
 

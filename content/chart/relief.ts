@@ -1,9 +1,10 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { THEME_COLORS } from '../../src/ui/theme/colors';
 import { calculateEdgeFade, CELL_SIZE_M, smoothStep, type Terrain } from './terrain';
 
-export const RELIEF_THEME_NAMES = ['day', 'dark'] as const;
+export const BACKDROP_THEME_NAMES = ['day', 'dark'] as const;
+export type BackdropThemeName = (typeof BACKDROP_THEME_NAMES)[number];
 
 /** Tints over `land`: slopes facing away from and towards the light, the forest belt, and rock. */
 const PALETTES = {
@@ -35,11 +36,12 @@ function calculateIllumination({ elevationsM, width }: Terrain, index: number): 
   return (LIGHT.up - eastSlope * LIGHT.east - southSlope * LIGHT.south) / normalLength - LIGHT.up;
 }
 
+export function encodeBackdrop(image: Sharp): Promise<Uint8Array> {
+  return image.jpeg({ quality: 94, chromaSubsampling: '4:4:4' }).toBuffer();
+}
+
 /** Returns an opaque JPEG whose edges fade into the theme's `land`. */
-export function renderRelief(
-  terrain: Terrain,
-  themeName: (typeof RELIEF_THEME_NAMES)[number],
-): Promise<Uint8Array> {
+export function renderRelief(terrain: Terrain, themeName: BackdropThemeName): Promise<Uint8Array> {
   const { width, height, elevationsM } = terrain;
   const palette = PALETTES[themeName];
   const land = parseColor(THEME_COLORS[themeName].land);
@@ -66,8 +68,8 @@ export function renderRelief(
     }
   }
 
-  return sharp(pixels, { raw: { width, height, channels: 3 } })
-    .resize({ width: Math.round(width * UPSCALING_FACTOR), kernel: 'cubic' })
-    .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
-    .toBuffer();
+  const image = sharp(pixels, { raw: { width, height, channels: 3 } });
+  return encodeBackdrop(
+    image.resize({ width: Math.round(width * UPSCALING_FACTOR), kernel: 'cubic' }),
+  );
 }

@@ -10,9 +10,9 @@ import { WebMapContext, WebSource } from './WebSource';
 
 /**
  * Without a GPU, Chromium mirrors the area that an opaque control hides, which cuts holes in the
- * canvas. An opacity below 1 gives the map its own render surface, which avoids that.
+ * canvas. An imperceptible filter gives the map its own render surface, which avoids that.
  */
-const CONTAINER_STYLE = { position: 'absolute', inset: 0, opacity: 0.999 } as const;
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, filter: 'saturate(1.001)' } as const;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** The lake chart on maplibre-gl, from the same style and sources as the phone's. */

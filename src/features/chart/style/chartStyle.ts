@@ -34,15 +34,14 @@ export function createChartStyle(
     layers: [{ id: 'land', type: 'background', paint: { 'background-color': colors.land } }],
   };
 
-  const { reliefBounds } = content.chart;
-  if (reliefBounds !== null && themeName !== 'night') {
-    const reliefUrl = getFileUrl(CHART_PATHS.getRelief(themeName));
-    style.sources.relief = createImageSource(reliefUrl, reliefBounds);
+  if (themeName !== 'night') {
+    const backdropUrl = getFileUrl(CHART_PATHS.getBackdrop(themeName));
+    style.sources.backdrop = createImageSource(backdropUrl, content.chart.backdropBounds);
     style.layers.push(
       {
-        id: 'relief',
+        id: 'backdrop',
         type: 'raster',
-        source: 'relief',
+        source: 'backdrop',
         // The terrain grid is 26 m wide, so the image blurs at harbour scale.
         paint: {
           'raster-opacity': interpolateByZoom([13, 1], [16, 0.35]),

@@ -14,10 +14,10 @@ function createSpeedSignLayer({ themeName, layerVisibility }: MapAppearance): Ch
     {
       ...getVisibility(layerVisibility.shore_speed),
       'icon-image': 'speed-sign',
-      'icon-padding': 8,
       'text-field': ['get', 'name'],
       'text-font': [CHART_FONTS.upright],
       'text-size': 13,
+      'text-padding': 12,
     },
     { 'text-color': getSignColors(themeName).textPrimary },
   );

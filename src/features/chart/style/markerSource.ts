@@ -55,7 +55,6 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
         'icon-image': ['get', 'icon'],
         'icon-size': interpolateByZoom([9, 0.85], [11, 1]),
         'icon-allow-overlap': true,
-        'icon-padding': 0,
       },
     },
     {
@@ -66,7 +65,6 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
         'icon-image': 'cluster',
         'icon-size': interpolateByZoom([9, 0.72], [12, 0.9], [14, 1]),
         'icon-allow-overlap': true,
-        'icon-padding': 0,
         'text-field': ['get', 'label'],
         'text-font': [CHART_FONTS.upright],
         'text-size': interpolateByZoom([9, 13], [11, 15]),

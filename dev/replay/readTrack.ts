@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
-import { z } from 'zod';
 
 import type { RawFix } from '../../src/services/LocationSource';
 
@@ -10,9 +9,9 @@ const MISSING_VALUE = -1;
 const COLUMNS = ['timestamp_ms', 'lat', 'lon', 'speed_mps', 'heading_deg', 'accuracy_m'] as const;
 type Column = (typeof COLUMNS)[number];
 
-const decimalSchema = z.string().regex(/^[+-]?(\d+\.?\d*|\.\d+)$/);
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 // A timestamp in seconds, or one that a spreadsheet has shortened, would distort every timeout.
-const timestampSchema = z.string().regex(/^\d{12,13}(\.0+)?$/);
+const TIMESTAMP_PATTERN = /^\d{12,13}(\.0+)?$/;
 
 function parseHeader(header: string[]): string[] {
   const names = header.map((name) => name.toLowerCase());
@@ -28,11 +27,11 @@ function parseRow(row: Record<Column, string>, lineNumber: number): RawFix {
     if (text === '' && defaultValue !== undefined) {
       return defaultValue;
     }
-    const [schema, expected] =
+    const [pattern, expected] =
       column === 'timestamp_ms'
-        ? [timestampSchema, 'whole milliseconds since 1970']
-        : [decimalSchema, 'a number such as 46.98'];
-    if (!schema.safeParse(text).success) {
+        ? [TIMESTAMP_PATTERN, 'whole milliseconds since 1970']
+        : [DECIMAL_PATTERN, 'a number such as 46.98'];
+    if (!pattern.test(text)) {
       throw new Error(`Line ${lineNumber}: ${column} is "${text}", expected ${expected}`);
     }
     return Number(text);
@@ -54,6 +53,8 @@ function parseRow(row: Record<Column, string>, lineNumber: number): RawFix {
 export function readTrack(trackPath: string): RawFix[] {
   const fixes = parse<RawFix, Record<Column, string>>(readFileSync(trackPath), {
     bom: true,
+    delimiter: [',', ';', '\t'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,

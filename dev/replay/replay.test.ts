@@ -39,6 +39,11 @@ describe('readTrack', () => {
     expect(parseTrack(text)).toEqual([createFix(0)]);
   });
 
+  test.each([';', '\t'])('the delimiter %j is accepted', (delimiter) => {
+    const text = `${HEADER}\n${START_MS},46.98,8.5,,,`.replaceAll(',', delimiter);
+    expect(parseTrack(text)).toEqual([createFix(0)]);
+  });
+
   test.each([
     [`${HEADER}\n${START_MS},"46,98",8.5,,,`, 'Line 2: lat is "46,98"'],
     [`${HEADER}\n${START_MS},,8.5,,,`, 'Line 2: lat is ""'],

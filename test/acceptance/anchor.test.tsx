@@ -32,7 +32,7 @@ test('acceptance check 9: without background location, Arm explains why and stay
 
   await app.pressButton('Arm');
 
-  expect(await screen.findByText('Location is needed with the screen off')).toBeOnTheScreen();
+  expect(await screen.findByText('Background location needed')).toBeOnTheScreen();
   await app.pressButton('Not now');
   expect(screen.getByText('Off')).toBeOnTheScreen();
   expect(app.runtime.anchorWatch.getState().state).toBe('off');

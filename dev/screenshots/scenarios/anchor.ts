@@ -5,12 +5,16 @@ import type { Scenario } from '../Scenario';
 
 const OPEN_WATER = { lat: 47.0135, lon: 8.4 };
 /** Off the Rütli, with the shore in view. */
-const NEAR_SHORE = { lat: 46.9692, lon: 8.5952 };
+const NEAR_SHORE = { lat: 46.9692, lon: 8.5947 };
 const EVENING = { pausedAt: '2026-07-06T19:42:00Z' };
 
-async function openWatch(app: AppPage, from: LatLon = OPEN_WATER): Promise<void> {
+async function openScreen(app: AppPage): Promise<void> {
   await app.openDrawerScreen('AnchorWatch');
   await app.page.getByRole('slider').waitFor();
+}
+
+async function openWatch(app: AppPage, from: LatLon = OPEN_WATER): Promise<void> {
+  await openScreen(app);
   await app.simulateLeg({ from, accuracyM: 4 });
 }
 
@@ -45,7 +49,7 @@ async function dragAnchor(app: AppPage): Promise<void> {
 
 const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
   off: openWatch,
-  'no-fix': (app) => app.openDrawerScreen('AnchorWatch'),
+  'no-fix': openScreen,
   armed: armWatch,
   dragging: dragAnchor,
   async shore(app) {
@@ -112,6 +116,7 @@ const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
     }, OPEN_WATER);
     await app.relaunchApp();
     await app.openDrawerScreen('AnchorWatch');
+    await app.page.getByText(app.t('anchor.readout.noFix')).waitFor();
   },
 };
 

@@ -98,7 +98,7 @@ export const anchor: typeof english = {
     },
     exactAlarms: {
       title: 'Wecker und Erinnerungen',
-      ready: 'Diese Warnung kommt pünktlich.',
+      ready: 'Fällt die Wache aus, wirst du pünktlich gewarnt.',
       problem: 'Schalte sie ein, sonst kann die Warnung vor einem Ausfall zu spät kommen.',
     },
     batteryOptimization: {
@@ -125,7 +125,7 @@ export const anchor: typeof english = {
   },
   failure: {
     permission: {
-      title: 'Standort bei ausgeschaltetem Bildschirm nötig',
+      title: 'Standort «Immer» nötig',
       message:
         'Die Wache verfolgt dein Boot, während du schläfst und der Bildschirm aus ist. Stell in den Einstellungen den Standort auf «Immer» und «Genau». Deine Position bleibt auf diesem Gerät. Die Wache ist aus.',
     },

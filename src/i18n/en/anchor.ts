@@ -96,7 +96,7 @@ export const anchor = {
     },
     exactAlarms: {
       title: 'Alarms and reminders',
-      ready: 'That warning arrives on time.',
+      ready: 'If the watch stops, you are warned on time.',
       problem: 'Turn them on, or the warning that the watch has stopped can come late.',
     },
     batteryOptimization: {
@@ -122,9 +122,9 @@ export const anchor = {
   },
   failure: {
     permission: {
-      title: 'Location is needed with the screen off',
+      title: 'Background location needed',
       message:
-        'The watch follows your boat while you sleep and the screen is off. In the settings, set location to “Always” and turn on “Precise”. Your position stays on this device. The watch is off.',
+        'The watch follows your boat while you sleep and the screen is off. In the settings, set location to “Always” or “All the time”, and turn on “Precise”. Your position stays on this device. The watch is off.',
     },
     noFix: {
       title: 'No current GPS position',

@@ -53,6 +53,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
 
   return (
     <View
+      accessible
       role="img"
       aria-label={t('anchor.map.description', { radius: radiusM })}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

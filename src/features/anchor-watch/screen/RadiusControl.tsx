@@ -93,5 +93,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   scale: { flex: 1, minHeight: TOUCH_TARGET },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  slider: { height: 40 },
+  // The touch area reaches over the labels.
+  slider: { height: TOUCH_TARGET, marginVertical: -SPACING.sm },
 });

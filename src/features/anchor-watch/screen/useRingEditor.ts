@@ -10,7 +10,7 @@ export interface RingEditor {
   radiusM: number;
   /** A move of the armed anchor, which applies only when confirmed. */
   pendingCenter: LatLon | null;
-  /** Pass null to make the anchor follow the boat again. */
+  /** Null discards the move. */
   moveAnchor(center: LatLon | null): void;
   confirmMove(): void;
 }

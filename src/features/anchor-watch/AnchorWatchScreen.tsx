@@ -100,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
   phoneStage: { paddingBottom: RADIUS.sheet, marginBottom: -RADIUS.sheet },
   sidePanel: { flex: 1 },
   bottomPanel: {
-    maxHeight: '51%',
+    maxHeight: '53%',
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

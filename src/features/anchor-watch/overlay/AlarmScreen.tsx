@@ -1,7 +1,14 @@
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../../app/useRuntime';
@@ -58,7 +65,10 @@ export function AlarmScreen({ reason }: { reason: AlarmReason }) {
       style={[styles.screen, isWide && styles.wide, insetStyle]}
     >
       <View style={styles.column}>
-        <AlarmSummary watch={watch} reason={reason} />
+        {/* The text scrolls, so that no text size can push the buttons off the screen. */}
+        <ScrollView style={styles.summary}>
+          <AlarmSummary watch={watch} reason={reason} />
+        </ScrollView>
         {!isWide && map}
         <View style={styles.actions}>
           <SilenceButton />
@@ -75,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { position: 'absolute', inset: 0, backgroundColor: colors.danger },
   wide: { flexDirection: 'row', gap: SPACING.xl },
   column: { flex: 1, justifyContent: 'space-evenly', gap: SPACING.md },
+  summary: { flexGrow: 0 },
   map: {
     flex: 1,
     overflow: 'hidden',

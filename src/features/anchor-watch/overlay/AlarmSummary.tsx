@@ -2,7 +2,7 @@ import Anchor from 'lucide-react-native/icons/anchor';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
@@ -13,6 +13,7 @@ import type { AlarmReason } from '../rules/anchorRule';
 import { isFreshFix } from '../rules/freshFix';
 import type { LiveWatch } from '../useLiveWatch';
 
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 const ICONS = { dragging: Anchor, gps_lost: LocateOff, interrupted: ShieldAlert };
 
 interface AlarmDetail {
@@ -47,13 +48,19 @@ function useAlarmDetail(watch: LiveWatch, reason: AlarmReason): AlarmDetail {
 export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: AlarmReason }) {
   const { t } = useTranslation();
   const { readout, caption } = useAlarmDetail(watch, reason);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
   const title = t(`anchor.alarm.${reason}.title`);
   useAnnouncement(`${title}. ${t(`anchor.alarm.${reason}.advice`)}`);
   return (
     <View style={styles.summary}>
       <View style={styles.title}>
         <Icon glyph={ICONS[reason]} color="onDanger" size={30} />
-        <AppText role="heading" variant="display" color="onDanger" maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant={isNarrow ? 'alert' : 'display'}
+          color="onDanger"
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
       </View>

@@ -13,6 +13,7 @@ const MIN_DRAG_DISTANCE = 6;
 
 interface AnchorMarkerProps {
   offset: Point;
+  scale: number;
   color: ColorName;
   isDraggable: boolean;
   /** Called with null when the drag ends. */
@@ -20,7 +21,8 @@ interface AnchorMarkerProps {
   onDrop(offset: Point): void;
 }
 
-export function AnchorMarker({ offset, color, isDraggable, onDrag, onDrop }: AnchorMarkerProps) {
+export function AnchorMarker(props: AnchorMarkerProps) {
+  const { offset, scale, color, isDraggable, onDrag, onDrop } = props;
   const { colors } = useTheme();
   const touchStart = useRef<Point>({ x: 0, y: 0 });
 
@@ -53,7 +55,10 @@ export function AnchorMarker({ offset, color, isDraggable, onDrag, onDrop }: Anc
       style={[styles.target, { transform: [{ translateX: offset.x }, { translateY: offset.y }] }]}
     >
       <View
-        style={[styles.marker, { borderColor: colors[color], backgroundColor: colors.surface }]}
+        style={[
+          styles.marker,
+          { borderColor: colors[color], backgroundColor: colors.surface, transform: [{ scale }] },
+        ]}
       >
         <Icon glyph={Anchor} size={20} />
       </View>

@@ -12,18 +12,18 @@ interface BoatLayerProps {
   boat: Point;
   anchor: Point;
   accuracyDp: number;
-  hullScale: number;
+  symbolScale: number;
   isStale: boolean;
 }
 
 /** A boat at anchor lies with its bow towards it, so the hull needs no heading. */
-export function BoatLayer({ boat, anchor, accuracyDp, hullScale, isStale }: BoatLayerProps) {
+export function BoatLayer({ boat, anchor, accuracyDp, symbolScale, isStale }: BoatLayerProps) {
   const { colors } = useTheme();
   const fromAnchor = { x: boat.x - anchor.x, y: boat.y - anchor.y };
   const distanceDp = Math.hypot(fromAnchor.x, fromAnchor.y);
   const bearingDeg = distanceDp < 1 ? 225 : getPointBearingDeg(fromAnchor);
   // The hull stays clear of the anchor's marker. The accuracy circle keeps the true position.
-  const minDistanceDp = MARKER_SIZE / 2 + BOW_LENGTH * hullScale;
+  const minDistanceDp = (MARKER_SIZE / 2 + BOW_LENGTH) * symbolScale;
   const offset = createPolarPoint(bearingDeg, Math.max(distanceDp, minDistanceDp));
   const hull = { x: anchor.x + offset.x, y: anchor.y + offset.y };
   return (
@@ -41,7 +41,7 @@ export function BoatLayer({ boat, anchor, accuracyDp, hullScale, isStale }: Boat
       />
       <Path
         d={HULL_PATH}
-        transform={`translate(${hull.x} ${hull.y}) rotate(${bearingDeg + 180}) scale(${hullScale})`}
+        transform={`translate(${hull.x} ${hull.y}) rotate(${bearingDeg + 180}) scale(${symbolScale})`}
         fill={isStale ? colors.water : colors.vessel}
         stroke={isStale ? colors.vessel : colors.water}
         strokeWidth={1.75}

@@ -11,6 +11,7 @@ const CARDINAL_POINTS = ['north', 'east', 'south', 'west'] as const;
 const TICK_BEARINGS_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
 /** A smaller ring has no room for its scale. */
 const MIN_DETAILED_RADIUS_DP = 64;
+const MIN_BADGE_DISTANCE_DP = 52;
 
 interface CompassRingProps {
   radiusM: number;
@@ -32,7 +33,7 @@ export const CompassRing = memo(function CompassRingContent(props: CompassRingPr
   const { radiusM, radiusDp, thresholdDp, color } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const badge = createPolarPoint(48, radiusDp);
+  const badge = createPolarPoint(48, Math.max(radiusDp, MIN_BADGE_DISTANCE_DP));
   const textProps = { fontFamily: FONTS.semiBold, textAnchor: 'middle' } as const;
   return (
     <G fill="none">

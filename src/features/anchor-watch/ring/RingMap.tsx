@@ -18,7 +18,9 @@ import { TrackLayer } from './TrackLayer';
 /** The drawing extends this far beyond the view, behind the header, legend and insets. */
 const BLEED_DP = 160;
 const EDGE_MARGIN_DP = 4;
-const FULL_SIZE_RANGE_DP = 140;
+/** On a smaller map, the boat and the anchor shrink. */
+const FULL_SIZE_RANGE_DP = 120;
+const MIN_SYMBOL_SCALE = 0.6;
 const ORIGIN: Point = { x: 0, y: 0 };
 const RING_COLORS = { off: 'primary', armed: 'successText', alarm: 'dangerText' } as const;
 
@@ -47,6 +49,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
   const distanceM = center && fix ? calculateDistanceM(center, fix) : 0;
   const rangeDp = Math.min(width, height) / 2 - EDGE_MARGIN_DP;
   const dpPerMetre = rangeDp / calculateRangeM(radiusM, accuracyM, distanceM);
+  const symbolScale = Math.max(MIN_SYMBOL_SCALE, Math.min(1, rangeDp / FULL_SIZE_RANGE_DP));
   const projection = center && { center, dpPerMetre };
   const anchor = dragOffset ?? ORIGIN;
   const color = watch.isInterrupted ? 'warningText' : RING_COLORS[watch.state];
@@ -78,7 +81,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
                   boat={limitDistance(projectPosition(projection, fix), rangeDp)}
                   anchor={anchor}
                   accuracyDp={accuracyM * dpPerMetre}
-                  hullScale={Math.min(1, rangeDp / FULL_SIZE_RANGE_DP)}
+                  symbolScale={symbolScale}
                   isStale={!isFreshFix(fix, nowMs)}
                 />
               )}
@@ -88,6 +91,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
       )}
       <AnchorMarker
         offset={anchor}
+        scale={symbolScale}
         color={color}
         isDraggable={projection !== null && onMoveAnchor !== undefined}
         onDrag={setDragOffset}

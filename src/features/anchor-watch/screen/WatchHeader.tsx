@@ -43,7 +43,12 @@ export function WatchHeader({ watch }: { watch: LiveWatch }) {
     <View style={styles.header}>
       <NavigationButton kind="menu" variant="floating" />
       <View style={styles.text}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <AppText
+          role="heading"
+          variant="title"
+          style={styles.title}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {t('anchor.title')}
         </AppText>
         <View style={styles.status}>
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1, alignItems: 'center', gap: 2 },
+  title: { textAlign: 'center' },
   status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -57,19 +57,18 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
             device={watch.device}
             onPress={() => setSheet('readiness')}
           />
-          {isOff ? (
+          {isOff && obstacle === null && (
             <ControlPair>
               <Button
                 icon={LocateFixed}
                 label={t('anchor.useMyPosition')}
-                isDisabled={usableFix === null || obstacle !== null}
+                isDisabled={usableFix === null}
                 onPress={() => editor.moveAnchor(usableFix)}
               />
               {testButton}
             </ControlPair>
-          ) : (
-            !isTestPinned && testButton
           )}
+          {!isOff && !isTestPinned && testButton}
         </View>
       </ScrollView>
       <View style={[styles.actions, !isTestPinned && styles.spaced, isCompact && styles.separated]}>

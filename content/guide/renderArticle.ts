@@ -7,15 +7,15 @@ import type { ArticleEntry } from './readArticles';
 
 type SignalEntry = ArticleEntry['signalGroups'][number]['signals'][number];
 
-/** Maps each pixel's luminance to a shade of the Night theme's red. */
+/** Red weighs more than in true luminance, so that red and orange lights stay bright. */
+function weighChannels(gain: number): [number, number, number] {
+  return [0.52 * gain, 0.42 * gain, 0.06 * gain];
+}
+
+/** Maps each pixel's brightness to a shade of the Night theme's red. */
 function tintForNight(png: Uint8Array): Promise<Uint8Array> {
-  const scaleLuminance = (gain: number): [number, number, number] => [
-    0.3 * gain,
-    0.59 * gain,
-    0.11 * gain,
-  ];
   return sharp(png)
-    .recomb([scaleLuminance(0.85), scaleLuminance(0.16), scaleLuminance(0.11)])
+    .recomb([weighChannels(0.95), weighChannels(0.2), weighChannels(0.14)])
     .png({ palette: true, effort: 1, dither: 0 })
     .toBuffer();
 }

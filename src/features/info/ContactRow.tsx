@@ -5,6 +5,7 @@ import type { Contact } from '../../../contracts/contact';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
+import { useLayout } from '../../ui/useLayout';
 import { UnconfirmedMark } from '../guide/UnconfirmedMark';
 import { CallButton } from './CallButton';
 import { formatPhoneNumber } from './formatPhoneNumber';
@@ -12,11 +13,12 @@ import { formatPhoneNumber } from './formatPhoneNumber';
 export function ContactRow({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isLargeText } = useLayout();
   const name = contact.name[language];
   const formattedNumber = formatPhoneNumber(contact.phone);
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant="headline">{name}</AppText>
         <AppText variant="caption" color="textSecondary">
           {contact.role[language]}
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flexGrow: 100, flexShrink: 1, flexBasis: 150, gap: 2 },
+  text: { flexGrow: 100, flexShrink: 1, flexBasis: 128, gap: 2 },
+  wideText: { flexBasis: '100%' },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
 });

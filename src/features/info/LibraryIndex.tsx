@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Article, INFO_SECTIONS, type InfoSection } from '../../../contracts/article';
+import { INFO_SECTIONS, type InfoSection } from '../../../contracts/article';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
@@ -19,13 +19,19 @@ import { LibraryResults } from './LibraryResults';
 import { SECTION_ICONS } from './sectionIcons';
 
 interface LibraryIndexProps {
-  /** What the other pane shows. Its section is expanded into its articles. */
-  selection?: { section: InfoSection; article?: Article };
+  /** Beside a second pane: the section that lists its articles, and the article in that pane. */
+  expandedSection?: InfoSection | null;
+  selectedArticleId?: string;
   onOpenSection(section: InfoSection): void;
   onOpenArticle(articleId: string): void;
 }
 
-export function LibraryIndex({ selection, onOpenSection, onOpenArticle }: LibraryIndexProps) {
+export function LibraryIndex({
+  expandedSection,
+  selectedArticleId,
+  onOpenSection,
+  onOpenArticle,
+}: LibraryIndexProps) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const { articles } = usePack().content;
@@ -33,7 +39,7 @@ export function LibraryIndex({ selection, onOpenSection, onOpenArticle }: Librar
   const isSearching = query.trim() !== '';
 
   function renderSection(section: InfoSection) {
-    const isExpanded = section === selection?.section;
+    const isExpanded = section === expandedSection;
     const expandedArticles = isExpanded
       ? articles.filter((article) => article.section === section)
       : [];
@@ -44,14 +50,14 @@ export function LibraryIndex({ selection, onOpenSection, onOpenArticle }: Librar
         title={t(`info.sections.${section}.title`)}
         subtitle={t(`info.sections.${section}.summary`)}
         trailing={isExpanded ? <Icon glyph={ChevronDown} color="outline" size={20} /> : undefined}
-        isSelected={isExpanded && selection.article === undefined}
+        isSelected={isExpanded && selectedArticleId === undefined}
         onPress={() => onOpenSection(section)}
       />,
       ...expandedArticles.map((article) => (
         <IndexEntry
           key={article.id}
           article={article}
-          isSelected={article === selection?.article}
+          isSelected={article.id === selectedArticleId}
           onOpen={onOpenArticle}
         />
       )),

@@ -10,31 +10,43 @@ import { SectionContent } from './SectionContent';
 /** The wide layout: the index beside an article, or beside the contacts. */
 export function LibraryPanes() {
   const { articles } = usePack().content;
-  const [section, setSection] = useState<InfoSection>('rules');
-  const [articleId, setArticleId] = useState<string | null>(null);
-  const defaultArticle =
-    section === 'contacts' ? undefined : articles.find((article) => article.section === section);
-  const article = articles.find(({ id }) => id === articleId) ?? defaultArticle;
+  const [expandedSection, setExpandedSection] = useState<InfoSection | null>(null);
+  // Null shows the contacts, and so does an article that a pack update has removed.
+  const [articleId, setArticleId] = useState(articles[0]?.id ?? null);
+  const article = articles.find(({ id }) => id === articleId);
 
-  function openSection(nextSection: InfoSection) {
-    setSection(nextSection);
-    setArticleId(null);
+  function openSection(section: InfoSection) {
+    if (section === 'contacts') {
+      setExpandedSection(section);
+      setArticleId(null);
+    } else if (section === expandedSection) {
+      setExpandedSection(null);
+    } else {
+      setExpandedSection(section);
+      setArticleId(articles.find((candidate) => candidate.section === section)?.id ?? null);
+    }
+  }
+
+  function openArticle(nextArticleId: string) {
+    setExpandedSection(articles.find(({ id }) => id === nextArticleId)?.section ?? null);
+    setArticleId(nextArticleId);
   }
 
   return (
     <TwoPane
       side={
         <LibraryIndex
-          selection={{ section: article?.section ?? section, article }}
+          expandedSection={expandedSection}
+          selectedArticleId={article?.id}
           onOpenSection={openSection}
-          onOpenArticle={setArticleId}
+          onOpenArticle={openArticle}
         />
       }
       main={
         article === undefined ? (
-          <SectionContent section={section} onOpenArticle={setArticleId} />
+          <SectionContent section="contacts" onOpenArticle={openArticle} />
         ) : (
-          <ArticleView article={article} onOpenArticle={setArticleId} />
+          <ArticleView article={article} onOpenArticle={openArticle} />
         )
       }
     />

@@ -11,6 +11,7 @@ import { useLayout } from '../../ui/useLayout';
 import { usePack } from '../content-pack/usePack';
 import { DetailFrame } from '../guide/DetailFrame';
 import { formatPictureCaption } from '../guide/formatPictureCaption';
+import { keepUnitsTogether } from '../guide/keepUnitsTogether';
 import { MapActions } from '../guide/MapActions';
 import { MiniMap } from '../guide/MiniMap';
 import { Poster } from '../guide/Poster';
@@ -48,7 +49,7 @@ function LandmarkDetail({ landmark }: { landmark: Landmark }) {
         subtitle={subtitle}
         footer={<MapActions destination={place} />}
       >
-        <AppText>{landmark.description[language]}</AppText>
+        <AppText>{keepUnitsTogether(landmark.description[language])}</AppText>
         <SourceList sources={landmark.sources} />
       </PosterLayout>
     </DetailFrame>

@@ -14,6 +14,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { formatPictureCaption } from '../guide/formatPictureCaption';
+import { keepUnitsTogether } from '../guide/keepUnitsTogether';
 import { MapActions } from '../guide/MapActions';
 import { PosterLayout } from '../guide/PosterLayout';
 import { SourceList } from '../guide/SourceList';
@@ -53,7 +54,7 @@ export function PortDetail({
       )}
       {port.note !== null && (
         <Section title={t('ports.note')}>
-          <AppText>{port.note[language]}</AppText>
+          <AppText>{keepUnitsTogether(port.note[language])}</AppText>
         </Section>
       )}
       <PortContact port={port} />

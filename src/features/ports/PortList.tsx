@@ -81,5 +81,5 @@ export function PortList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  count: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  count: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -1,9 +1,10 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Facility, Port } from '../../../contracts/port';
+import type { Port } from '../../../contracts/port';
 import { formatDistance } from '../../i18n/formatDistance';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -21,14 +22,20 @@ interface PortRowProps {
   onSelect(portId: string): void;
 }
 
-function FacilityIcons({ facilities }: { facilities: Facility[] }) {
+function FacilityIcons({ port: { facilities, unconfirmedFacilities } }: { port: Port }) {
   const { t } = useTranslation();
-  const names = facilities.map((facility) => t(`ports.facility.${facility}`));
+  const names = facilities.map((facility) => {
+    const text = t(`ports.facility.${facility}`);
+    return unconfirmedFacilities.includes(facility) ? t('ports.row.unconfirmed', { text }) : text;
+  });
   return (
     <View role="img" aria-label={names.join(', ')} style={styles.facilities}>
       {facilities.map((facility) => (
         <Icon key={facility} glyph={FACILITY_ICONS[facility]} color="primary" size={18} />
       ))}
+      {unconfirmedFacilities.length > 0 && (
+        <Icon glyph={CircleQuestionMark} color="warningText" size={18} />
+      )}
     </View>
   );
 }
@@ -58,12 +65,12 @@ export const PortRow = memo(function PortRowContent(props: PortRowProps) {
       <AppText variant="caption" color={port.hasGuestBerths ? 'textPrimary' : 'textSecondary'}>
         {guests}
       </AppText>
-      {port.facilities.length > 0 && <FacilityIcons facilities={port.facilities} />}
+      {port.facilities.length > 0 && <FacilityIcons port={port} />}
     </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
   thumbnail: { width: 72, height: 72, alignSelf: 'flex-start', borderRadius: RADIUS.chip },
-  facilities: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
+  facilities: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.xs },
 });

@@ -7,7 +7,7 @@ export const info: typeof english = {
   bestMatches: 'Beste Treffer',
   emergency: {
     title: 'Im Notfall',
-    message: 'Ruf 112 oder 117 an. Die Polizei leitet die Seerettung.',
+    message: 'Ruf 112 oder 117 an. Die Polizei bietet die Seerettung auf.',
     open: 'Notfallhilfe',
     allNumbers: 'Nummern',
   },

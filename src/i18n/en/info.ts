@@ -5,7 +5,7 @@ export const info = {
   bestMatches: 'Best matches',
   emergency: {
     title: 'In an emergency',
-    message: 'Call 112 or 117. The police run the lake rescue.',
+    message: 'Call 112 or 117. The police send the lake rescue.',
     open: 'Emergency help',
     allNumbers: 'Numbers',
   },

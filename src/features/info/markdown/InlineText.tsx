@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { parseArticleLink } from '../../../../contracts/article';
 import { FONTS } from '../../../ui/theme/typography';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { keepUnitsTogether } from '../../guide/keepUnitsTogether';
 import { OpenLinkContext } from './OpenLinkContext';
 import { narrowTokens } from './tokens';
 
@@ -17,7 +18,11 @@ export function InlineText({ tokens }: { tokens: Token[] }) {
     switch (token.type) {
       case 'text':
         // A line break in the source is a space, as in HTML.
-        return token.tokens ? <InlineText tokens={token.tokens} /> : token.text.replace(/\n/g, ' ');
+        return token.tokens ? (
+          <InlineText tokens={token.tokens} />
+        ) : (
+          keepUnitsTogether(token.text.replace(/\n/g, ' '))
+        );
       case 'escape':
         return token.text;
       case 'br':

@@ -10,7 +10,7 @@ import {
   findRunCrossings,
   spansLatitude,
 } from './edgeRun';
-import { METRES_PER_DEGREE, toRadians } from './sphere';
+import { calculateLocalScale } from './ellipsoid';
 
 /** Longer runs make the index faster to build and slower to query. */
 const RUN_EDGE_COUNT = 16;
@@ -70,8 +70,8 @@ export class PolygonIndex<Item extends Area> {
 
   /** Returns the items that contain `position` or lie within `radiusM` of it. */
   findNear(position: LatLon, radiusM: number): Item[] {
-    const lonScale = Math.cos(toRadians(position.lat));
-    const radiusDeg = radiusM / METRES_PER_DEGREE;
+    const { metresPerDegree, lonScale } = calculateLocalScale(position.lat);
+    const radiusDeg = radiusM / metresPerDegree;
     const nearItems = this.findRunsAround(position, radiusDeg, lonScale)
       .filter((run) => calculateRunDistanceDeg(run, position, lonScale) <= radiusDeg)
       .map((run) => run.item);
@@ -80,7 +80,7 @@ export class PolygonIndex<Item extends Area> {
 
   /** Returns the distance to the nearest boundary, from inside or outside. */
   calculateBoundaryDistanceM(position: LatLon): number {
-    const lonScale = Math.cos(toRadians(position.lat));
+    const { metresPerDegree, lonScale } = calculateLocalScale(position.lat);
     const nearRunIndex = this.tree?.neighbors(position.lon, position.lat, 1)[0];
     if (nearRunIndex === undefined) {
       return Infinity;
@@ -90,7 +90,7 @@ export class PolygonIndex<Item extends Area> {
     for (const run of this.findRunsAround(position, distanceDeg, lonScale)) {
       distanceDeg = Math.min(distanceDeg, calculateRunDistanceDeg(run, position, lonScale));
     }
-    return distanceDeg * METRES_PER_DEGREE;
+    return distanceDeg * metresPerDegree;
   }
 
   /** Returns every crossing of a boundary with the line from `from` to `to`, nearest first. */

@@ -19,7 +19,15 @@ export function SpeedCell() {
   const otherUnit = unit === 'kmh' ? 'kn' : 'kmh';
   const value = formatSpeedValue(speedMps, unit);
   const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
-  const { fontSize, setCellWidth } = useSpeedFontSize(value.length);
+  const { fontSize, hasUnitsAbove, setCellWidth } = useSpeedFontSize(value.length);
+  const units = (
+    <>
+      <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
+      <AppText variant="badge" color="textSecondary" numberOfLines={1}>
+        {otherSpeed}
+      </AppText>
+    </>
+  );
 
   return (
     <Pressable
@@ -34,9 +42,13 @@ export function SpeedCell() {
       onLayout={({ nativeEvent }) => setCellWidth(nativeEvent.layout.width)}
       style={({ pressed }) => [styles.cell, pressed && PRESSED_STYLE]}
     >
-      <AppText variant="caption" color="textSecondary">
-        {t('zones.speed.title')}
-      </AppText>
+      {hasUnitsAbove ? (
+        <View style={styles.unitRow}>{units}</View>
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {t('zones.speed.title')}
+        </AppText>
+      )}
       <View style={styles.readout}>
         <AppText
           variant="readoutLarge"
@@ -45,12 +57,7 @@ export function SpeedCell() {
         >
           {value}
         </AppText>
-        <View style={{ paddingBottom: fontSize / 16 }}>
-          <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
-          <AppText variant="badge" color="textSecondary" numberOfLines={1}>
-            {otherSpeed}
-          </AppText>
-        </View>
+        {!hasUnitsAbove && <View style={{ paddingBottom: fontSize / 16 }}>{units}</View>}
       </View>
     </Pressable>
   );
@@ -59,5 +66,6 @@ export function SpeedCell() {
 const styles = StyleSheet.create({
   cell: { flex: 1, justifyContent: 'space-between' },
   readout: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  unitRow: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: SPACING.sm },
   value: { flexShrink: 0 },
 });

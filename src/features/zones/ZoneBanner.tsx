@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
@@ -18,6 +18,8 @@ import { describeAlert } from './describeAlert';
 import { LimitSign } from './LimitSign';
 import type { ZoneAlert } from './selectAlert';
 
+const MIN_WIDTH_FOR_VIBRATION_ICON = 360;
+
 export function ZoneBanner() {
   const alert = useStore(useRuntime().zoneMonitor, (status) => status.alert);
   return alert && <AlertStrip alert={alert} />;
@@ -28,6 +30,8 @@ function AlertStrip({ alert }: { alert: ZoneAlert }) {
   const styles = useStyles();
   const language = useLanguage();
   const { hasSidePanel, isLargeText } = useLayout();
+  const { width } = useWindowDimensions();
+  const hasRoomForIcon = width >= MIN_WIDTH_FOR_VIBRATION_ICON && !hasSidePanel && !isLargeText;
   const [activity] = useSetting('activity');
   const [warnVibrate] = useSetting('warnVibrate');
   const distanceM = useStore(useRuntime().zoneMonitor, (status) => status.alertDistanceM);
@@ -61,9 +65,7 @@ function AlertStrip({ alert }: { alert: ZoneAlert }) {
           {detail}
         </AppText>
       </View>
-      {isSpeeding && warnVibrate && !hasSidePanel && !isLargeText && (
-        <Icon glyph={Vibrate} color={color} />
-      )}
+      {isSpeeding && warnVibrate && hasRoomForIcon && <Icon glyph={Vibrate} color={color} />}
     </View>
   );
 }
@@ -77,7 +79,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
   },
   red: { minHeight: 84, backgroundColor: colors.danger },
-  amber: { minHeight: 72, backgroundColor: colors.warningSurface },
+  // In the Night theme, only the border separates this fill from the panel's.
+  amber: {
+    minHeight: 72,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.warningText,
+    backgroundColor: colors.warningSurface,
+  },
   signRim: { padding: 2, borderRadius: 10, backgroundColor: colors.onDanger },
   text: { flex: 1 },
 }));

@@ -79,7 +79,7 @@ test('the advance warning is announced once while its distance counts down', asy
   const leg = { speedKmh: 40, headingDeg: 180, durationS: 1 };
   const from = await simulateLeg({ ...leg, from: northOfShoreZone });
   await simulateLeg({ ...leg, from });
-  expect(screen.getByText(/^Limit 10 km\/h · in \d+0 m$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^In \d+0 m · Limit 10 km\/h$/)).toBeOnTheScreen();
   const messages = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
   expect(messages.filter((message) => message.includes('ahead'))).toEqual([
     'Shore zone ahead. Limit 10 km/h',

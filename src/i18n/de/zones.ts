@@ -37,7 +37,7 @@ export const zones: typeof english = {
   status: {
     openWater: 'Offener See',
     shoreZone: 'Uferzone',
-    overLimit: '{{excess}} km/h zu viel',
+    overLimit: '+{{excess}} km/h',
     fix: { none: 'Suche GPS', poor: 'GPS schwach', stale: 'Kein GPS' },
   },
   situation: {
@@ -55,7 +55,7 @@ export const zones: typeof english = {
     closedAhead: 'Sperrzone voraus',
     protectedAhead: 'Schutzgebiet voraus',
     limit: 'Max. {{limit}} km/h',
-    inDistance: '{{subject}} · in {{distance}}',
+    inDistance: 'In {{distance}} · {{subject}}',
   },
   rulesHere: 'Regeln hier',
   tapForRules: 'Tippe auf den See für die Regeln',

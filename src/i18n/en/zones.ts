@@ -53,7 +53,7 @@ export const zones = {
     closedAhead: 'Closed area ahead',
     protectedAhead: 'Protected area ahead',
     limit: 'Limit {{limit}} km/h',
-    inDistance: '{{subject}} · in {{distance}}',
+    inDistance: 'In {{distance}} · {{subject}}',
   },
   rulesHere: 'Rules here',
   tapForRules: 'Tap the lake to see its rules',

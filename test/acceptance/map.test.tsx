@@ -16,6 +16,6 @@ test('acceptance check 1: on a first launch offline, the map shows zones and por
   expect(new Set(shownZoneTypes)).toEqual(new Set(ZONE_TYPES));
 
   const [port] = readTestPack().ports;
-  await app.simulateLeg({ from: port });
+  await app.openDrawerScreen('Map', { focus: { lat: port.lat, lon: port.lon } });
   expect(screen.getAllByTestId('marker-port')).toContainEqual(screen.getByText(port.name));
 });

@@ -44,6 +44,7 @@ export const scenarios: Scenario[] = [
     name: 'map-poor-fix',
     async prepareScreen(app) {
       await app.simulateLeg({ from: OFF_VITZNAU });
+      await app.waitUntilSettled();
       await app.simulateLeg({ from: OFF_VITZNAU, accuracyM: 120, durationS: 2 });
     },
   },

@@ -59,5 +59,5 @@ export function GoToCard({ destination }: { destination: Destination }) {
 const styles = StyleSheet.create({
   card: { alignSelf: 'stretch' },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
-  text: { flex: 1, paddingLeft: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  text: { flex: 1, paddingLeft: SPACING.md, paddingVertical: 6 },
 });

@@ -11,7 +11,7 @@ import { CONTROL_INSET, useMapLayout } from './useMapLayout';
 import { ZoomButtons } from './ZoomButtons';
 
 /** The space below the zoom buttons that the footer and a panel with a banner can fill. */
-const RESERVED_HEIGHTS = { footer: 56, panel: 356, largeTextPanel: 600 };
+const RESERVED_HEIGHTS = { footer: 56, panel: 360, largeTextPanel: 600 };
 
 interface MapControlsProps {
   toolbar: ReactNode;

@@ -20,15 +20,15 @@ export function MapFooter({ cameraController }: { cameraController: CameraContro
   const publisher = credits[0]?.publisher;
   return (
     <View style={styles.footer}>
-      <ScaleBar cameraController={cameraController} />
-      <View style={styles.sources}>
+      <View style={styles.leading}>
         {isSample && <MapChip tone="warning" icon={FlaskConical} label={t('common.sampleData')} />}
-        {publisher && (
-          <AppText variant="badge" color="textSecondary" style={styles.credits}>
-            {t('map.credits', { publisher })}
-          </AppText>
-        )}
+        <ScaleBar cameraController={cameraController} />
       </View>
+      {publisher && (
+        <AppText variant="badge" color="textSecondary" style={styles.credits}>
+          {t('map.credits', { publisher })}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -38,12 +38,13 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'none',
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: CONTROL_INSET,
     paddingBottom: SPACING.sm,
   },
-  sources: { flex: 1, alignItems: 'flex-end', gap: SPACING.xs },
+  leading: { alignItems: 'flex-start', gap: SPACING.xs },
   credits: {
     overflow: 'hidden',
     paddingHorizontal: 6,

@@ -65,5 +65,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   status: { flexGrow: 1, alignItems: 'flex-start', paddingBottom: SPACING.sm },
   actions: { paddingHorizontal: SPACING.lg },
-  belowReadouts: { paddingTop: SPACING.xs },
+  belowReadouts: { paddingTop: SPACING.sm },
 }));

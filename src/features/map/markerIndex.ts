@@ -7,9 +7,9 @@ import { type MapMarker, ZOOM_LIMITS } from '../../services/MapView';
 import { getPlaceKey, type Place } from './places';
 import { calculateBounds, type MarkerWindow } from './viewport';
 
-/** Wider than a cluster symbol, so that symbols do not overlap. */
-const CLUSTER_RADIUS_DP = 44;
-/** Places that are still clustered here, less than about 18 m apart, are offered as a list. */
+/** The diameter of a cluster symbol. */
+const CLUSTER_RADIUS_DP = 36;
+/** Places that are still clustered here, less than about 15 m apart, are offered as a list. */
 const MAX_SEPARATION_ZOOM = 17;
 const MIN_FOCUS_ZOOM = 14;
 const FOCUS_TOLERANCE_M = 1;

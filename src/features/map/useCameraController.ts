@@ -7,12 +7,13 @@ import { useReducedMotion } from '../../ui/useReducedMotion';
 import { usePack } from '../content-pack/usePack';
 import { type CameraController, createCameraController } from './cameraController';
 import { getLakePosition } from './getLakePosition';
+import { calculateOverviewBounds } from './viewport';
 
 /** Returns a controller that shows the whole lake until there is a vessel on it to follow. */
 export function useCameraController(): CameraController {
   const runtime = useRuntime();
   const { lake } = usePack().content;
-  const [controller] = useState(() => createCameraController(lake.bounds));
+  const [controller] = useState(() => createCameraController(calculateOverviewBounds(lake.bounds)));
   const isFocused = useIsFocused();
   const isForeground = useStore(runtime.services.appLifecycle, (state) => state.isForeground);
   const isVisible = isFocused && isForeground;

@@ -13,10 +13,16 @@ export interface MarkerWindow {
 }
 
 /** Adds `ratio` times the width and height on each side. */
-export function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
+function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds {
   const lonMargin = (east - west) * ratio;
   const latMargin = (north - south) * ratio;
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+/** Adds margins to the lake's bounds. The eastern one keeps it clear of the zoom buttons. */
+export function calculateOverviewBounds([west, south, east, north]: Bounds): Bounds {
+  const width = east - west;
+  return expandBounds([west, south, east + width * 0.18, north], 0.04);
 }
 
 /** Returns the bounds that hold every position with `marginM` to spare. */

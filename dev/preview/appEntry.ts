@@ -4,10 +4,13 @@ import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { getRxStorageLocalstorage } from 'rxdb/plugins/storage-localstorage';
 
+import { createHttpBackend } from '../../src/adapters/network/createHttpBackend';
 import { createApp } from '../../src/app/createApp';
+import type { NetworkServices } from '../../src/services/NetworkServices';
 import { simulateLeg } from '../simulation/simulateLeg';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { WebChartMap } from '../standIns/map/WebChartMap';
+import { createFetchDownloader } from '../standIns/network/createFetchDownloader';
 import { createBlobUrl } from './createBlobUrl';
 import { emulateFontScale } from './emulateFontScale';
 import { type LaunchOptions, parseLaunchOptions } from './launchOptions';
@@ -15,7 +18,8 @@ import { type LaunchOptions, parseLaunchOptions } from './launchOptions';
 const CLOCK_TICK_MS = 100;
 
 function createPreviewDevice(options: LaunchOptions): StandIns {
-  const { pausedAt, languageTag = navigator.language, fontScale = 1, isOnline = false } = options;
+  const { pausedAt, languageTag = navigator.language, fontScale = 1 } = options;
+  const { isOnline = __HAS_BACKEND__ } = options;
   const standIns = createStandIns({
     wallTimeMs: pausedAt === undefined ? Date.now() : Date.parse(pausedAt),
     databaseName: 'preview',
@@ -37,9 +41,17 @@ function createPreviewDevice(options: LaunchOptions): StandIns {
   return standIns;
 }
 
+/** Returns the app's real HTTP sources behind Vite's proxy if there is a backend, else the fakes. */
+function selectNetwork({ fileSystem, network }: StandIns): NetworkServices {
+  const proxyUrl = `${location.origin}/backend`;
+  return __HAS_BACKEND__
+    ? { backend: createHttpBackend(proxyUrl, createFetchDownloader(fileSystem)) }
+    : network;
+}
+
 async function startPreview(options: LaunchOptions): Promise<void> {
   const standIns = createPreviewDevice(options);
-  const app = createApp(standIns);
+  const app = createApp({ ...standIns, network: selectNetwork(standIns) });
 
   function getRuntime() {
     const state = app.startup.getState();

@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { LoadingView } from '../ui/LoadingView';
@@ -36,7 +37,7 @@ export function StartupGate({ startup, navigationRef }: StartupGateProps) {
     case 'ready':
       return (
         <RuntimeContext value={state.runtime}>
-          <Shell navigationRef={navigationRef} />
+          <QueryClientProvider client={state.runtime.queryClient}><Shell navigationRef={navigationRef} /></QueryClientProvider>
         </RuntimeContext>
       );
   }

@@ -1,9 +1,13 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 
 import { type AnchorWatch, openAnchorWatch } from '../features/anchor-watch/anchorWatch';
+import { startConditionsRefresh } from '../features/conditions/conditionsQuery';
 import { openPackStore } from '../features/content-pack/packStore';
+import { openPackUpdater, type PackUpdater } from '../features/content-pack/update/packUpdater';
 import { openOverboardStore, type OverboardStore } from '../features/emergency/overboardStore';
 import { createGoToStore, type GoToStore } from '../features/go-to/goToStore';
+import { openResponseCache } from '../features/online/responseCache';
 import { openPointStore, type PointStore } from '../features/points/pointStore';
 import { createLocationFeed } from '../features/position/locationFeed';
 import { openPermissionStore } from '../features/position/permissionStore';
@@ -23,6 +27,9 @@ export interface Runtime extends CoreRuntime {
   pointStore: PointStore;
   overboardStore: OverboardStore;
   goToStore: GoToStore;
+  queryClient: QueryClient;
+  /** Null in a build without a backend address. */
+  packUpdater: PackUpdater | null;
 }
 
 export type Cleanup = () => unknown;
@@ -60,8 +67,14 @@ export async function startRuntime(
 
   const anchorWatch = trackResource(await openAnchorWatch(core));
   const positionTracker = trackResource(createPositionTracker(core));
+  const { queryClient } = trackResource(await openResponseCache(core));
+  addCleanup(startConditionsRefresh(services, queryClient));
+  const packUpdater = await openPackUpdater(core, anchorWatch);
+  addCleanup(() => packUpdater?.dispose());
   return {
     ...core,
+    queryClient,
+    packUpdater,
     anchorWatch,
     positionTracker,
     zoneMonitor: trackResource(createZoneMonitor(core, positionTracker)),

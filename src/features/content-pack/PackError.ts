@@ -1,6 +1,10 @@
-export type PackErrorReason = 'newer_format' | 'too_large' | 'damaged';
+/**
+ * `mismatch`: the file is not the one that the manifest describes, so another download may help.
+ * `damaged`: it is that file, but not a valid pack.
+ */
+export type PackErrorReason = 'newer_format' | 'too_large' | 'mismatch' | 'damaged' | 'network';
 
-/** A pack that the app refuses. Any other error from an installation is a storage failure. */
+/** An expected failure of an update. Any other error from an installation is a storage failure. */
 export class PackError extends Error {
   readonly reason: PackErrorReason;
 
@@ -9,4 +13,11 @@ export class PackError extends Error {
     this.name = 'PackError';
     this.reason = reason;
   }
+}
+
+/** Returns a rejection handler that gives any error the reason `reason`. */
+export function rethrowAs(reason: PackErrorReason): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof PackError ? error : new PackError(reason, String(error));
+  };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { PACK_CONTENT_KEYS, type PackContent } from '../../../contracts/packContent';
 import { packManifestSchema } from '../../../contracts/packManifest';
 import type { FileSystem } from '../../services/FileSystem';
+import { PackError } from './PackError';
 
 /** The pointer to the installed pack. It holds no path, because iOS moves the app's directory. */
 export const packInstallationSchema = packManifestSchema
@@ -24,6 +25,14 @@ export function getPackDirectory(fileSystem: FileSystem, version: number): strin
   return `${getPacksDirectory(fileSystem)}/${version}`;
 }
 
+function parseEntry(key: string, text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new PackError('damaged', `Entry ${key}.json is not valid JSON`);
+  }
+}
+
 /** Reads an extracted pack without validation, which runs once, at installation. */
 export async function loadPack(
   fileSystem: FileSystem,
@@ -33,7 +42,7 @@ export async function loadPack(
   const entries = await Promise.all(
     PACK_CONTENT_KEYS.map(async (key) => {
       const text = await fileSystem.readText(`${directory}/${key}.json`);
-      return [key, JSON.parse(text) as unknown];
+      return [key, parseEntry(key, text)];
     }),
   );
   return {

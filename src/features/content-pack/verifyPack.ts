@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { packPathSchema } from '../../../contracts/common';
-import { packContentSchema } from '../../../contracts/packContent';
+import { PACK_CONTENT_KEYS, packContentSchema } from '../../../contracts/packContent';
 import {
   PACK_FORMAT_VERSION,
   PACK_LIMITS,
   type PackManifest,
 } from '../../../contracts/packManifest';
 import type { FileSystem, ZipEntry } from '../../services/FileSystem';
-import { PackError } from './PackError';
+import { PackError, rethrowAs } from './PackError';
 
 function verifyLimit(name: keyof typeof PACK_LIMITS, value: number): void {
   if (value > PACK_LIMITS[name]) {
@@ -18,14 +18,14 @@ function verifyLimit(name: keyof typeof PACK_LIMITS, value: number): void {
 
 function verifyMatch(name: string, actual: string | number, expected: string | number): void {
   if (actual !== expected) {
-    throw new PackError('damaged', `${name} is ${actual}, expected ${expected}`);
+    throw new PackError('mismatch', `${name} is ${actual}, expected ${expected}`);
   }
 }
 
 export function verifyManifest({ formatVersion, sizeBytes }: PackManifest): void {
-  if (formatVersion > PACK_FORMAT_VERSION) {
+  if (formatVersion !== PACK_FORMAT_VERSION) {
     throw new PackError(
-      'newer_format',
+      formatVersion > PACK_FORMAT_VERSION ? 'newer_format' : 'damaged',
       `formatVersion is ${formatVersion}, expected ${PACK_FORMAT_VERSION}`,
     );
   }
@@ -43,6 +43,11 @@ function verifyEntries(entries: readonly ZipEntry[]): void {
       throw new PackError('damaged', `Entry path ${JSON.stringify(path)} is not inside the pack`);
     }
   }
+  for (const key of PACK_CONTENT_KEYS) {
+    if (!entries.some(({ path }) => path === `${key}.json`)) {
+      throw new PackError('damaged', `Entry ${key}.json is missing`);
+    }
+  }
 }
 
 /** Checks everything that can be checked before extraction. */
@@ -54,7 +59,7 @@ export async function verifyZip(
   verifyManifest(manifest);
   verifyMatch('sizeBytes', await fileSystem.getFileSize(zipPath), manifest.sizeBytes);
   verifyMatch('sha256', await fileSystem.calculateSha256(zipPath), manifest.sha256);
-  verifyEntries(await fileSystem.listZipEntries(zipPath));
+  verifyEntries(await fileSystem.listZipEntries(zipPath).catch(rethrowAs('damaged')));
 }
 
 export function verifyContent(content: unknown): void {

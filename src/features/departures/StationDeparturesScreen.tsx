@@ -1,3 +1,23 @@
-export default function StationDeparturesScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '../../app/routes';
+import { useLayout } from '../../ui/useLayout';
+import { usePack } from '../content-pack/usePack';
+import { DetailFrame } from '../guide/DetailFrame';
+import { MiniMap } from '../guide/MiniMap';
+import { RemovedEntry } from '../guide/RemovedEntry';
+import { StationDepartures } from './board/StationDepartures';
+
+export default function StationDeparturesScreen({ route }: StackScreenProps<'StationDepartures'>) {
+  const { t } = useTranslation();
+  const { isTablet } = useLayout();
+  const station = usePack().content.stations.find(({ id }) => id === route.params.stationId);
+  if (station === undefined) {
+    return <RemovedEntry screenTitle={t('shell.drawer.Stations')} />;
+  }
+  return (
+    <DetailFrame key={station.id} companion={isTablet && <MiniMap place={station} icon="station" />}>
+      <StationDepartures station={station} presentation="screen" />
+    </DetailFrame>
+  );
 }

@@ -1,1 +1,29 @@
-export const conditions = {};
+export const conditions = {
+  tempC: { title: 'Water temperature', unit: '°C' },
+  levelM: { title: 'Water level', unit: 'm a.s.l.' },
+  measured: 'Measured {{date}}, {{time}}',
+  stale: 'Stale – measured {{age}}',
+  age: { minutes: '{{minutes}} min ago', hours: '{{hours}} h ago', days: '{{days}} days ago' },
+  sevenDays: '7 days',
+  range: 'Min {{min}} · max {{max}}',
+  band: {
+    low: 'Below the normal range',
+    normal: 'Within the normal range',
+    high: 'Above the normal range',
+  },
+  normalRange: 'Normal: {{min}} to {{max}} m above sea level',
+  dangerLevel: 'Flood danger level {{dangerLevel}} of 5: {{name}}',
+  danger: { 1: 'little or none', 2: 'moderate', 3: 'considerable', 4: 'high', 5: 'very high' },
+  floodAdvice: 'Watch for driftwood and keep your wash low. The authorities may close the lake.',
+  neverLoaded: {
+    title: 'Connect once to load',
+    message: 'The latest values then stay on this device, also offline.',
+  },
+  offline: 'Offline – showing the last values loaded.',
+  loading: 'Loading the latest values…',
+  loadFailed: 'The values could not be loaded.',
+  refreshFailed: 'No newer values could be loaded.',
+  noBackend: 'This version of the app cannot load measurements. The federal website has them.',
+  credit: 'Source: {{publisher}}. Unverified raw data.',
+  openSource: 'Open the FOEN website',
+};

@@ -1,1 +1,67 @@
-export const departures = {};
+export const departures = {
+  list: {
+    search: 'Search stations',
+    byName: 'A to Z',
+    byDistance: 'Nearest first',
+    source: 'Next boat in the offline timetable',
+    noMatch: 'No station with this name',
+    noBoats: 'No boats today',
+    noTimetable: 'No timetable in the app',
+  },
+  station: 'Boat station',
+  map: 'Map',
+  day: 'Day',
+  today: 'Today',
+  tomorrow: 'tomorrow',
+  nextDay: 'Next day',
+  earlier: 'Earlier',
+  towards: 'to {{name}}',
+  line: 'Line {{line}}',
+  pier: 'Pier {{pier}}',
+  via: 'via {{names}}',
+  direct: 'non-stop',
+  departed: 'Departed',
+  now: 'now',
+  countdown: 'in {{duration}}',
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursMinutes: '{{hours}} h {{minutes}} min',
+  },
+  arrival: 'Arrives {{name}} {{time}} · {{duration}}',
+  arrivalTimes: 'Arrival times',
+  noMoreBoats: 'No more boats today',
+  noBoatsTo: 'No direct boat to {{name}} on this day',
+  destination: {
+    pick: 'Pick a destination',
+    picked: 'To {{name}}',
+    all: 'All destinations',
+    summary_one: '1 boat · {{duration}}',
+    summary_other: '{{count}} boats · from {{duration}}',
+  },
+  lastBoat: {
+    toLucerne: 'Last boat to Lucerne',
+    ofDay: 'Last boat of the day',
+    back: 'Last boat back from {{name}}',
+    noneBack: 'No direct boat back from {{name}}',
+    outdated: 'Check the time at the pier',
+  },
+  source: {
+    live: 'Current timetable, checked at {{time}}',
+    checking: 'Checking for changes…',
+    pack: 'Offline timetable from {{date}} – may be outdated',
+    cache: 'Timetable saved on {{date}} – may be outdated',
+  },
+  empty: {
+    noBoats: 'No boats on this day',
+    noDate: {
+      title: 'No timetable for this day',
+      message:
+        'The timetable does not cover this day, so boats may still run. Update the lake data in Settings, or check at the pier.',
+    },
+    noStation: {
+      title: 'No timetable for this station',
+      message: 'Boats outside the public timetable may still call here. Check at the pier.',
+    },
+  },
+};

@@ -1,1 +1,32 @@
-export const packUpdate = {};
+export const packUpdate = {
+  title: 'Lake data',
+  version: 'Version {{version}}',
+  published: 'Published {{date}} · {{size}}',
+  timetableUntil: 'Boat timetable until {{date}}',
+  hint: 'The app looks for new lake data once a day and downloads it on Wi-Fi.',
+  noBackend: 'This version of the app gets new lake data only with an app update.',
+  update: 'Update lake data now',
+  cancel: 'Cancel download',
+  progress: 'Update progress',
+  checking: 'Looking for new lake data…',
+  downloading: 'Downloading {{received}} of {{size}}',
+  installing: 'Checking and installing…',
+  upToDate: 'Up to date',
+  available: 'New lake data · {{size}}',
+  failed: 'Update failed – still using version {{version}}',
+  result: {
+    up_to_date: 'You have the latest lake data.',
+    installed: 'The new lake data is installed.',
+    offline: 'You are offline. Connect to look for new lake data.',
+    awaiting_connection: 'The download starts on Wi-Fi. Update now to use mobile data.',
+    awaiting_anchor_watch: 'The update waits until you stop the anchor watch.',
+  },
+  failure: {
+    network: 'The connection failed. On public Wi-Fi, you may have to sign in first.',
+    storage: 'The data could not be saved. Free up some storage and try again.',
+    mismatch: 'The download arrived damaged. On public Wi-Fi, you may have to sign in first.',
+    damaged: 'The published data is faulty. The app will try the next version.',
+    too_large: 'The published data is too large. The app will try the next version.',
+    newer_format: 'The new lake data needs a newer app. Update the app in the store.',
+  },
+};

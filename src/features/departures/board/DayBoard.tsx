@@ -1,0 +1,98 @@
+import History from 'lucide-react-native/icons/history';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Departure } from '../../../../contracts/departures';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { SPACING } from '../../../ui/theme/metrics';
+import { getMinutesUntil, hasDeparted } from '../departureTimes';
+import { listJourneys, type StationReference } from '../journeys';
+import type { DayTimetable } from '../selectTimetable';
+import { CallsSheet } from './CallsSheet';
+import { DepartureRow } from './DepartureRow';
+import { DestinationPicker } from './DestinationPicker';
+import { EmptyDay } from './EmptyDay';
+
+interface DayBoardProps {
+  timetable: DayTimetable;
+  originKey: string;
+  nowMs: number;
+  isToday: boolean;
+  destination: StationReference | null;
+  onChangeDestination(destination: StationReference | null): void;
+  /** Absent on the last day that can be picked. */
+  onShowNextDay?(): void;
+}
+
+/** One day's departures. Of the departed boats it shows the latest, and the others on request. */
+export function DayBoard(props: DayBoardProps) {
+  const { timetable, originKey, nowMs, isToday } = props;
+  const { destination, onChangeDestination, onShowNextDay } = props;
+  const { t } = useTranslation();
+  const [isEarlierShown, setIsEarlierShown] = useState(false);
+  const [openDeparture, setOpenDeparture] = useState<Departure | null>(null);
+  if (timetable.departures.length === 0) {
+    return <EmptyDay timetable={timetable} onShowNextDay={onShowNextDay} />;
+  }
+
+  const journeys = listJourneys(timetable.departures, destination?.stationKey ?? null);
+  const departedCount = journeys.filter(({ departure }) => hasDeparted(departure, nowMs)).length;
+  const hiddenCount = isEarlierShown ? 0 : Math.max(0, departedCount - 1);
+  const nextJourney = isToday ? journeys[departedCount] : undefined;
+  const emptyMessage =
+    destination && journeys.length === 0
+      ? t('departures.noBoatsTo', { name: destination.stationName })
+      : t('departures.noMoreBoats');
+  return (
+    <>
+      <View style={styles.filters}>
+        <DestinationPicker
+          departures={timetable.departures}
+          originKey={originKey}
+          destination={destination}
+          onChange={onChangeDestination}
+        />
+        {hiddenCount > 0 && (
+          <Button
+            icon={History}
+            label={t('departures.earlier')}
+            onPress={() => setIsEarlierShown(true)}
+          />
+        )}
+      </View>
+      <View>
+        {journeys.slice(hiddenCount).map((journey, index) => (
+          <DepartureRow
+            key={hiddenCount + index}
+            journey={journey}
+            destination={destination}
+            minutesUntil={isToday ? getMinutesUntil(journey.departure, nowMs) : null}
+            isNext={journey === nextJourney}
+            onPress={() => setOpenDeparture(journey.departure)}
+          />
+        ))}
+      </View>
+      {departedCount === journeys.length && (
+        <Notice
+          tone="neutral"
+          icon={Moon}
+          message={emptyMessage}
+          action={onShowNextDay && { label: t('departures.nextDay'), onPress: onShowNextDay }}
+        />
+      )}
+      {!timetable.isDateInTimetable && (
+        <Notice tone="warning" message={t('departures.empty.noDate.message')} />
+      )}
+      {openDeparture && (
+        <CallsSheet departure={openDeparture} onClose={() => setOpenDeparture(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -1,0 +1,133 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '../../../ui/AppText';
+import { PRESSED_STYLE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useLayout } from '../../../ui/useLayout';
+import { formatCountdown, formatDuration, formatLakeClockTime } from '../departureTimes';
+import { getTravelMinutes, type Journey, type StationReference } from '../journeys';
+import { LineLabel } from './LineLabel';
+
+const SHOWN_CALL_COUNT = 2;
+/** Later boats show no countdown, unless one is the next boat. */
+const MAX_COUNTDOWN_MINUTES = 60;
+
+interface DepartureRowProps {
+  journey: Journey;
+  destination: StationReference | null;
+  /** Null on any day but today. */
+  minutesUntil: number | null;
+  isNext: boolean;
+  onPress(): void;
+}
+
+function describeRoute({ departure }: Journey, t: TFunction): string {
+  const names = departure.followingCalls.slice(0, -1).map(({ stationName }) => stationName);
+  const shownNames = names.slice(0, SHOWN_CALL_COUNT).join(', ');
+  const suffix = names.length > SHOWN_CALL_COUNT ? `\u00A0+${names.length - SHOWN_CALL_COUNT}` : '';
+  return names.length === 0
+    ? t('departures.direct')
+    : t('departures.via', { names: shownNames + suffix });
+}
+
+function Countdown({ minutesUntil, isNext }: Pick<DepartureRowProps, 'minutesUntil' | 'isNext'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (minutesUntil === null || (minutesUntil > MAX_COUNTDOWN_MINUTES && !isNext)) {
+    return null;
+  }
+  return (
+    <View style={isNext && styles.pill}>
+      <AppText
+        variant={isNext ? 'label' : 'caption'}
+        color={isNext ? 'onPrimary' : 'textSecondary'}
+        hasTabularDigits
+      >
+        {minutesUntil < 0 ? t('departures.departed') : formatCountdown(minutesUntil, t)}
+      </AppText>
+    </View>
+  );
+}
+
+export function DepartureRow(props: DepartureRowProps) {
+  const { journey, destination, minutesUntil, isNext, onPress } = props;
+  const { departure, arrivalTime } = journey;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const color = minutesUntil !== null && minutesUntil < 0 ? 'textSecondary' : 'textPrimary';
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.row,
+        isLargeText && styles.stacked,
+        isNext && styles.next,
+        pressed && PRESSED_STYLE,
+      ]}
+    >
+      <AppText variant="readoutSmall" color={isNext ? 'primary' : color} style={styles.time}>
+        {formatLakeClockTime(departure.departureTime)}
+      </AppText>
+      <View style={[styles.text, !isLargeText && styles.besideTime]}>
+        <View style={styles.titleRow}>
+          <AppText variant={color === 'textPrimary' ? 'headline' : 'body'} color={color}>
+            {departure.headsign}
+          </AppText>
+          <Countdown minutesUntil={minutesUntil} isNext={isNext} />
+        </View>
+        <LineLabel departure={departure} detail={describeRoute(journey, t)} />
+        {destination && arrivalTime && (
+          <AppText variant="label" color={color}>
+            {t('departures.arrival', {
+              name: destination.stationName,
+              time: formatLakeClockTime(arrivalTime),
+              duration: formatDuration(getTravelMinutes(departure, arrivalTime), t),
+            })}
+          </AppText>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm + 2,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  next: {
+    zIndex: 1,
+    marginHorizontal: -SPACING.sm,
+    marginBottom: -1,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderColor: colors.shoreOuterFill,
+    backgroundColor: colors.shoreOuterFill,
+  },
+  time: { flexShrink: 0 },
+  text: { gap: SPACING.xs },
+  besideTime: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  pill: {
+    paddingHorizontal: SPACING.sm + 2,
+    paddingVertical: 3,
+    borderRadius: RADIUS.chip,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,60 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { Departure } from '../../../contracts/departures';
+import { foldAccents } from '../points/foldText';
+
+export interface StationReference {
+  stationKey: string;
+  stationName: string;
+}
+
+/** A departure, with its arrival time if the user has picked a destination. */
+export interface Journey {
+  departure: Departure;
+  arrivalTime: string | null;
+}
+
+export interface DestinationSummary extends StationReference {
+  boatCount: number;
+  shortestTravelMinutes: number;
+}
+
+/** Keeps the boats that call at `destinationKey`, or all of them if it is null. */
+export function listJourneys(departures: Departure[], destinationKey: string | null): Journey[] {
+  return departures.flatMap((departure) => {
+    const call = departure.followingCalls.find(({ stationKey }) => stationKey === destinationKey);
+    return destinationKey === null || call !== undefined
+      ? { departure, arrivalTime: call?.arrivalTime ?? null }
+      : [];
+  });
+}
+
+export function findLastBoat(departures: Departure[], destinationKey: string): Departure | null {
+  return listJourneys(departures, destinationKey).pop()?.departure ?? null;
+}
+
+export function getTravelMinutes({ departureTime }: Departure, arrivalTime: string): number {
+  return differenceInMinutes(Date.parse(arrivalTime), Date.parse(departureTime));
+}
+
+/** Lists, by name, the stations that the boats reach from `originKey` without a change. */
+export function listDestinations(departures: Departure[], originKey: string): DestinationSummary[] {
+  const calls = departures.flatMap(({ followingCalls }) => followingCalls);
+  const namesByKey = new Map(calls.map(({ stationKey, stationName }) => [stationKey, stationName]));
+  namesByKey.delete(originKey);
+  return [...namesByKey]
+    .map(([stationKey, stationName]) => {
+      const travelMinutes = listJourneys(departures, stationKey).flatMap(
+        ({ departure, arrivalTime }) => (arrivalTime ? getTravelMinutes(departure, arrivalTime) : []),
+      );
+      return {
+        stationKey,
+        stationName,
+        boatCount: travelMinutes.length,
+        shortestTravelMinutes: Math.min(...travelMinutes),
+      };
+    })
+    .sort((first, second) =>
+      foldAccents(first.stationName) < foldAccents(second.stationName) ? -1 : 1,
+    );
+}

@@ -1,0 +1,80 @@
+import Ship from 'lucide-react-native/icons/ship';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Station } from '../../../../contracts/station';
+import { useFocusedWallTime } from '../../../app/useFocusedWallTime';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Divider';
+import { EmptyState } from '../../../ui/EmptyState';
+import { SearchField } from '../../../ui/SearchField';
+import { SPACING } from '../../../ui/theme/metrics';
+import { usePack } from '../../content-pack/usePack';
+import type { WithDistance } from '../../guide/sortByDistance';
+import { COUNTDOWN_INTERVAL_MS } from '../departureTimes';
+import { StationRow } from './StationRow';
+
+interface StationListProps {
+  rows: WithDistance<Station>[];
+  query: string;
+  onChangeQuery(query: string): void;
+  selectedStationId?: string;
+  onSelect(stationId: string): void;
+}
+
+export function StationList(props: StationListProps) {
+  const { rows, query, onChangeQuery, selectedStationId, onSelect } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
+  const { isSample } = usePack().content.lake;
+  const summary = [
+    t(rows[0]?.distanceM === null ? 'departures.list.byName' : 'departures.list.byDistance'),
+    t(isSample ? 'common.sampleData' : 'departures.list.source'),
+  ];
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ place }) => place.id}
+      renderItem={({ item: { place, distanceM } }) => (
+        <StationRow
+          station={place}
+          distanceM={distanceM}
+          nowMs={nowMs}
+          isSelected={place.id === selectedStationId}
+          onSelect={onSelect}
+        />
+      )}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SearchField
+            label={t('departures.list.search')}
+            query={query}
+            onChangeQuery={onChangeQuery}
+          />
+          {rows.length > 0 && (
+            <AppText variant="caption" color="textSecondary">
+              {summary.join(' · ')}
+            </AppText>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon={Ship} title={t('departures.list.noMatch')}>
+          <Button label={t('common.clearSearch')} onPress={() => onChangeQuery('')} />
+        </EmptyState>
+      }
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -37,7 +37,9 @@ export function StartupGate({ startup, navigationRef }: StartupGateProps) {
     case 'ready':
       return (
         <RuntimeContext value={state.runtime}>
-          <QueryClientProvider client={state.runtime.queryClient}><Shell navigationRef={navigationRef} /></QueryClientProvider>
+          <QueryClientProvider client={state.runtime.queryClient}>
+            <Shell navigationRef={navigationRef} />
+          </QueryClientProvider>
         </RuntimeContext>
       );
   }

@@ -64,7 +64,10 @@ export const scenarios: Scenario[] = [
     name: 'departures-calls',
     async prepareScreen(app) {
       await openStation(app);
-      await app.page.getByRole('button', { name: /^\d\d:\d\d/ }).nth(1).click();
+      await app.page
+        .getByRole('button', { name: /^\d\d:\d\d/ })
+        .nth(1)
+        .click();
     },
   },
   {

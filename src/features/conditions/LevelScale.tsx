@@ -37,7 +37,10 @@ function Bands({ levelM }: { levelM: number }) {
         const endM = BAND_STARTS_M[index + 1] ?? SCALE.maxM;
         const band = classifyLevel(startM);
         return (
-          <View key={startM} style={[styles.band, { width: `${toPercent(endM) - toPercent(startM)}%` }]}>
+          <View
+            key={startM}
+            style={[styles.band, { width: `${toPercent(endM) - toPercent(startM)}%` }]}
+          >
             <View style={[styles.bar, bandStyles[band]]} />
             <AppText variant="caption" color="textSecondary" style={styles.bandLabel}>
               {band === 'low' ? '' : getDangerLevel(startM)}
@@ -57,9 +60,12 @@ export function LevelScale({ levelM }: { levelM: number }) {
   const dangerLevel = getDangerLevel(levelM);
   const danger = t('conditions.dangerLevel', {
     dangerLevel,
-    name: t(`conditions.danger.${dangerLevel}`),
+    name: t(`conditions.danger.level${dangerLevel}`),
   });
-  const range = { min: NORMAL_LEVEL_RANGE.minM.toFixed(2), max: NORMAL_LEVEL_RANGE.maxM.toFixed(2) };
+  const range = {
+    min: NORMAL_LEVEL_RANGE.minM.toFixed(2),
+    max: NORMAL_LEVEL_RANGE.maxM.toFixed(2),
+  };
   return (
     <>
       <Divider />

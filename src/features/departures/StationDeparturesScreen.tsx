@@ -16,7 +16,10 @@ export default function StationDeparturesScreen({ route }: StackScreenProps<'Sta
     return <RemovedEntry screenTitle={t('shell.drawer.Stations')} />;
   }
   return (
-    <DetailFrame key={station.id} companion={isTablet && <MiniMap place={station} icon="station" />}>
+    <DetailFrame
+      key={station.id}
+      companion={isTablet && <MiniMap place={station} icon="station" />}
+    >
       <StationDepartures station={station} presentation="screen" />
     </DetailFrame>
   );

@@ -45,7 +45,8 @@ export function listDestinations(departures: Departure[], originKey: string): De
   return [...namesByKey]
     .map(([stationKey, stationName]) => {
       const travelMinutes = listJourneys(departures, stationKey).flatMap(
-        ({ departure, arrivalTime }) => (arrivalTime ? getTravelMinutes(departure, arrivalTime) : []),
+        ({ departure, arrivalTime }) =>
+          arrivalTime ? getTravelMinutes(departure, arrivalTime) : [],
       );
       return {
         stationKey,

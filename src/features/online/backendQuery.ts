@@ -32,7 +32,13 @@ interface BackendQuery<Value> {
 
 export function createBackendQuery<Value>(
   { clock, network: { backend } }: Services,
-  { queryKey, fetchValue, refreshIntervalMs, errorCode, isKeptForever = false }: BackendQuery<Value>,
+  {
+    queryKey,
+    fetchValue,
+    refreshIntervalMs,
+    errorCode,
+    isKeptForever = false,
+  }: BackendQuery<Value>,
 ) {
   return queryOptions({
     queryKey,

@@ -15,8 +15,9 @@ export const conditions: typeof english = {
   },
   normalRange: 'Normal: {{min}} bis {{max}} m über Meer',
   dangerLevel: 'Hochwassergefahr Stufe {{dangerLevel}} von 5: {{name}}',
-  danger: { 1: 'keine oder gering', 2: 'mässig', 3: 'erheblich', 4: 'gross', 5: 'sehr gross' },
-  floodAdvice: 'Achte auf Schwemmholz und vermeide Wellenschlag. Die Behörden können den See sperren.',
+  danger: { level1: 'keine oder gering', level2: 'mässig', level3: 'erheblich', level4: 'gross', level5: 'sehr gross' },
+  floodAdvice:
+    'Achte auf Schwemmholz und vermeide Wellenschlag. Die Behörden können den See sperren.',
   neverLoaded: {
     title: 'Zum Laden einmal verbinden',
     message: 'Die neusten Werte bleiben dann auf diesem Gerät, auch offline.',
@@ -25,7 +26,8 @@ export const conditions: typeof english = {
   loading: 'Die neusten Werte werden geladen …',
   loadFailed: 'Die Werte liessen sich nicht laden.',
   refreshFailed: 'Neuere Werte liessen sich nicht laden.',
-  noBackend: 'Diese Version der App kann keine Messwerte laden. Du findest sie auf der Website des Bundes.',
+  noBackend:
+    'Diese Version der App kann keine Messwerte laden. Du findest sie auf der Website des Bundes.',
   credit: 'Quelle: {{publisher}}. Ungeprüfte Rohdaten.',
   openSource: 'Website des BAFU öffnen',
 };

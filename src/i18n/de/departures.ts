@@ -63,7 +63,8 @@ export const departures: typeof english = {
     },
     noStation: {
       title: 'Kein Fahrplan für diese Station',
-      message: 'Schiffe ausserhalb des öffentlichen Fahrplans können hier trotzdem anlegen. Schau am Steg nach.',
+      message:
+        'Schiffe ausserhalb des öffentlichen Fahrplans können hier trotzdem anlegen. Schau am Steg nach.',
     },
   },
 };

@@ -20,15 +20,20 @@ export const packUpdate: typeof english = {
     up_to_date: 'Du hast die neusten Seedaten.',
     installed: 'Die neuen Seedaten sind installiert.',
     offline: 'Du bist offline. Verbinde dich, um nach neuen Seedaten zu suchen.',
-    awaiting_connection: 'Der Download startet im WLAN. Aktualisiere jetzt, um mobile Daten zu nutzen.',
+    awaiting_connection:
+      'Der Download startet im WLAN. Aktualisiere jetzt, um mobile Daten zu nutzen.',
     awaiting_anchor_watch: 'Das Update wartet, bis du die Ankerwache beendest.',
   },
   failure: {
-    network: 'Die Verbindung ist fehlgeschlagen. In einem öffentlichen WLAN musst du dich vielleicht zuerst anmelden.',
+    network:
+      'Die Verbindung ist fehlgeschlagen. In einem öffentlichen WLAN musst du dich vielleicht zuerst anmelden.',
     storage: 'Die Daten liessen sich nicht speichern. Gib Speicher frei und versuche es nochmals.',
-    mismatch: 'Der Download kam beschädigt an. In einem öffentlichen WLAN musst du dich vielleicht zuerst anmelden.',
-    damaged: 'Die veröffentlichten Daten sind fehlerhaft. Die App versucht es mit der nächsten Version.',
-    too_large: 'Die veröffentlichten Daten sind zu gross. Die App versucht es mit der nächsten Version.',
+    mismatch:
+      'Der Download kam beschädigt an. In einem öffentlichen WLAN musst du dich vielleicht zuerst anmelden.',
+    damaged:
+      'Die veröffentlichten Daten sind fehlerhaft. Die App versucht es mit der nächsten Version.',
+    too_large:
+      'Die veröffentlichten Daten sind zu gross. Die App versucht es mit der nächsten Version.',
     newer_format: 'Die neuen Seedaten brauchen eine neuere App. Aktualisiere die App im Store.',
   },
 };

@@ -53,7 +53,12 @@ export function UpdateControls({ updater }: { updater: PackUpdater }) {
           label={t(`packUpdate.${status.phase}`)}
           fraction={status.phase === 'checking' ? 0 : 1}
         />
-        <Button icon={RefreshCw} label={t('packUpdate.update')} isDisabled onPress={requestUpdate} />
+        <Button
+          icon={RefreshCw}
+          label={t('packUpdate.update')}
+          isDisabled
+          onPress={requestUpdate}
+        />
       </>
     );
   }

@@ -44,7 +44,9 @@ export function UpdateNotice({ status, isAnnounced }: UpdateNoticeProps) {
           message={t('packUpdate.result.offline')}
           isAnnounced={isAnnounced}
         />
-      ) : hint;
+      ) : (
+        hint
+      );
     case 'awaiting_connection':
     case 'awaiting_anchor_watch':
       return (

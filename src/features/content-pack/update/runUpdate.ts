@@ -114,7 +114,10 @@ export async function runUpdate(context: UpdateContext, isManual: boolean): Prom
     return;
   }
   try {
-    if (isManual || (isOnline && isCheckDue(stateStore.getState(), services.clock.getWallTimeMs()))) {
+    if (
+      isManual ||
+      (isOnline && isCheckDue(stateStore.getState(), services.clock.getWallTimeMs()))
+    ) {
       await checkForUpdate(context, isManual);
     }
     const update = stateStore.getState().pendingUpdate;

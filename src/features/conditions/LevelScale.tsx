@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { DANGER_LEVELS, getDangerLevel, NORMAL_LEVEL_RANGE } from '../../../contracts/conditions';
 import { AppText } from '../../ui/AppText';
-import { Divider } from '../../ui/Divider';
 import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
@@ -56,6 +55,7 @@ function Bands({ levelM }: { levelM: number }) {
 /** Places the level against the normal range and the flood danger levels. */
 export function LevelScale({ levelM }: { levelM: number }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const band = classifyLevel(levelM);
   const dangerLevel = getDangerLevel(levelM);
   const danger = t('conditions.dangerLevel', {
@@ -68,8 +68,7 @@ export function LevelScale({ levelM }: { levelM: number }) {
   };
   return (
     <>
-      <Divider />
-      <View accessible>
+      <View accessible style={styles.summary}>
         <AppText variant="bodyStrong">{t(`conditions.band.${band}`)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('conditions.normalRange', range)}
@@ -88,6 +87,7 @@ export function LevelScale({ levelM }: { levelM: number }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  summary: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.divider },
   scale: { flexDirection: 'row', paddingTop: SPACING.sm },
   band: { gap: SPACING.sm, paddingHorizontal: 1 },
   bar: { height: 10, borderRadius: 3 },

@@ -15,7 +15,13 @@ export const conditions: typeof english = {
   },
   normalRange: 'Normal: {{min}} bis {{max}} m über Meer',
   dangerLevel: 'Hochwassergefahr Stufe {{dangerLevel}} von 5: {{name}}',
-  danger: { level1: 'keine oder gering', level2: 'mässig', level3: 'erheblich', level4: 'gross', level5: 'sehr gross' },
+  danger: {
+    level1: 'keine oder gering',
+    level2: 'mässig',
+    level3: 'erheblich',
+    level4: 'gross',
+    level5: 'sehr gross',
+  },
   floodAdvice:
     'Achte auf Schwemmholz und vermeide Wellenschlag. Die Behörden können den See sperren.',
   neverLoaded: {

@@ -13,7 +13,13 @@ export const conditions = {
   },
   normalRange: 'Normal: {{min}} to {{max}} m above sea level',
   dangerLevel: 'Flood danger level {{dangerLevel}} of 5: {{name}}',
-  danger: { level1: 'little or none', level2: 'moderate', level3: 'considerable', level4: 'high', level5: 'very high' },
+  danger: {
+    level1: 'little or none',
+    level2: 'moderate',
+    level3: 'considerable',
+    level4: 'high',
+    level5: 'very high',
+  },
   floodAdvice: 'Watch for driftwood and keep your wash low. The authorities may close the lake.',
   neverLoaded: {
     title: 'Connect once to load',

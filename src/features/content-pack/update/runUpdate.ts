@@ -93,15 +93,12 @@ export async function discardUpdate({ stateStore, downloads }: UpdateContext): P
   await stateStore.saveChanges({ pendingUpdate: null });
 }
 
-async function handleFailure(context: UpdateContext, error: unknown): Promise<void> {
+async function handleFailure(context: UpdateContext, update: PendingUpdate, error: unknown) {
   const { services, stateStore, downloads, setStatus } = context;
   const reason = error instanceof PackError ? error.reason : 'storage';
-  const { pendingUpdate } = stateStore.getState();
   services.crashReporter.reportError('pack_update_failed');
   await downloads.removeDownloads();
-  await stateStore.saveChanges({
-    pendingUpdate: pendingUpdate && recordFailure(pendingUpdate, reason),
-  });
+  await stateStore.saveChanges({ pendingUpdate: recordFailure(update, reason) });
   setStatus({ phase: 'failed', reason });
 }
 
@@ -113,25 +110,18 @@ export async function runUpdate(context: UpdateContext, isManual: boolean): Prom
     setStatus({ phase: 'offline' });
     return;
   }
-  try {
-    if (
-      isManual ||
-      (isOnline && isCheckDue(stateStore.getState(), services.clock.getWallTimeMs()))
-    ) {
-      await checkForUpdate(context, isManual);
-    }
-    const update = stateStore.getState().pendingUpdate;
-    if (update === null) {
-      return;
-    }
-    if (update.manifest.version <= packStore.getState().pack.version) {
-      await discardUpdate(context);
-    } else if (update.failureReason !== null) {
-      setStatus({ phase: 'failed', reason: update.failureReason });
-    } else {
-      await applyUpdate(context, update);
-    }
-  } catch (error) {
-    await handleFailure(context, error);
+  if (isManual || (isOnline && isCheckDue(stateStore.getState(), services.clock.getWallTimeMs()))) {
+    await checkForUpdate(context, isManual);
+  }
+  const update = stateStore.getState().pendingUpdate;
+  if (update === null) {
+    return;
+  }
+  if (update.manifest.version <= packStore.getState().pack.version) {
+    await discardUpdate(context);
+  } else if (update.failureReason !== null) {
+    setStatus({ phase: 'failed', reason: update.failureReason });
+  } else {
+    await applyUpdate(context, update).catch((error) => handleFailure(context, update, error));
   }
 }

@@ -58,13 +58,20 @@ export function planUpdate(
   return hasAttemptsLeft(previous) ? { ...previous, manifest, failureReason: null } : previous;
 }
 
-export function recordFailure(update: PendingUpdate, failureReason: FailureReason): PendingUpdate {
+/** How many of a pack's attempts each failure uses up. */
+const ATTEMPT_COSTS: Record<FailureReason, number> = {
+  // Neither says anything against the pack.
+  network: 0,
+  newer_format: 0,
+  mismatch: 1,
+  storage: 1,
   // Another download of the same bytes would fail in the same way.
-  const isPermanent = failureReason === 'damaged' || failureReason === 'too_large';
-  return {
-    ...update,
-    isManual: false,
-    attemptCount: isPermanent ? MAX_ATTEMPT_COUNT : update.attemptCount,
-    failureReason,
-  };
+  damaged: MAX_ATTEMPT_COUNT,
+  too_large: MAX_ATTEMPT_COUNT,
+};
+
+/** `update` is the state before the failed attempt. */
+export function recordFailure(update: PendingUpdate, failureReason: FailureReason): PendingUpdate {
+  const attemptCount = update.attemptCount + ATTEMPT_COSTS[failureReason];
+  return { ...update, isManual: false, attemptCount, failureReason };
 }

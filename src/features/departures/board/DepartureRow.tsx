@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import type { Departure } from '../../../../contracts/departures';
 import { AppText } from '../../../ui/AppText';
 import { PRESSED_STYLE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
@@ -23,7 +24,7 @@ interface DepartureRowProps {
   onPress(): void;
 }
 
-function describeRoute({ departure }: Journey, t: TFunction): string {
+function describeRoute(departure: Departure, t: TFunction): string {
   const names = departure.followingCalls.slice(0, -1).map(({ stationName }) => stationName);
   const shownNames = names.slice(0, SHOWN_CALL_COUNT).join(', ');
   const suffix = names.length > SHOWN_CALL_COUNT ? `\u00A0+${names.length - SHOWN_CALL_COUNT}` : '';
@@ -79,7 +80,7 @@ export function DepartureRow(props: DepartureRowProps) {
           </AppText>
           <Countdown minutesUntil={minutesUntil} isNext={isNext} />
         </View>
-        <LineLabel departure={departure} detail={describeRoute(journey, t)} />
+        <LineLabel departure={departure} detail={describeRoute(departure, t)} />
         {destination && arrivalTime && (
           <AppText variant="label" color={color}>
             {t('departures.arrival', {
@@ -109,10 +110,11 @@ const useStyles = createThemedStyles((colors) => ({
     zIndex: 1,
     marginHorizontal: -SPACING.sm,
     marginBottom: -1,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.sm - 1,
     borderRadius: RADIUS.card,
-    borderColor: colors.shoreOuterFill,
-    backgroundColor: colors.shoreOuterFill,
+    borderWidth: 1,
+    borderColor: colors.shoreInnerFill,
+    backgroundColor: colors.water,
   },
   time: { flexShrink: 0 },
   text: { gap: SPACING.xs },

@@ -37,7 +37,6 @@ export const CompassRing = memo(function CompassRingContent(props: CompassRingPr
   const textProps = { fontFamily: FONTS.semiBold, textAnchor: 'middle' } as const;
   return (
     <G fill="none">
-      <Circle r={radiusDp} fill={colors.shoreOuterFill} fillOpacity={0.7} />
       <Circle r={thresholdDp} stroke={colors.shoreline} strokeDasharray="4 5" />
       {radiusDp >= MIN_DETAILED_RADIUS_DP && (
         <>

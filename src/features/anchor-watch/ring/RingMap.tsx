@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import type { LatLon } from '../../../../contracts/common';
 import { calculateDistanceM } from '../../../geo/sphere';
+import { useTheme } from '../../../ui/theme/useTheme';
 import { calculateThresholdM } from '../rules/anchorRule';
 import { isFreshFix } from '../rules/freshFix';
 import type { LiveWatch } from '../useLiveWatch';
@@ -42,6 +43,7 @@ function limitDistance({ x, y }: Point, maxDistance: number): Point {
 /** A north-up map around the anchor. Its parent supplies the water colour and clips it. */
 export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [dragOffset, setDragOffset] = useState<Point | null>(null);
   const { usableFix: fix, track, nowMs } = watch;
@@ -66,6 +68,12 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
         <View style={styles.drawing}>
           <Svg width={width + 2 * BLEED_DP} height={height + 2 * BLEED_DP}>
             <G transform={`translate(${width / 2 + BLEED_DP} ${height / 2 + BLEED_DP})`}>
+              <Circle
+                cx={anchor.x}
+                cy={anchor.y}
+                r={radiusM * dpPerMetre}
+                fill={colors.shoreOuterFill}
+              />
               {projection && <ShoreLayer {...projection} />}
               <G transform={`translate(${anchor.x} ${anchor.y})`}>
                 <CompassRing

@@ -18,7 +18,7 @@ function LegendItem({ label, line }: { label: string; line?: 'solid' | 'dashed' 
       ? { stroke: colors.primary, strokeWidth: 2 }
       : { stroke: colors.shoreline, strokeDasharray: '3 3' };
   return (
-    <View style={styles.item}>
+    <View style={[styles.item, { backgroundColor: colors.water }]}>
       {line && (
         <Svg width={SAMPLE_WIDTH} height={4}>
           <Line x1={0} y1={2} x2={SAMPLE_WIDTH} y2={2} {...lineProps} />
@@ -73,9 +73,16 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: SPACING.lg,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
-  items: { flex: 1, gap: 2 },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  items: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: SPACING.xs,
+  },
 });

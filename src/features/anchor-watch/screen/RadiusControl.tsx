@@ -11,9 +11,17 @@ import { SPACING, TOUCH_TARGET } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { clampRadius, MAX_RADIUS_M, MIN_RADIUS_M, stepRadius } from '../rules/radius';
 
-// The scale is logarithmic: 30 steps per doubling. The library ignores a value of 0.
-const toSliderValue = (radiusM: number) => Math.round(30 * Math.log2(radiusM));
-const toRadiusM = (sliderValue: number) => clampRadius(2 ** (sliderValue / 30));
+const STEP_COUNT = 100;
+const STEP_FACTOR = (MAX_RADIUS_M / MIN_RADIUS_M) ** (1 / STEP_COUNT);
+
+/** The scale is logarithmic. It starts at 1, because the library ignores a value of 0. */
+function toSliderValue(radiusM: number): number {
+  return 1 + Math.round(Math.log(radiusM / MIN_RADIUS_M) / Math.log(STEP_FACTOR));
+}
+
+function toRadiusM(sliderValue: number): number {
+  return clampRadius(MIN_RADIUS_M * STEP_FACTOR ** (sliderValue - 1));
+}
 
 interface RadiusControlProps {
   radiusM: number;

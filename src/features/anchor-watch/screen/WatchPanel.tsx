@@ -14,6 +14,7 @@ import { useLayout } from '../../../ui/useLayout';
 import { HoldToStopButton } from '../HoldToStopButton';
 import { ControlPair } from './ControlPair';
 import { RadiusControl } from './RadiusControl';
+import { ReadinessList } from './ReadinessList';
 import { ReadinessSummary } from './ReadinessSummary';
 import type { ScreenModel } from './ScreenModel';
 import { useArmingObstacle } from './useArmingObstacle';
@@ -27,7 +28,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
   const { t } = useTranslation();
   const styles = useStyles();
   const { anchorWatch } = useRuntime();
-  const { hasSidePanel, isLargeText, sidePanelWidth } = useLayout();
+  const { hasSidePanel, isLargeText, isTablet, sidePanelWidth } = useLayout();
   const { width } = useWindowDimensions();
   const obstacle = useArmingObstacle(watch);
   const { center, radiusM } = editor;
@@ -52,11 +53,21 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
         />
         <View style={styles.controls}>
           <RadiusControl radiusM={radiusM} onChange={anchorWatch.setRadius} />
-          <ReadinessSummary
-            checks={checks}
-            device={watch.device}
-            onPress={() => setSheet('readiness')}
-          />
+          {isTablet ? (
+            <View style={styles.checks}>
+              <ReadinessList
+                checks={checks}
+                device={watch.device}
+                onTestAlarm={anchorWatch.startAlarmTest}
+              />
+            </View>
+          ) : (
+            <ReadinessSummary
+              checks={checks}
+              device={watch.device}
+              onPress={() => setSheet('readiness')}
+            />
+          )}
           {isOff && obstacle === null && (
             <ControlPair>
               <Button
@@ -96,6 +107,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
   controls: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
+  checks: { paddingVertical: SPACING.lg },
   actions: { paddingHorizontal: SPACING.lg },
   spaced: { paddingTop: SPACING.sm },
   separated: { borderTopWidth: 1, borderTopColor: colors.divider },

@@ -1,0 +1,3 @@
+const { nodeProject } = require('../test/support/jestPresets');
+
+module.exports = { ...nodeProject, displayName: 'scripts', roots: ['<rootDir>/scripts'] };

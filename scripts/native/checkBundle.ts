@@ -15,9 +15,17 @@ const HERMESC_PATH = join(
   HERMESC_PATHS[process.platform] ?? 'linux64-bin/hermesc',
 );
 
+/** Metro writes an index map, with one section for each module. */
+interface IndexMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function listToolingSources(sourceMapPath: string): string[] {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  return sources.map((path) => relative('.', path)).filter((path) => TOOLING_PATTERN.test(path));
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexMap;
+  return sections
+    .flatMap(({ map }) => map.sources)
+    .map((path) => relative('.', path))
+    .filter((path) => TOOLING_PATTERN.test(path));
 }
 
 /** Builds the production bundle and its bytecode with the options of a release build. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { idSchema, latLonSchema, localizedTextSchema, packPathSchema } from './common';
 import { photoCreditSchema } from './photoCredit';

@@ -4,7 +4,7 @@ import type { Contact } from '../../../contracts/contact';
 import { foldText } from '../points/foldText';
 import { listPassages, parseMarkdown } from './markdown/tokens';
 
-export interface LibraryResult {
+interface LibraryResult {
   /** Null for a contact. */
   articleId: string | null;
   title: string;

@@ -13,4 +13,11 @@ export const scenarios: Scenario[] = [
   { name: 'search-suggestions', prepareScreen: (app) => searchFor(app, '') },
   { name: 'search-results', prepareScreen: (app) => searchFor(app, 'flueelen') },
   { name: 'search-no-results', prepareScreen: (app) => searchFor(app, 'Atlantis') },
+  {
+    name: 'search-go-to',
+    async prepareScreen(app) {
+      await searchFor(app, 'föhnhafen');
+      await app.pressButton(app.t('goTo.actionWithName', { name: 'Föhnhafen Brunnen' }));
+    },
+  },
 ];

@@ -86,7 +86,7 @@ export default function IntroductionScreen() {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
   sidePoster: { width: '45%' },
-  topPoster: { flexGrow: 1, minHeight: 160, maxHeight: 380 },
+  topPoster: { flexGrow: 1, minHeight: 184, maxHeight: 380 },
   column: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   page: { gap: SPACING.lg, padding: SPACING.xl, paddingBottom: SPACING.md },

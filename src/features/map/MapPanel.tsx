@@ -33,7 +33,7 @@ export function MapPanel({ onShowLake, children }: MapPanelProps) {
     <View style={[styles.panel, frameStyle, panelPlacement === 'side' && styles.fullHeight]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fullHeight}>
         {bannerKind !== null && <MapBanner kind={bannerKind} onShowLake={onShowLake} />}
-        <View style={styles.content}>
+        <View style={[styles.content, bannerKind !== null && styles.readoutsFirst]}>
           {panelPlacement === 'side' && (
             <View style={styles.status}>
               <MapStatus />
@@ -63,6 +63,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fullHeight: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  // In the side panel, the status must not push the speed out of view below a banner.
+  readoutsFirst: { flexDirection: 'column-reverse' },
   status: { flexGrow: 1, alignItems: 'flex-start', paddingBottom: SPACING.sm },
   actions: { paddingHorizontal: SPACING.lg },
   belowReadouts: { paddingTop: SPACING.sm },

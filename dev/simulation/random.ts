@@ -1,7 +1,7 @@
 import type { Bounds, LatLon } from '../../contracts/common';
 
 /** Returns a number from 0 up to 1. */
-export type Random = () => number;
+type Random = () => number;
 
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;

@@ -1,7 +1,7 @@
 import { toKmh, toKnots } from '../../geo/speed';
 import type { Settings } from '../settings/settings';
 
-export type SpeedUnit = Settings['primarySpeedUnit'];
+type SpeedUnit = Settings['primarySpeedUnit'];
 
 export const SPEED_UNIT_SYMBOLS: Record<SpeedUnit, string> = { kmh: 'km/h', kn: 'kn' };
 export const UNKNOWN_VALUE = '–';

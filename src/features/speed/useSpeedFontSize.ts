@@ -5,6 +5,8 @@ import { FontScaleContext, useLayout } from '../../ui/useLayout';
 
 /** Below this size, the units move above the number to give it the cell's whole width. */
 const MIN_SIZE_BESIDE_UNITS = 64;
+/** Keeps the cell as low as its neighbour, since narrow panels are also short. */
+const MAX_SIZE_BELOW_UNITS = 60;
 const MAX_FONT_SIZE = { phone: 80, tablet: 112 };
 const UNIT_COLUMN_WIDTH = 72;
 const END_MARGIN = 8;
@@ -22,7 +24,9 @@ export function useSpeedFontSize(characterCount: number) {
   const fitFontSize = (reservedWidth: number) =>
     Math.floor(((cellWidth ?? Infinity) / fontScale - reservedWidth) / widthEm);
   const hasUnitsAbove = fitFontSize(UNIT_COLUMN_WIDTH) * fontScale < MIN_SIZE_BESIDE_UNITS;
-  const fittedSize = fitFontSize(hasUnitsAbove ? END_MARGIN : UNIT_COLUMN_WIDTH);
+  const fittedSize = hasUnitsAbove
+    ? Math.min(MAX_SIZE_BELOW_UNITS, fitFontSize(END_MARGIN))
+    : fitFontSize(UNIT_COLUMN_WIDTH);
   return {
     fontSize: Math.min(maxFontSize, fittedSize),
     hasUnitsAbove,

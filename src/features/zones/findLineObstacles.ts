@@ -15,7 +15,7 @@ import { isInSeason } from './season';
 /** The position of a port or pier can lie this far ashore, or behind a breakwater. */
 const LANDING_TOLERANCE_M = 120;
 
-export interface LineObstacles {
+interface LineObstacles {
   crossesLand: boolean;
   /** The closed areas in season that the line touches, in the order in which it meets them. */
   closedAreas: Zone[];

@@ -17,7 +17,7 @@ export type Situation =
   | { kind: 'on_land'; shoreDistanceM: number }
   | { kind: 'afloat'; shoreDistanceM: number; zones: Zone[]; rules: Rule[] };
 
-export interface MonitorState {
+interface MonitorState {
   situation: Situation;
   afloat: AfloatState;
   warnings: Warnings;

@@ -9,7 +9,7 @@ import { applyPosition, INITIAL_MONITOR_STATE, type Situation } from './monitorR
 import { type AlertSelection, selectAlert } from './selectAlert';
 import { createWarningSignaller } from './warningSignaller';
 
-export interface ZoneStatus extends AlertSelection {
+interface ZoneStatus extends AlertSelection {
   situation: Situation;
   /** The latest fix, whatever its quality, lies more than 2 km outside the lake's bounds. */
   isOutsideCoverage: boolean;

@@ -8,6 +8,7 @@ import type { DrawerRoutes, StackRoutes } from '../../src/app/routes';
 import { createI18n, selectLanguage } from '../../src/i18n/createI18n';
 import { formatAppPath, type LaunchOptions } from '../preview/launchOptions';
 import type { Leg } from '../simulation/simulateLeg';
+import { BrowserTab } from './BrowserTab';
 import { type Device, DEVICES } from './devices';
 
 /** 14:12 at the lake, on a summer day. */
@@ -16,10 +17,9 @@ const ACTION_TIMEOUT_MS = 60_000;
 
 export interface AppPageOptions extends LaunchOptions {
   device?: Device;
-  pixelRatio?: number;
 }
 
-/** The app in a fresh browser profile, with a paused clock. */
+/** The app in a browser tab, with a paused clock. */
 export class AppPage {
   readonly page: Page;
   /** Translates into the page's language, so that a script works in English and German. */
@@ -36,18 +36,16 @@ export class AppPage {
   }
 
   static async openApp(browser: Browser, url: string, options: AppPageOptions = {}) {
-    const { device = DEVICES.phone, pixelRatio = 1, languageTag = 'en-GB', ...rest } = options;
-    const page = await browser.newPage({
-      viewport: { width: device.width, height: device.height },
-      deviceScaleFactor: pixelRatio,
-      reducedMotion: 'reduce',
-    });
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
+    return AppPage.loadApp(await BrowserTab.openTab(browser), url, options);
+  }
 
-    const appPage = new AppPage(page, languageTag);
+  /** Loads the app into `tab` as a fresh installation. */
+  static async loadApp(tab: BrowserTab, url: string, options: AppPageOptions) {
+    const { device = DEVICES.phone, languageTag = 'en-GB', ...rest } = options;
+    await tab.resetTab(url, device);
+    const appPage = new AppPage(tab.page, languageTag);
     const settings = { hasSeenIntroduction: true, ...rest.settings };
-    await page.goto(
+    await tab.page.goto(
       url + formatAppPath({ pausedAt: DEFAULT_TIME, languageTag, ...rest, settings }),
     );
     await appPage.waitUntilStarted();

@@ -21,3 +21,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A dialog moves the focus to its first button, where a phone draws no ring. */
+[aria-modal='true'] :focus-visible {
+  outline: none;
+}

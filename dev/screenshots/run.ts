@@ -3,9 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Browser } from 'playwright-core';
-
 import { AppPage, type AppPageOptions } from '../browser/AppPage';
+import { BrowserTab } from '../browser/BrowserTab';
 import { launchChromium } from '../browser/launchChromium';
 import { servePreview } from '../browser/servePreview';
 import type { Scenario } from './Scenario';
@@ -18,9 +17,15 @@ const { values: flags } = parseArgs({
     pack: { type: 'string', default: 'build/pack' },
     scenario: { type: 'string', default: '' },
     variant: { type: 'string', default: '' },
+    tabs: { type: 'string', default: '1' },
     'pixel-ratio': { type: 'string', default: '1' },
   },
 });
+
+interface Preview {
+  tab: BrowserTab;
+  url: string;
+}
 
 async function loadScenarios(): Promise<Scenario[]> {
   const directory = join(__dirname, 'scenarios');
@@ -31,15 +36,14 @@ async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap(({ scenarios }) => scenarios);
 }
 
-/** Returns the errors that occurred while the scenario ran. */
-async function captureScenario(
-  { browser, url }: { browser: Browser; url: string },
+/** Writes the screenshot, and prints each error that occurred while the scenario ran. */
+async function captureVariant(
+  { tab, url }: Preview,
   scenario: Scenario,
   variant: AppPageOptions,
   imagePath: string,
-): Promise<string[]> {
-  const app = await AppPage.openApp(browser, url, {
-    pixelRatio: Number(flags['pixel-ratio']),
+): Promise<void> {
+  const app = await AppPage.loadApp(tab, url, {
     ...variant,
     ...scenario.options,
     settings: { ...variant.settings, ...scenario.options?.settings },
@@ -51,32 +55,40 @@ async function captureScenario(
     app.errors.push(String(error));
   }
   await app.page.screenshot({ path: imagePath });
-  await app.page.close();
-  return app.errors;
+  console.log([imagePath, ...app.errors].join('\n  '));
+  if (app.errors.length > 0) {
+    process.exitCode = 1;
+  }
+}
+
+async function captureScenario(preview: Preview, scenario: Scenario): Promise<void> {
+  const imagePaths = [];
+  for (const [variantName, variant] of Object.entries(VARIANTS)) {
+    if (variantName.match(flags.variant)) {
+      const imagePath = join(flags.output, `${scenario.name}.${variantName}.png`);
+      await captureVariant(preview, scenario, variant, imagePath);
+      imagePaths.push(imagePath);
+    }
+  }
+  await writeContactSheet(imagePaths, join(flags.output, 'sheets', `${scenario.name}.png`));
 }
 
 async function captureScreenshots(): Promise<void> {
-  const scenarios = (await loadScenarios()).filter(({ name }) => name.match(flags.scenario));
-  const variants = Object.entries(VARIANTS).filter(([name]) => name.match(flags.variant));
+  const queue = (await loadScenarios()).filter(({ name }) => name.match(flags.scenario));
   const outputDirectory = await mkdtemp(join(tmpdir(), 'preview-'));
   const server = await servePreview({ packDirectory: flags.pack, outputDirectory });
   const browser = await launchChromium();
+
+  async function drainQueue(): Promise<void> {
+    const tab = await BrowserTab.openTab(browser, Number(flags['pixel-ratio']));
+    for (let scenario = queue.shift(); scenario; scenario = queue.shift()) {
+      await captureScenario({ tab, url: server.url }, scenario);
+    }
+  }
+
   try {
     await mkdir(join(flags.output, 'sheets'), { recursive: true });
-    for (const scenario of scenarios) {
-      const imagePaths = [];
-      for (const [variantName, variant] of variants) {
-        const imagePath = join(flags.output, `${scenario.name}.${variantName}.png`);
-        const errors = await captureScenario({ browser, ...server }, scenario, variant, imagePath);
-        imagePaths.push(imagePath);
-        console.log(imagePath);
-        for (const error of errors) {
-          console.error(`  ${error}`);
-          process.exitCode = 1;
-        }
-      }
-      await writeContactSheet(imagePaths, join(flags.output, 'sheets', `${scenario.name}.png`));
-    }
+    await Promise.all(Array.from({ length: Number(flags.tabs) }, drainQueue));
   } finally {
     await browser.close();
     server.stop();

@@ -38,7 +38,7 @@ module.exports = {
       severity: 'error',
       from: { path: '^src/', pathNot: '^src/adapters/' },
       to: {
-        path: 'node_modules/(@[^/]+/)?[^/]*(react-native|op-sqlite)',
+        path: 'node_modules/.*(react-native|op-sqlite)',
         pathNot: `node_modules/(${[...UI_LIBRARIES, '@testing-library/react-native'].join('|')})/`,
       },
     },

@@ -12,9 +12,12 @@ sample:
     dataDate: '2026'
 
 common:
-  - subject: { en: Place names, de: Ortsnamen }
+  - subject: { en: Place names and positions, de: Ortsnamen und Positionen }
     publisher: swisstopo (swissNAMES3D)
     dataDate: '2020'
+  - subject: { en: Positions of ports, de: Positionen der Häfen }
+    publisher: © OpenStreetMap contributors (ODbL)
+    dataDate: '2026-02'
   - subject: { en: Federal navigation rules, de: Schifffahrtsregeln des Bundes }
     publisher: Fedlex (BSV, SR 747.201.1)
     dataDate: '2022-01-01'

@@ -99,7 +99,7 @@ storm-warnings:
     de: Sturmwarnleuchten
   summary:
     en: 40 or 90 orange flashes a minute
-    de: 40 oder 90 orange Blitze pro Minute
+    de: Oranges Blinklicht, 40- oder 90-mal pro Minute
   hasSignals: true
   sources: [bsv, ikv]
 

@@ -6,7 +6,7 @@ general-emergency:
     de: Allgemeiner Notruf
   role:
     en: The cantonal police answer
-    de: Die Kantonspolizei antwortet
+    de: Verbindet mit der Kantonspolizei
   phone: '112'
   isEmergency: true
   sources: [alertswiss]

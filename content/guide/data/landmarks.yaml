@@ -48,12 +48,12 @@ hofkirche:
   description:
     en: >-
       A monastery stood on this spot as early as the 8th century. When the church burnt down in
-      1633, only its two Gothic towers survived. The church between them was rebuilt in the style
-      of the late Renaissance.
+      1633, only its two Gothic towers survived. The rest was rebuilt in the style of the late
+      Renaissance.
     de: >-
       Schon im 8. Jahrhundert stand hier ein Kloster. Als die Kirche 1633 niederbrannte, blieben
-      nur ihre beiden gotischen Türme stehen. Die Kirche dazwischen wurde im Stil der
-      Spätrenaissance neu gebaut.
+      nur ihre beiden gotischen Türme stehen. Alles andere wurde im Stil der Spätrenaissance neu
+      gebaut.
   sources: [wikipedia, isyours]
 
 musegg-wall:
@@ -138,8 +138,8 @@ neuhabsburg-castle:
   lon: 8.37368
   description:
     en: >-
-      This residence was built into the remains of an old castle. It is privately owned, so enjoy
-      the view from the water.
+      What was left of an old castle became part of today’s residence. It is in private hands, so
+      enjoy the view from the water.
     de: >-
       Dieses Schloss wurde in die Reste einer alten Burg hineingebaut. Es ist in Privatbesitz;
       geniess den Anblick also vom Wasser aus.
@@ -154,8 +154,8 @@ astrid-chapel:
   lon: 8.43057
   description:
     en: >-
-      The small chapel by the shore commemorates Astrid, Queen of the Belgians. She died here in a
-      car accident in 1935.
+      In 1935, a car crash at this spot took the life of Astrid, Queen of the Belgians. The small
+      chapel by the shore keeps her memory.
     de: >-
       Die kleine Kapelle am Ufer erinnert an Astrid, die Königin der Belgier. Sie kam hier 1935
       bei einem Autounfall ums Leben.
@@ -204,7 +204,7 @@ hammetschwand-lift:
   description:
     en: >-
       Look for a thin tower on the cliff of the Bürgenstock: it is Europe’s highest outdoor lift.
-      It opened in 1905 and climbs 153 m in under a minute.
+      It has run since 1905, and the ride of 153 m takes less than a minute.
     de: >-
       Such an der Felswand des Bürgenstocks nach einem dünnen Turm: Es ist Europas höchster
       Freiluftaufzug. Er wurde 1905 eröffnet und überwindet 153 m in weniger als einer Minute.
@@ -317,13 +317,13 @@ reuss-delta:
   lon: 8.60683
   description:
     en: >-
-      Six islands were made here from 3.3 million tonnes of tunnel rock. The three Lorelei islands
-      are for bathing; the three Neptun islands belong to nature. An 11 m wooden tower gives the
-      best view. Parts of the delta are closed to all craft, so follow the buoys.
+      Rock dug out of tunnels, 3.3 million tonnes of it, forms six islands here. The three Lorelei islands
+      are for bathing; the three Neptun islands belong to nature. You can look out from an
+      11 m wooden tower. Parts of the delta are closed to all craft, so follow the buoys.
     de: >-
       Aus 3.3 Millionen Tonnen Tunnelausbruch sind hier sechs Inseln entstanden. Die drei
-      Lorelei-Inseln sind zum Baden da, die drei Neptun-Inseln gehören der Natur. Den besten Blick
-      hast du vom 11 m hohen Holzturm. Teile des Deltas sind für alle Boote gesperrt; beachte die
+      Lorelei-Inseln sind zum Baden da, die drei Neptun-Inseln gehören der Natur. Einen Überblick
+      bietet der 11 m hohe Holzturm. Teile des Deltas sind für alle Boote gesperrt; beachte die
       Bojen.
   sources: [uri-tourism, blick, swissnames]
 
@@ -342,7 +342,7 @@ stanserhorn:
       Auf diesen 1898 m hohen Berg fährst du durch zwei Epochen. In Stans startet die
       Standseilbahn von 1893. In der Kälti steigst du in die CabriO um, eine Luftseilbahn von 2012
       mit offenem Oberdeck.
-  sources: [swiss-travel-center, swissnames]
+  sources: [stanserhorn-railway, swiss-travel-center, swissnames]
 
 glasi-hergiswil:
   name:

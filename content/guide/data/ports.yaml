@@ -82,8 +82,8 @@ stansstad:
   unconfirmedFields: [mooringCount, guestBerths, hasGuestBerths, website, phone]
   note:
     en: >-
-      In 2019 the harbour had a supply jetty, no showers and no shelter from waves on its west
-      side. A renovation was planned. The phone number may be out of date. Unconfirmed: it now has
+      A report of 2019, before a planned renovation, found the west side open to waves. There was
+      a supply jetty, but nowhere to shower. We are not sure that the phone number is current. Unconfirmed: it now has
       showers, and guests ask the harbour master for a berth.
     de: >-
       2019 hatte der Hafen einen Versorgungssteg, keine Duschen und auf der Westseite keinen
@@ -103,7 +103,7 @@ buochs:
   facilities: [fuel, water, power, toilet, shower, crane]
   note:
     en: >-
-      Guest berths are let by the day or the week and are usually booked up. The numbers are from
+      You can rent a guest berth for a day or a week, but they are rarely free. The numbers are from
       2022. The facilities are from a report of 2014, during construction.
     de: >-
       Die Gästeplätze werden tage- oder wochenweise vermietet und sind meist ausgebucht. Die
@@ -155,8 +155,8 @@ fluelen:
   website: https://bootshafen-fluelen.ch
   note:
     en: >-
-      Guest berths take boats up to 9 m long (a rule from 2008). For the two western end jetties
-      you need the harbour master’s permission (2018). Parts of the basin had silted up, and
+      Visiting boats may be 9 m long at most (a rule from 2008). Ask the harbour master before you
+      use either of the two western end jetties (2018). Parts of the basin had silted up, and
       dredging was scheduled for 2017. Fuel and slipway are as of 2016; the rounded number of
       moorings is from 2022.
     de: >-
@@ -196,8 +196,8 @@ fallenbach:
   unconfirmedFields: [hasGuestBerths]
   note:
     en: >-
-      There is a boatyard on site. The crane belongs to the sailing club, and its use is
-      restricted. Unconfirmed: there are 10 to 13 guest berths, booked in the Boatpark app.
+      There is a boatyard on site. Not everyone may use the crane, which is the sailing club’s.
+      Unconfirmed: you can book one of 10 to 13 guest berths in the Boatpark app.
     de: >-
       Auf dem Areal gibt es eine Werft. Der Kran gehört dem Segelclub und ist nur eingeschränkt
       nutzbar. Unbestätigt: Es gibt 10 bis 13 Gästeplätze, buchbar in der App Boatpark.
@@ -299,7 +299,7 @@ treib:
   facilities: [restaurant]
   website: https://www.wirtshauszurtreib.ch/
   note:
-    en: A small historic harbour of refuge beside the inn. The website is the inn’s.
+    en: Boats have long taken refuge in this small harbour. The link leads to the inn next to it.
     de: >-
       Ein kleiner historischer Schutzhafen neben dem Wirtshaus. Die Website ist die des
       Wirtshauses.
@@ -331,7 +331,7 @@ ruetenen:
   unconfirmedFields: [mooringCount, phone]
   note:
     en: >-
-      Sources disagree on the phone number. Unconfirmed: 61 moorings are open and 52 covered,
+      We found more than one phone number. Unconfirmed: 61 moorings are open and 52 covered,
       there are 35 more places ashore, and the crane lifts 10 t.
     de: >-
       Die Quellen nennen verschiedene Telefonnummern. Unbestätigt: 61 Liegeplätze sind offen und
@@ -350,9 +350,9 @@ vitznau:
   unconfirmedFields: [hasGuestBerths, phone]
   note:
     en: >-
-      The website is the municipality’s, and the phone number may be out of date. Unconfirmed:
-      there are 4 to 6 guest berths (ask the harbour master), boats may be up to 12 m long, and
-      the crane lifts 8 t.
+      The link leads to the municipality. We are not sure that the phone number is current.
+      Unconfirmed: the harbour master allocates 4 to 6 guest berths, boats may be up to 12 m long,
+      and the crane lifts 8 t.
     de: >-
       Die Website ist die der Gemeinde, und die Telefonnummer ist vielleicht veraltet.
       Unbestätigt: Es gibt 4 bis 6 Gästeplätze (frag den Hafenmeister), Boote dürfen bis 12 m lang
@@ -385,7 +385,7 @@ schifflaendi-brunnen:
   hasGuestBerths: true
   note:
     en: >-
-      Small boats can stop briefly on the inner side of the passenger pier. The berths are exposed
+      Small boats can stop briefly behind the passenger pier. The berths are exposed
       to the Föhn and to the wash of passenger boats. Letters to the local paper speak of 7 or 10
       berths. The quay is due to be rebuilt (2025).
     de: >-
@@ -434,12 +434,12 @@ park-hotel-vitznau:
   unconfirmedFields: [phone]
   note:
     en: >-
-      The berths are for diners on the lake terrace and can be full on summer days. The phone
-      number is listed for another of the hotel’s restaurants.
+      Tie up here to eat on the lake terrace; in summer you may find no space. We have only the
+      number of a different restaurant in the hotel.
     de: >-
       Die Plätze sind für Gäste der Seeterrasse und können an Sommertagen belegt sein. Die
       Telefonnummer ist für ein anderes Restaurant des Hotels verzeichnet.
-  sources: [vacanzas, harbour-listing, openstreetmap]
+  sources: [trip-reports, harbour-listing, openstreetmap]
 
 schwybogen:
   name: Anlegestelle Restaurant Schwybogen

@@ -321,6 +321,11 @@ seedorf:
   date: '2027-01'
   dateKind: consulted
   url: https://seedorf-uri.ch/portrait/geschichte-seedorf/185-schloss-a-pro
+stanserhorn-railway:
+  name: Stanserhorn-Bahn
+  date: '2027-01'
+  dateKind: consulted
+  url: https://www.stanserhorn.ch/en/travel/oldtimer_funicular_train/
 erih:
   name: European Route of Industrial Heritage
   date: '2027-01'
@@ -400,11 +405,6 @@ marktindex:
   isSecondary: true
 gault-millau:
   name: GaultMillau
-  date: '2027-01'
-  dateKind: consulted
-  isSecondary: true
-vacanzas:
-  name: Vacanzas
   date: '2027-01'
   dateKind: consulted
   isSecondary: true

@@ -25,7 +25,7 @@ export const info: typeof english = {
   },
   call: {
     callNumber: '{{formattedNumber}} anrufen',
-    noTelephony: 'Wähle sie auf einem Telefon.',
+    noTelephony: 'Wähle die Nummer auf einem Telefon.',
     callFailed: 'Der Anruf hat nicht geklappt. Wähle die Nummer selbst.',
     copy: 'Kopieren',
     copyNumber: '{{formattedNumber}} kopieren',
@@ -36,7 +36,7 @@ export const info: typeof english = {
     copy: 'Adresse kopieren',
   },
   checklistProgress: '{{checkedCount}} von {{itemCount}} erledigt',
-  flashRate: 'Etwa {{flashesPerMinute}} Blitze pro Minute',
+  flashRate: 'Blinkt etwa {{flashesPerMinute}}-mal pro Minute',
   nightColors:
     'Im Modus Nacht erscheinen alle Signale rot. Die echten Farben siehst du im Modus Dunkel.',
   pauseFlashing: 'Blinken anhalten',

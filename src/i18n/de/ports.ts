@@ -4,7 +4,7 @@ export const ports: typeof english = {
   guestBerthsOnly: 'Nur mit Gästeplätzen',
   portCount_one: '{{count}} Hafen',
   portCount_other: '{{count}} Häfen',
-  order: { byDistance: 'nach Entfernung', byName: 'nach Name, solange die GPS-Position fehlt' },
+  order: { byDistance: 'nach Entfernung', byName: 'nach Namen, solange die GPS-Position fehlt' },
   empty: {
     title: 'Kein Hafen passt',
     message: 'Wir kennen keinen Hafen, der all das bietet. Entferne einen Filter oder zeig alle.',
@@ -42,7 +42,7 @@ export const ports: typeof english = {
   phone: 'Telefon',
   website: 'Website',
   approximatePosition:
-    'Die Position auf der Karte ist ungefähr. Halte vor Ort Ausschau nach den Plätzen.',
+    'Die Karte zeigt nur die ungefähre Lage. Halte vor Ort Ausschau nach den Plätzen.',
   unconfirmedValues:
     'Angaben mit «Unbestätigt» konnten wir nicht prüfen. Frag nach, bevor du dich darauf verlässt.',
   visitingRules: { title: 'Regeln für Gastschiffe', summary: 'Vignette, Reinigung, Liegedauer' },

@@ -11,7 +11,8 @@
           The area is closed to all craft. With a sign, it is closed to the type shown. With the
           waterski sign ashore, it is an area for tow sports.
         de: >-
-          Die Fläche ist für alle gesperrt. Mit einer Tafel gilt die Sperre für die gezeigte Art.
+          Die Fläche ist für alle gesperrt. Mit einer Tafel gilt die Sperre nur für die
+          gezeigte Schiffsart.
           Mit der Wasserski-Tafel am Ufer ist es eine Fläche für Schleppsport.
     - picture: buoy-tow-lane
       name:
@@ -38,19 +39,19 @@
         en: Red cylinder and green cone
         de: Roter Zylinder und grüner Kegel
       meaning:
-        en: A channel. Leave red on your left and green on your right.
-        de: Eine Fahrrinne. Lass Rot links und Grün rechts liegen.
+        en: A channel. Coming from the lake, leave red on your left and green on your right.
+        de: Eine Fahrrinne. Vom See her kommend lässt du Rot links und Grün rechts liegen.
     - picture: mark-harbour-entrance
       name:
         en: Red and green light
         de: Rotes und grünes Licht
       meaning:
         en: >-
-          A harbour entrance, with red on the left and green on the right. A yellow light may
-          guide your approach.
+          A harbour entrance. Seen from the lake, red is on the left and green on the right. A
+          yellow light may guide your approach.
         de: >-
-          Eine Hafeneinfahrt, Rot links und Grün rechts. Ein gelbes Licht kann die Ansteuerung
-          zeigen.
+          Eine Hafeneinfahrt. Vom See aus gesehen ist Rot links und Grün rechts. Dazu kann ein
+          gelbes Ansteuerlicht kommen.
     - picture: mark-passenger-pier
       name:
         en: Red light

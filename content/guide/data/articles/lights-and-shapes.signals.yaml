@@ -9,39 +9,43 @@
       meaning:
         en: >-
           Red and green side lights, with either masthead and stern lights or an all-round white
-          light. This includes sailing boats under engine.
+          light. This includes sailing boats under engine. Shown from ahead.
         de: >-
           Rotes und grünes Seitenlicht, dazu Topp- und Hecklicht oder ein weisses Rundumlicht. Das
-          gilt auch für Segelschiffe unter Motor.
+          gilt auch für Segelschiffe unter Motor. Ansicht von vorn.
     - picture: lights-sailing-vessel
       name:
         en: Under sail
         de: Unter Segel
       meaning:
-        en: Red and green side lights, and a white stern light.
-        de: Rotes und grünes Seitenlicht und ein weisses Hecklicht.
+        en: Red and green side lights, and a white stern light. Shown from above, bow up.
+        de: Rotes und grünes Seitenlicht und ein weisses Hecklicht. Ansicht von oben.
     - picture: lights-tricolour
       name:
         en: Under sail, tricolour
         de: Unter Segel, Dreifarbenlicht
       meaning:
-        en: One red, green and white lantern may replace the side and stern lights.
-        de: Eine rot-grün-weisse Laterne darf Seiten- und Hecklicht ersetzen.
+        en: One lantern at the masthead may replace the side and stern lights. Shown from above.
+        de: Eine Laterne im Masttopp darf Seiten- und Hecklicht ersetzen. Ansicht von oben.
     - picture: lights-sailing-red-over-green
       name:
         en: Under sail, red over green
         de: Unter Segel, Rot über Grün
       meaning:
-        en: Two all-round lights that you may add to the side and stern lights.
-        de: Zwei Rundumlichter, die du zusätzlich zu Seiten- und Hecklicht führen darfst.
+        en: >-
+          Two all-round lights that you may add to the side and stern lights, but not to a
+          tricolour. Shown from ahead.
+        de: >-
+          Zwei Rundumlichter, die du zusätzlich zu Seiten- und Hecklicht führen darfst, aber nicht
+          zum Dreifarbenlicht. Ansicht von vorn.
     - picture: lights-all-round-white
       name:
         en: One all-round white light
         de: Ein weisses Rundumlicht
       meaning:
         en: >-
-          Enough under sail alone, for engines up to 6 kW, and for boats up to 7 m and 7 kn if
-          their papers say so. On rowing and paddle craft it may flash.
+          Enough under sail alone, for engines up to 6 kW, and for boats whose papers limit
+          them to 7 m and 7 kn. On rowing and paddle craft it may flash.
         de: >-
           Genügt unter Segel, mit Motor bis 6 kW und für Schiffe bis 7 m und 7 kn mit Eintrag im
           Ausweis. Auf Ruder- und Paddelbooten darf es blitzen.
@@ -63,8 +67,8 @@
         en: Green above the masthead light
         de: Grün über dem Topplicht
       meaning:
-        en: A priority vessel, such as a scheduled boat. Clear its track.
-        de: Ein Vorrangschiff, etwa ein Kursschiff. Gib seine Fahrstrasse frei.
+        en: A priority vessel, such as a scheduled boat. Clear its track. Shown from ahead.
+        de: Ein Vorrangschiff, etwa ein Kursschiff. Gib seine Fahrstrasse frei. Ansicht von vorn.
     - picture: lights-police
       name:
         en: Blue flashing light
@@ -131,8 +135,8 @@
         en: Flag K, yellow and blue
         de: Flagge K, gelb und blau
       meaning:
-        en: The police or a rescue service want to make contact with you.
-        de: Die Polizei oder ein Rettungsdienst will mit dir Kontakt aufnehmen.
+        en: The police, border guard or fisheries inspectors want to make contact with you.
+        de: Polizei, Grenzwache oder Fischereiaufsicht wollen mit dir Kontakt aufnehmen.
     - picture: flag-protect-from-wash
       name:
         en: Flag, red over white

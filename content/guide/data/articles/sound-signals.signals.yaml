@@ -25,8 +25,8 @@
         de: Zwei kurze Töne
       meaning:
         en: >-
-          “I am turning to port.” When meeting: “Pass starboard to starboard.” Answer with the
-          same signal.
+          “I am turning to port.” From an oncoming boat it also asks to pass starboard to
+          starboard: repeat the signal in reply.
         de: >-
           «Ich drehe nach Backbord.» Beim Begegnen: «Wir passieren Steuerbord an Steuerbord.»
           Antworte mit demselben Zeichen.

@@ -13,7 +13,8 @@
           Gusts of 25 to 33 kn (46 to 61 km/h). Put on life jackets, and make for shelter if you
           are in any doubt.
         de: >-
-          Böen von 25 bis 33 kn (46 bis 61 km/h). Zieht die Westen an, und such im Zweifel Schutz.
+          Böen von 25 bis 33 kn (46 bis 61 km/h). Lass alle eine Weste anziehen und such im
+          Zweifel Schutz.
     - picture: storm-light
       code: H.2
       flashesPerMinute: 90

@@ -41,10 +41,9 @@ export default function ConditionsScreen() {
         <ConditionsNotice query={query} />
         <View style={[styles.cards, hasSidePanel && styles.sideBySide]}>
           <MeasurementCard quantity="tempC" {...cardProps} />
-          <MeasurementCard quantity="levelM" {...cardProps}>
-            {conditions && <LevelScale levelM={conditions.levelM} />}
-          </MeasurementCard>
+          <MeasurementCard quantity="levelM" {...cardProps} />
         </View>
+        {conditions && <LevelScale levelM={conditions.levelM} />}
         <AppText variant="caption" color="textSecondary" style={styles.credit}>
           {t('conditions.credit', { publisher: CONDITIONS_CREDIT.text })}
         </AppText>
@@ -63,7 +62,7 @@ export default function ConditionsScreen() {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.sm },
   cards: { gap: SPACING.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
+  sideBySide: { flexDirection: 'row' },
   column: { flex: 1 },
   credit: { textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DANGER_LEVELS, getDangerLevel, NORMAL_LEVEL_RANGE } from '../../../contracts/conditions';
 import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
@@ -55,7 +56,6 @@ function Bands({ levelM }: { levelM: number }) {
 /** Places the level against the normal range and the flood danger levels. */
 export function LevelScale({ levelM }: { levelM: number }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const band = classifyLevel(levelM);
   const dangerLevel = getDangerLevel(levelM);
   const danger = t('conditions.dangerLevel', {
@@ -67,9 +67,9 @@ export function LevelScale({ levelM }: { levelM: number }) {
     max: NORMAL_LEVEL_RANGE.maxM.toFixed(2),
   };
   return (
-    <>
-      <View accessible style={styles.summary}>
-        <AppText variant="bodyStrong">{t(`conditions.band.${band}`)}</AppText>
+    <Card>
+      <View accessible>
+        <AppText variant="headline">{t(`conditions.band.${band}`)}</AppText>
         <AppText variant="caption" color="textSecondary">
           {t('conditions.normalRange', range)}
         </AppText>
@@ -82,12 +82,11 @@ export function LevelScale({ levelM }: { levelM: number }) {
           {danger}
         </AppText>
       )}
-    </>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  summary: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.divider },
   scale: { flexDirection: 'row', paddingTop: SPACING.sm },
   band: { gap: SPACING.sm, paddingHorizontal: 1 },
   bar: { height: 10, borderRadius: 3 },

@@ -1,5 +1,4 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -29,7 +28,12 @@ function Readout(props: { quantity: Quantity; value: number | null; isMuted: boo
   const { t } = useTranslation();
   return (
     <View accessible style={styles.readout}>
-      <AppText variant="readoutLarge" color={isMuted ? 'textSecondary' : 'textPrimary'}>
+      <AppText
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        variant="readoutLarge"
+        color={isMuted ? 'textSecondary' : 'textPrimary'}
+      >
         {value?.toFixed(QUANTITIES[quantity].fractionDigits) ?? '–'}
       </AppText>
       <AppText variant="headline" color="textSecondary">
@@ -81,11 +85,9 @@ interface MeasurementCardProps extends Omit<MeasurementProps, 'conditions'> {
   /** Null until the first response. */
   conditions: Conditions | null;
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 }
 
-export function MeasurementCard(props: MeasurementCardProps) {
-  const { quantity, conditions, nowMs, style, children } = props;
+export function MeasurementCard({ quantity, conditions, nowMs, style }: MeasurementCardProps) {
   const { t } = useTranslation();
   return (
     <Card style={style}>
@@ -100,7 +102,6 @@ export function MeasurementCard(props: MeasurementCardProps) {
       ) : (
         <Measurement quantity={quantity} conditions={conditions} nowMs={nowMs} />
       )}
-      {children}
     </Card>
   );
 }

@@ -46,10 +46,10 @@ test.each([
 });
 
 test.each([
-  [433.44, 'Below the normal range', /level 1 of 5/],
-  [433.45, 'Within the normal range', /level 1 of 5/],
-  [434, 'Above the normal range', /level 2 of 5: moderate/],
-  [434.75, 'Above the normal range', /level 5 of 5: very high/],
+  [433.44, 'Level below the normal range', /level 1 of 5/],
+  [433.45, 'Level within the normal range', /level 1 of 5/],
+  [434, 'Level above the normal range', /level 2 of 5: moderate/],
+  [434.75, 'Level above the normal range', /level 5 of 5: very high/],
 ])('a level of %f m reads "%s" and %s', async (levelM, expectedBand, expectedDanger) => {
   await openConditions({ levelM });
 

@@ -174,7 +174,7 @@ describe('board', () => {
 describe('destination', () => {
   async function pickBrunnen() {
     const app = await openStation();
-    await app.pressButton('Pick a destination');
+    await app.pressButton('Where to?');
     await app.pressButton(/^Brunnen/);
   }
 

@@ -9,9 +9,9 @@ export const conditions: typeof english = {
   sevenDays: '7 Tage',
   range: 'Min. {{min}} · Max. {{max}}',
   band: {
-    low: 'Unter dem Normalbereich',
-    normal: 'Im Normalbereich',
-    high: 'Über dem Normalbereich',
+    low: 'Pegel unter dem Normalbereich',
+    normal: 'Pegel im Normalbereich',
+    high: 'Pegel über dem Normalbereich',
   },
   normalRange: 'Normal: {{min}} bis {{max}} m über Meer',
   dangerLevel: 'Hochwassergefahr Stufe {{dangerLevel}} von 5: {{name}}',

@@ -4,7 +4,7 @@ export const departures: typeof english = {
   list: {
     search: 'Stationen suchen',
     byName: 'A bis Z',
-    byDistance: 'Nächste zuerst',
+    byDistance: 'Nach Entfernung',
     source: 'Nächstes Schiff laut Offline-Fahrplan',
     noMatch: 'Keine Station mit diesem Namen',
     noBoats: 'Heute keine Schiffe',
@@ -35,7 +35,7 @@ export const departures: typeof english = {
   noMoreBoats: 'Heute keine Schiffe mehr',
   noBoatsTo: 'An diesem Tag kein direktes Schiff nach {{name}}',
   destination: {
-    pick: 'Ziel wählen',
+    pick: 'Wohin?',
     picked: 'Nach {{name}}',
     all: 'Alle Ziele',
     summary_one: '1 Schiff · {{duration}}',

@@ -7,9 +7,9 @@ export const conditions = {
   sevenDays: '7 days',
   range: 'Min {{min}} · max {{max}}',
   band: {
-    low: 'Below the normal range',
-    normal: 'Within the normal range',
-    high: 'Above the normal range',
+    low: 'Level below the normal range',
+    normal: 'Level within the normal range',
+    high: 'Level above the normal range',
   },
   normalRange: 'Normal: {{min}} to {{max}} m above sea level',
   dangerLevel: 'Flood danger level {{dangerLevel}} of 5: {{name}}',

@@ -33,7 +33,7 @@ export const departures = {
   noMoreBoats: 'No more boats today',
   noBoatsTo: 'No direct boat to {{name}} on this day',
   destination: {
-    pick: 'Pick a destination',
+    pick: 'Where to?',
     picked: 'To {{name}}',
     all: 'All destinations',
     summary_one: '1 boat · {{duration}}',

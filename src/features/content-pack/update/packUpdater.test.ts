@@ -117,6 +117,24 @@ describe('download', () => {
     expect(downloader.startedRequests).toHaveLength(1);
   });
 
+  test('a manual update on mobile data replaces a download that waits for Wi-Fi', async () => {
+    const device = createUpdateDevice();
+    const firstLaunch = await startUpdater(device, MOBILE_DATA);
+    firstLaunch.downloader.isStalled = true;
+    device.connectivity.setState({ isUnmetered: true });
+    await waitUntilDownloading(firstLaunch);
+    await firstLaunch.stopRuntime();
+    const { packUpdater, downloader } = await startUpdater(device, MOBILE_DATA);
+    downloader.isStalled = false;
+
+    await packUpdater.updateNow();
+
+    expect(downloader.startedRequests).toMatchObject([
+      { isMeteredAllowed: false },
+      { isMeteredAllowed: true },
+    ]);
+  });
+
   test('a download that finished while the app was closed is installed offline', async () => {
     const { device, downloader, stopRuntime } = await startStalledDownload();
     await stopRuntime();

@@ -37,7 +37,9 @@ async function checkForUpdate(context: UpdateContext, isManual: boolean): Promis
 
   const previous = stateStore.getState().pendingUpdate;
   const isNewer = manifest.version > packStore.getState().pack.version;
-  if (previous !== null && previous.manifest.sha256 !== manifest.sha256) {
+  // A download that was started automatically would go on waiting for an unmetered connection.
+  const needsMeteredDownload = isManual && !services.connectivity.getState().isUnmetered;
+  if (previous?.manifest.sha256 !== manifest.sha256 || needsMeteredDownload) {
     await downloads.removeDownloads();
   }
   await stateStore.saveChanges({

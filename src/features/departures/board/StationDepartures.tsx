@@ -1,7 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { addCalendarDays, toLakeTime } from '../../../../contracts/lakeTime';
 import { POSTER_PATHS } from '../../../../contracts/posters';
@@ -9,6 +9,7 @@ import type { Station } from '../../../../contracts/station';
 import { useFocusedWallTime } from '../../../app/useFocusedWallTime';
 import { Button } from '../../../ui/Button';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useLayout } from '../../../ui/useLayout';
 import { usePack } from '../../content-pack/usePack';
 import { GoToButton } from '../../go-to/GoToButton';
 import { PosterLayout } from '../../guide/PosterLayout';
@@ -23,14 +24,23 @@ import { FreshnessNotice } from './FreshnessNotice';
 import { LastBoat, LastBoatBack } from './LastBoat';
 
 const DAY_COUNT = 8;
+/** In a lower window, the poster would push the next boat off the screen. */
+const MIN_HEIGHT_WITH_POSTER = { phone: 760, tablet: 1_000 };
 
 interface StationDeparturesProps {
   station: Station;
   presentation: 'screen' | 'pane';
 }
 
+function useHasPoster(): boolean {
+  const { height } = useWindowDimensions();
+  const { isTablet, isLargeText } = useLayout();
+  return !isLargeText && height >= MIN_HEIGHT_WITH_POSTER[isTablet ? 'tablet' : 'phone'];
+}
+
 export function StationDepartures({ station, presentation }: StationDeparturesProps) {
   const { t } = useTranslation();
+  const hasPoster = useHasPoster();
   const showOnMap = useShowOnMap();
   const subtitle = usePlaceSubtitle(t('departures.station'), station);
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
@@ -54,7 +64,7 @@ export function StationDepartures({ station, presentation }: StationDeparturesPr
   return (
     <PosterLayout
       presentation={presentation}
-      poster={{ path: POSTER_PATHS.station }}
+      poster={hasPoster ? { path: POSTER_PATHS.station } : null}
       title={station.name}
       subtitle={subtitle}
       titleAction={

@@ -76,5 +76,5 @@ export function StationList(props: StationListProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

@@ -113,7 +113,8 @@ export const anchor: typeof english = {
     },
     volume: {
       title: 'Lautstärke {{percent}}%',
-      ready: 'Der Alarm ertönt auch im Stummmodus.',
+      ready:
+        'Der Alarm ertönt auch im Stummmodus, die Warnung bei beendeter App aber nicht. Schalte ihn deshalb aus.',
       problem: 'Stell sie mit den Lautstärketasten auf mindestens 50%.',
     },
     alarmTest: {

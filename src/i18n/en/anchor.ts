@@ -111,7 +111,8 @@ export const anchor = {
     },
     volume: {
       title: 'Volume {{percent}}%',
-      ready: 'The alarm also sounds in silent mode.',
+      ready:
+        'The alarm also sounds in silent mode. The warning that the app was ended does not, so turn silent mode off.',
       problem: 'Turn it up to at least 50% with the volume buttons.',
     },
     alarmTest: {

@@ -77,18 +77,19 @@ test('Android clears and restarts the watch 5 s after an error', () => {
 });
 
 test.each([
-  [50, 1],
-  [51, 2],
-])(
-  'with an accuracy of %i m, Android has started %i watches after 30 s',
-  (accuracyM, watchCount) => {
-    const { clock } = subscribeOn('android');
-    clock.advanceTime(15_000);
+  ['no fix', null, 120_000],
+  ['a 50 m fix', 50, 30_000],
+  ['a 51 m fix', 51, 120_000],
+])('after %s (accuracy %s), Android restarts the watch at %i ms', (_name, accuracyM, delayMs) => {
+  const { clock } = subscribeOn('android');
+  if (accuracyM !== null) {
     emitPosition(accuracyM);
-    clock.advanceTime(15_000);
-    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(watchCount);
-  },
-);
+  }
+  clock.advanceTime(delayMs - 1);
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  clock.advanceTime(1);
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
 
 test('iOS keeps its watch after an error', () => {
   const { clock } = subscribeOn('ios');

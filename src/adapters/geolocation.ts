@@ -7,6 +7,8 @@ import { systemClock } from './systemClock';
 
 const ERROR_RESTART_DELAY_MS = 5_000;
 const IDLE_RESTART_DELAY_MS = 30_000;
+/** Without a network, a receiver needs 30 s or more for its first fix. A restart would abort it. */
+const FIRST_FIX_RESTART_DELAY_MS = 120_000;
 /** A coarser fix may come from the network provider, which the library picks while GPS is off. */
 const MAX_GPS_ACCURACY_M = 50;
 
@@ -50,7 +52,7 @@ export function createLocationSource(clock: Clock = systemClock): LocationSource
       }
 
       function startWatch(): void {
-        scheduleRestart(IDLE_RESTART_DELAY_MS);
+        scheduleRestart(FIRST_FIX_RESTART_DELAY_MS);
         watchId = Geolocation.watchPosition(
           handlePosition,
           () => scheduleRestart(ERROR_RESTART_DELAY_MS),

@@ -110,9 +110,23 @@ describe('adjusting', () => {
 });
 
 describe('stopping', () => {
+  test.each([
+    [1_499, 'armed'],
+    [1_500, 'off'],
+  ])('a hold of %i ms leaves the watch %s', async (holdDurationMs, expectedState) => {
+    const app = await openArmedScreen();
+    await fireEvent(screen.getByRole('button', { name: 'Hold to stop' }), 'pressIn');
+    await app.advanceTime(holdDurationMs);
+    expect(app.getWatch().state).toBe(expectedState);
+  });
+
   test('a tap does not stop the watch', async () => {
     const app = await openArmedScreen();
-    await app.pressButton('Hold to stop');
+    const button = screen.getByRole('button', { name: 'Hold to stop' });
+    await fireEvent(button, 'pressIn');
+    await fireEvent(button, 'pressOut');
+    await fireEvent.press(button);
+    await app.advanceTime(1_500);
     expect(app.getWatch().state).toBe('armed');
   });
 

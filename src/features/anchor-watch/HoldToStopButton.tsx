@@ -1,5 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -29,37 +29,37 @@ interface HoldToStopButtonProps {
 export function HoldToStopButton({ isOnAlarm = false, style }: HoldToStopButtonProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { anchorWatch } = useRuntime();
+  const { anchorWatch, services } = useRuntime();
   const [progress] = useState(() => new Animated.Value(0));
   const [isHeld, setIsHeld] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const contentColor = isOnAlarm ? 'onDanger' : 'textPrimary';
-  const stopWatch = () => void anchorWatch.stopWatch();
 
-  function startHold(): void {
-    setIsHeld(true);
+  // `onLongPress` is cancelled once the finger moves 10 dp, as it does on a rolling boat.
+  useEffect(() => {
+    if (!isHeld) {
+      return undefined;
+    }
     Animated.timing(progress, {
       toValue: 1,
       duration: HOLD_DURATION_MS,
       easing: Easing.linear,
       useNativeDriver: true,
     }).start();
-  }
-
-  function endHold(): void {
-    setIsHeld(false);
-    progress.setValue(0);
-  }
+    const cancelStop = services.clock.startTimeout(anchorWatch.stopWatch, HOLD_DURATION_MS);
+    return () => {
+      cancelStop();
+      progress.setValue(0);
+    };
+  }, [anchorWatch, isHeld, progress, services]);
 
   return (
     <>
       <Pressable
         role="button"
         aria-label={t('anchor.stop.hold')}
-        delayLongPress={HOLD_DURATION_MS}
-        onPressIn={startHold}
-        onPressOut={endHold}
-        onLongPress={stopWatch}
+        onPressIn={() => setIsHeld(true)}
+        onPressOut={() => setIsHeld(false)}
         onPress={() => void AccessibilityInfo.isScreenReaderEnabled().then(setIsConfirming)}
         style={[styles.button, { borderColor: colors[isOnAlarm ? 'onDanger' : 'outline'] }, style]}
       >
@@ -79,7 +79,7 @@ export function HoldToStopButton({ isOnAlarm = false, style }: HoldToStopButtonP
           title={t('anchor.stop.confirmTitle')}
           message={t('anchor.stop.confirmMessage')}
           confirmLabel={t('anchor.stop.confirm')}
-          onConfirm={stopWatch}
+          onConfirm={() => void anchorWatch.stopWatch()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -7,7 +7,6 @@ export function connectAlarmOutput(context: WatchContext): Unsubscribe {
   const { i18n, services, view } = context;
   const { alarmPlayer } = services.anchor;
   let isSounding = false;
-  let notifiedReason = view.getState().alarmReason;
 
   function updateSound(shouldSound: boolean): void {
     if (shouldSound && !isSounding) {
@@ -18,15 +17,16 @@ export function connectAlarmOutput(context: WatchContext): Unsubscribe {
     isSounding = shouldSound;
   }
 
-  const unsubscribe = view.subscribe(({ alarmReason, isTestingAlarm }) => {
+  const unsubscribe = view.subscribe((current, previous) => {
+    const { alarmReason, isTestingAlarm } = current;
     updateSound(alarmReason !== null || isTestingAlarm);
-    if (alarmReason === notifiedReason) {
-      return;
-    }
-    notifiedReason = alarmReason;
-    if (alarmReason === null) {
+    const hasReasonChanged = alarmReason !== previous.alarmReason;
+    const hasResumed = previous.isInterrupted && !current.isInterrupted;
+    if (alarmReason === null && (hasReasonChanged || hasResumed)) {
+      // Both loop their sound on Android, and either can remain from a terminated process.
       dismissNotification(context, 'alarm');
-    } else {
+      dismissNotification(context, 'watchdog');
+    } else if (alarmReason !== null && hasReasonChanged) {
       showNotification(context, 'alarm', {
         channelName: i18n.t('anchor.notification.alarmChannel'),
         title: i18n.t(`anchor.alarm.${alarmReason}.title`),

@@ -30,6 +30,14 @@ describe('termination', () => {
     expect(backgroundService.isRunning).toBe(true);
   });
 
+  test('while Armed: within a second the next launch has postponed the notification', async () => {
+    const device = await terminateArmedWatch();
+    device.clock.advanceTime(30_000);
+    const { notifier } = await startWatchRuntime(device);
+    device.clock.advanceTime(1_000);
+    expect(notifier.watchdog.dueWallTimeMs).toBe(device.clock.getWallTimeMs() + 90_000);
+  });
+
   test('during an alarm: the next launch sounds it again', async () => {
     const app = await startArmedWatch();
     app.deliverFixes(40, 3);
@@ -94,6 +102,36 @@ describe('a launch that cannot resume', () => {
     expect(watch.getState().alarmReason).toBeNull();
     device.clock.advanceTime(1);
     expect(watch.getState().alarmReason).toBe('interrupted');
+  });
+
+  test('without timers, it does not postpone the scheduled notification', async () => {
+    const device = await terminateArmedWatch();
+    const { dueWallTimeMs } = device.anchor.notifier.watchdog;
+    device.appLifecycle.setState({ isForeground: false });
+    device.clock.advanceTime(30_000);
+    const { notifier } = await startWatchRuntime(device);
+    expect(notifier.watchdog.dueWallTimeMs).toBe(dueWallTimeMs);
+  });
+
+  test('silencing its alarm also ends the scheduled notification', async () => {
+    const device = await terminateArmedWatch();
+    device.locationPermissions.status.access = 'denied';
+    device.clock.advanceTime(90_000);
+    const { watch, notifier } = await startWatchRuntime(device);
+    device.clock.advanceTime(10_000);
+    watch.silenceAlarm();
+    expect(notifier.getNotifications()).toEqual({});
+  });
+
+  test('a later launch that resumes ends its alarm notification', async () => {
+    const device = await terminateArmedWatch();
+    device.appLifecycle.setState({ isForeground: false });
+    const app = await startWatchRuntime(device);
+    device.clock.advanceTime(10_000);
+    await app.terminateApp();
+    device.appLifecycle.setState({ isForeground: true });
+    const { notifier } = await startWatchRuntime(device);
+    expect(notifier.getNotifications()).toEqual({});
   });
 
   test('it resumes in the foreground, and ends the alarm and the notifications', async () => {

@@ -51,11 +51,39 @@ describe.each([HOUR_MS, -HOUR_MS])('the wall clock jumps by %i ms', (jumpMs) => 
     expect(watch.getState().state).toBe('alarm');
   });
 
-  test('within a second the watchdog is 90 s ahead again, and is not shown', async () => {
+  test('within a second the watchdog is 90 s ahead again', async () => {
     const { device, notifier } = await startAfterJump();
     device.clock.advanceTime(1_000);
-    expect(notifier.getNotifications()).toEqual({});
     expect(notifier.watchdog.dueWallTimeMs).toBe(device.clock.getWallTimeMs() + 90_000);
+  });
+
+  test('after the next fix the watchdog is not shown', async () => {
+    const { notifier, deliverFixes } = await startAfterJump();
+    deliverFixes(5);
+    expect(notifier.getNotifications()).toEqual({});
+  });
+});
+
+describe('the service dies and the device sleeps, which stops the monotonic clock', () => {
+  async function startAfterSleep() {
+    const app = await startArmedWatch();
+    app.device.appLifecycle.setState({ isForeground: false });
+    app.backgroundService.isRunning = false;
+    app.device.clock.setWallTime(app.device.clock.getWallTimeMs() + 90_000);
+    app.device.clock.advanceTime(1_000);
+    return app;
+  }
+
+  test('the watchdog keeps sounding', async () => {
+    const { notifier } = await startAfterSleep();
+    expect(notifier.getNotifications()).toHaveProperty('watchdog');
+  });
+
+  test('opening the app restarts the service', async () => {
+    const { device, backgroundService } = await startAfterSleep();
+    device.appLifecycle.setState({ isForeground: true });
+    await flushTasks();
+    expect(backgroundService.isRunning).toBe(true);
   });
 });
 
@@ -80,15 +108,20 @@ describe('an interruption', () => {
     expect(app.watch.getState()).toMatchObject({ state: 'armed', isInterrupted: false });
   });
 
-  test('a service that died in the background restarts when the app is opened', async () => {
-    const { device, backgroundService } = await startArmedWatch();
-    device.appLifecycle.setState({ isForeground: false });
-    backgroundService.isRunning = false;
-    device.clock.advanceTime(60_000);
-    device.appLifecycle.setState({ isForeground: true });
-    await flushTasks();
-    expect(backgroundService.isRunning).toBe(true);
-  });
+  test.each([
+    [30_000, 1],
+    [30_001, 2],
+  ])(
+    'when the app is opened %i ms after the last fix, the service has started %i times',
+    async (fixAgeMs, expectedStartCount) => {
+      const { device, backgroundService } = await startArmedWatch();
+      device.appLifecycle.setState({ isForeground: false });
+      device.clock.advanceTime(fixAgeMs);
+      device.appLifecycle.setState({ isForeground: true });
+      await flushTasks();
+      expect(backgroundService.startCount).toBe(expectedStartCount);
+    },
+  );
 
   test('a process that the system froze reports the gap when it runs again', async () => {
     const { device, watch } = await startArmedWatch();

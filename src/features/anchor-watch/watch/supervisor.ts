@@ -1,8 +1,9 @@
 import type { WatchEvent } from '../rules/anchorRule';
 import { hasWatchPermission } from '../rules/readiness';
 import type { BackgroundWork } from './backgroundWork';
-import { dismissNotification } from './notifications';
 import type { WatchContext } from './WatchContext';
+
+const MAX_FIX_AGE_MS = 30_000;
 
 export interface Supervisor {
   /** Marks the watch as interrupted, and restarts the background work as soon as that can work. */
@@ -22,6 +23,12 @@ export function startSupervisor(
   let isResuming = false;
   let isDisposed = false;
 
+  /** Compares wall-clock times, because the monotonic clock stops while the device sleeps. */
+  function hasRecentFix(): boolean {
+    const timestampMs = view.getState().usableFix?.timestampMs ?? -Infinity;
+    return Math.abs(services.clock.getWallTimeMs() - timestampMs) <= MAX_FIX_AGE_MS;
+  }
+
   async function resumeWatch(): Promise<void> {
     if (isResuming || !view.getState().isInterrupted || !isForeground() || !isPermitted()) {
       return;
@@ -30,7 +37,6 @@ export function startSupervisor(
     const isRunning = await backgroundWork.startWork();
     isResuming = false;
     if (isRunning && isPermitted() && !isDisposed) {
-      dismissNotification(context, 'watchdog');
       dispatchEvent({ type: 'resumed' });
     }
   }
@@ -46,7 +52,7 @@ export function startSupervisor(
   );
   const unsubscribeFromLifecycle = services.appLifecycle.subscribe(() => {
     // The service sends no event when it dies. Fixes that stop in the background are its symptom.
-    if (isForeground() && view.getState().alarmReason === 'gps_lost') {
+    if (isForeground() && !hasRecentFix()) {
       interruptWatch();
     } else {
       void resumeWatch();

@@ -39,7 +39,7 @@ export function startSession(context: SessionContext, initialState: WatchState):
     supervisor.dispose,
     startAutosave(context, savedState),
     startDeviceMonitor(context),
-    startWatchdog(context, (stallMs) => recoverFromGap(services.clock.getWallTimeMs() - stallMs)),
+    startWatchdog(context, recoverFromGap),
   ];
   return { dispatchEvent, recoverFromGap, dispose: () => cleanups.forEach((cleanup) => cleanup()) };
 }
@@ -48,8 +48,10 @@ export function startSession(context: SessionContext, initialState: WatchState):
 export function restoreSession(context: SessionContext, watch: SavedWatch): WatchSession {
   const { ring, alarmReason, armedAtMs, lastDistanceM, watchedUntilMs } = watch;
   context.view.setState({ armedAtMs, lastDistanceM });
+  const nowMs = context.services.clock.getMonotonicTimeMs();
   const session = startSession(context, {
-    ...createWatchState(ring, context.services.clock.getMonotonicTimeMs()),
+    ...createWatchState(ring, nowMs),
+    interruptedAtMs: nowMs,
     // That alarm returns by itself if this launch cannot resume either.
     alarmReason: alarmReason === 'interrupted' ? null : alarmReason,
   });

@@ -11,17 +11,21 @@ const MIN_STALL_MS = 60_000;
 /**
  * Keeps a notification scheduled 90 s ahead, so that the system sounds it once this process stops
  * running. It follows a heartbeat and not the fixes, so that "GPS lost" does not also trigger it.
- * `onStall` reports that the system froze the process and has now resumed it.
+ * `onStall` reports that the system froze the process at the wall-clock time `startMs`.
  */
 export function startWatchdog(
   context: WatchContext,
-  onStall: (durationMs: number) => void,
+  onStall: (startMs: number) => void,
 ): Unsubscribe {
-  const { i18n, services, view } = context;
+  const { i18n, locationFeed, services, view } = context;
   const { anchor, clock, crashReporter } = services;
-  const getClockOffsetMs = () => clock.getWallTimeMs() - clock.getMonotonicTimeMs();
-  let heartbeatAtMs = clock.getMonotonicTimeMs();
-  let schedule = { createdAtMs: heartbeatAtMs, clockOffsetMs: getClockOffsetMs() };
+  const readClocks = () => ({
+    wallMs: clock.getWallTimeMs(),
+    monotonicMs: clock.getMonotonicTimeMs(),
+  });
+  let lastHeartbeat = readClocks();
+  let postponedAtMs = -Infinity;
+  let isDismissalPending = false;
 
   function setFailing(isWatchdogFailing: boolean): void {
     if (isWatchdogFailing && !view.getState().isWatchdogFailing) {
@@ -31,7 +35,7 @@ export function startWatchdog(
   }
 
   function postponeWatchdog(): void {
-    schedule = { createdAtMs: clock.getMonotonicTimeMs(), clockOffsetMs: getClockOffsetMs() };
+    postponedAtMs = clock.getMonotonicTimeMs();
     const notification = {
       channelName: i18n.t('anchor.notification.alarmChannel'),
       title: i18n.t('anchor.notification.watchdog.title'),
@@ -44,21 +48,39 @@ export function startWatchdog(
   }
 
   function handleHeartbeat(): void {
-    const nowMs = clock.getMonotonicTimeMs();
-    const elapsedMs = nowMs - heartbeatAtMs;
-    heartbeatAtMs = nowMs;
+    const [previous, now] = [lastHeartbeat, readClocks()];
+    lastHeartbeat = now;
+    const elapsedMs = now.monotonicMs - previous.monotonicMs;
+    const clockJumpMs = now.wallMs - previous.wallMs - elapsedMs;
     if (elapsedMs >= MIN_STALL_MS) {
       postponeWatchdog();
-      onStall(elapsedMs);
-    } else if (Math.abs(getClockOffsetMs() - schedule.clockOffsetMs) >= MIN_CLOCK_JUMP_MS) {
-      // The system schedules by the wall clock: a forward jump has delivered the notification.
+      onStall(previous.wallMs);
+    } else if (Math.abs(clockJumpMs) >= MIN_CLOCK_JUMP_MS) {
+      // The system schedules by the wall clock, so a forward jump can deliver the notification.
       postponeWatchdog();
-      dismissNotification(context, 'watchdog');
-    } else if (nowMs - schedule.createdAtMs >= POSTPONE_INTERVAL_MS) {
+      isDismissalPending = true;
+    } else if (now.monotonicMs - postponedAtMs >= POSTPONE_INTERVAL_MS) {
       postponeWatchdog();
     }
   }
 
-  postponeWatchdog();
-  return clock.startInterval(handleHeartbeat, HEARTBEAT_INTERVAL_MS);
+  // Device sleep stops the monotonic clock, which looks like a forward jump of the wall clock.
+  // Only a usable fix shows that the watch is running and that the notification was false.
+  const removeFixListener = locationFeed.addListener(({ isUsable }) => {
+    if (isUsable && isDismissalPending) {
+      isDismissalPending = false;
+      dismissNotification(context, 'watchdog');
+    }
+  });
+
+  // Android runs no timers in a process that it relaunched in the background. A restored watch
+  // therefore keeps the previous process's schedule until its first heartbeat.
+  if (!view.getState().isInterrupted) {
+    postponeWatchdog();
+  }
+  const cancelHeartbeat = clock.startInterval(handleHeartbeat, HEARTBEAT_INTERVAL_MS);
+  return () => {
+    cancelHeartbeat();
+    removeFixListener();
+  };
 }

@@ -30,7 +30,7 @@ module.exports = {
     {
       name: 'server-imports-no-tooling',
       severity: 'error',
-      from: { path: '^server/', pathNot: TESTS },
+      from: { path: '^server/', pathNot: [TESTS, 'jest\\.config'] },
       to: { path: '^(dev|test|benchmarks)/' },
     },
     {

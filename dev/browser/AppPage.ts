@@ -78,6 +78,11 @@ export class AppPage {
     return this.page.evaluate((ms) => window.preview.standIns.clock.advanceTime(ms), durationMs);
   }
 
+  /** Returns the accessibility and layout problems of the present screen. */
+  auditScreen(): Promise<string[]> {
+    return this.page.evaluate(() => window.auditScreen());
+  }
+
   /** Waits for lazy screens, fonts, and every element that marks itself `data-busy`, as maps do. */
   async waitUntilSettled(): Promise<void> {
     await this.page.waitForLoadState('networkidle');

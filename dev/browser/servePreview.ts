@@ -35,7 +35,7 @@ function getViteInvocation({ packDirectory, outputDirectory, backendUrl = '' }: 
   };
 }
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -43,7 +43,7 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-export async function waitUntilReachable(url: string): Promise<void> {
+async function waitUntilReachable(url: string): Promise<void> {
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (!(await fetch(url).catch(() => null))) {
     if (Date.now() > deadlineMs) {

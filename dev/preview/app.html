@@ -9,6 +9,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module" src="./auditScreen.ts"></script>
     <script type="module" src="./appEntry.ts"></script>
   </body>
 </html>

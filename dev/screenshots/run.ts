@@ -36,7 +36,7 @@ async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap(({ scenarios }) => scenarios);
 }
 
-/** Writes the screenshot, and prints each error that occurred while the scenario ran. */
+/** Writes the screenshot, and prints the scenario's errors and the screen's problems. */
 async function captureVariant(
   { tab, url }: Preview,
   scenario: Scenario,
@@ -51,6 +51,7 @@ async function captureVariant(
   try {
     await scenario.prepareScreen?.(app);
     await app.waitUntilSettled();
+    app.errors.push(...(await app.auditScreen()));
   } catch (error) {
     app.errors.push(String(error));
   }

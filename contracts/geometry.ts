@@ -1,12 +1,27 @@
 import { z } from 'zod';
 
-import { latitudeSchema, longitudeSchema } from './common';
-
-const coordinateSchema = z.tuple([longitudeSchema, latitudeSchema]);
 /** Longitude, then latitude, as in GeoJSON. */
-export type Coordinate = z.infer<typeof coordinateSchema>;
+export type Coordinate = [number, number];
 
-const ringSchema = z.array(coordinateSchema).min(4);
+function isCoordinate(value: unknown): value is Coordinate {
+  if (!Array.isArray(value) || value.length !== 2) {
+    return false;
+  }
+  const lon: unknown = value[0];
+  const lat: unknown = value[1];
+  return (
+    typeof lon === 'number' &&
+    typeof lat === 'number' &&
+    Math.abs(lon) <= 180 &&
+    Math.abs(lat) <= 90
+  );
+}
+
+// A schema for each of a pack's 40,000 coordinates would dominate the first launch on Hermes.
+const ringSchema = z.custom<Coordinate[]>(
+  (ring) => Array.isArray(ring) && ring.length >= 4 && ring.every(isCoordinate),
+  'Expected a ring of at least 4 [longitude, latitude] pairs',
+);
 
 export const multiPolygonSchema = z.object({
   type: z.literal('MultiPolygon'),

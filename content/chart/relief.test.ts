@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { THEME_COLORS } from '../../src/ui/theme/colors';
 import { createContours } from './contours';
 import { BACKDROP_THEME_NAMES, renderRelief } from './relief';
-import { calculateTerrainBounds } from './terrain';
+import { calculateTerrainBounds, TERRAIN_WINDOW } from './terrain';
 
 const SIZE = 480;
 
@@ -49,7 +49,7 @@ test('contours are 200 m apart, from 600 m', () => {
 });
 
 test('the terrain window lies around the lake', () => {
-  const bounds = calculateTerrainBounds({ width: 1310, height: 1127 });
+  const bounds = calculateTerrainBounds(TERRAIN_WINDOW);
 
   expect(bounds.map((degrees) => degrees.toFixed(2))).toEqual(['8.23', '46.85', '8.68', '47.12']);
 });

@@ -31,6 +31,7 @@ const BADGE_ICONS: Record<BadgeName, string | null> = {
   favourite: 'star',
   other: 'map-pin',
   cluster: null,
+  count: null,
   overboard: 'life-buoy',
   anchor: 'anchor',
   nature: 'leaf',

@@ -5,9 +5,16 @@ import type { Coordinate } from '../../contracts/geometry';
 import { toCoordinate } from '../../src/geo/coordinates';
 import { unprojectFromMercator } from '../../src/geo/mercator';
 
-/** The window of the zoom 12 elevation tiles that `terrain.png` holds, in global pixels. */
-const ORIGIN = { x: 548_251, y: 368_310 };
-const WORLD_SIZE_PX = 256 * 2 ** 12;
+export const TILE_SIZE = 256;
+/** The window that `terrain.png` covers, in global Web Mercator pixels. */
+export const TERRAIN_WINDOW = {
+  zoom: 12,
+  left: 548_251,
+  top: 368_310,
+  width: 1_310,
+  height: 1_127,
+};
+const WORLD_SIZE_PX = TILE_SIZE * 2 ** TERRAIN_WINDOW.zoom;
 const FADE_WIDTH_PX = 170;
 
 /** At the lake's latitude. */
@@ -31,7 +38,8 @@ export async function readTerrain(path: string): Promise<Terrain> {
 }
 
 export function convertPixelToCoordinate(x: number, y: number): Coordinate {
-  const point = { x: (ORIGIN.x + x) / WORLD_SIZE_PX, y: (ORIGIN.y + y) / WORLD_SIZE_PX };
+  const { left, top } = TERRAIN_WINDOW;
+  const point = { x: (left + x) / WORLD_SIZE_PX, y: (top + y) / WORLD_SIZE_PX };
   return toCoordinate(unprojectFromMercator(point));
 }
 

@@ -1,4 +1,5 @@
 import { calculateDistanceM } from '../../src/geo/sphere';
+import { startWatchRuntime } from '../../test/support/anchorWatch';
 import { createTestDevice } from '../../test/support/createTestDevice';
 import { ROUTES } from './routes';
 import { createSimulation } from './simulation';
@@ -57,4 +58,27 @@ test('a restarted app gets the same time, network and battery', () => {
   expect(nextDevice.clock.getWallTimeMs()).toBe(START_TIME_MS + 5_000);
   expect(nextDevice.connectivity.getState().isOnline).toBe(true);
   expect(nextDevice.anchor.battery.status.levelPercent).toBe(12);
+});
+
+describe('with an armed anchor watch', () => {
+  beforeEach(async () => {
+    const app = await startWatchRuntime();
+    device = app.device;
+    simulation.selectRoute('atAnchor');
+    simulation.advanceDevice(device, 60_000);
+    expect(
+      await app.watch.armWatch({ center: ROUTES.atAnchor.waypoints[0], radiusM: 30 }),
+    ).toBeNull();
+  });
+
+  test('the route "At anchor" raises no alarm', () => {
+    simulation.advanceDevice(device, 600_000);
+    expect(simulation.store.getState().isAlarmSounding).toBe(false);
+  });
+
+  test('the route "Dragging anchor" sounds the alarm within a minute', () => {
+    simulation.selectRoute('draggingAnchor');
+    simulation.advanceDevice(device, 60_000);
+    expect(simulation.store.getState().isAlarmSounding).toBe(true);
+  });
 });

@@ -32,6 +32,8 @@ export interface MapMarker extends LatLon {
   icon: MarkerIcon;
   /** A name, or the count of a cluster. */
   label: string;
+  /** The number of further places that a named marker stands for. It is drawn as "+2". */
+  hiddenCount?: number;
 }
 
 export interface Vessel extends LatLon {

@@ -2,12 +2,8 @@ import { dirname, join } from 'node:path';
 
 import sharp, { type OverlayOptions } from 'sharp';
 
+import { TERRAIN_WINDOW, TILE_SIZE } from '../../chart/terrain';
 import { downloadFile, type ProgressListener } from './downloadFile';
-
-const TILE_SIZE = 256;
-
-/** The window that `terrain.png` covers, in global Web Mercator pixels. */
-const TERRAIN_WINDOW = { zoom: 12, left: 548_251, top: 368_310, width: 1_310, height: 1_127 };
 
 function listTileIndexes(firstPixel: number, pixelCount: number): number[] {
   const firstIndex = Math.floor(firstPixel / TILE_SIZE);

@@ -65,6 +65,27 @@ describe('camera', () => {
     expect(googleMapsRecording.cameraCalls).toEqual([['setCamera', { center: COORDINATE }]]);
   });
 
+  test('a map that is ready again repeats the latest move', async () => {
+    const { cameraRef } = await renderLoadedMap();
+    cameraRef.current.moveTo({ center: POSITION }, { durationMs: 0 });
+    resetGoogleMapsRecording();
+
+    await fireMapEvent('mapReady');
+
+    expect(googleMapsRecording.cameraCalls).toEqual([['setCamera', { center: COORDINATE }]]);
+  });
+
+  test('a map that is ready again does not undo a gesture', async () => {
+    const { cameraRef } = await renderLoadedMap();
+    cameraRef.current.moveTo({ center: POSITION }, { durationMs: 0 });
+    await fireMapEvent('regionChangeStart', {}, { isGesture: true });
+    resetGoogleMapsRecording();
+
+    await fireMapEvent('mapReady');
+
+    expect(googleMapsRecording.cameraCalls).toEqual([]);
+  });
+
   test('bounds that arrive early are fitted once the map is ready', async () => {
     const { cameraRef } = await renderMapView(GoogleMap);
     cameraRef.current.fitBounds([8.3, 46.9, 8.4, 47], { durationMs: 400 });
@@ -103,6 +124,12 @@ describe('drawing', () => {
     await fireMapEvent('regionChangeComplete');
 
     expect(googleMapsRecording.renders).toEqual([]);
+  });
+
+  test('a marker shows how many further places it stands for', async () => {
+    await renderLoadedMap({ markers: [{ ...PORT, hiddenCount: 2 }] });
+
+    expect(screen.getByText('+2')).toBeOnTheScreen();
   });
 
   test('the vessel turns with its heading', async () => {

@@ -21,6 +21,8 @@ import { useDeferredCamera } from './useDeferredCamera';
 
 const PIN_ANCHOR = { x: 0.5, y: 1 };
 
+type CameraCommand = (view: MapView) => void;
+
 function toGoogleCamera({ center, zoom }: Partial<CameraPosition>): Partial<Camera> {
   return {
     ...(center && { center: toLatLng(center) }),
@@ -45,6 +47,7 @@ export function GoogleMap(props: MapViewProps) {
   const { appearance, initialCamera, markers, overlays, draggablePin } = props;
   const map = useRef<MapView>(null);
   const isLoaded = useRef(false);
+  const latestCommand = useRef<CameraCommand>(null);
   const [regionStore] = useState(() => createStore<MapRegion | null>(() => null));
   const [initialGoogleCamera] = useState({
     center: toLatLng(initialCamera.center),
@@ -53,21 +56,38 @@ export function GoogleMap(props: MapViewProps) {
     pitch: 0,
   });
 
+  function sendCommand(command: CameraCommand) {
+    latestCommand.current = command;
+    if (map.current) {
+      command(map.current);
+    }
+  }
+
   const releaseCamera = useDeferredCamera(props.cameraRef, {
     moveTo(target, { durationMs }) {
       // `animateCamera` replaces a duration of 0 with 500 ms. Android reports a loaded map only
       // while the camera rests, which a following camera would never do.
       if (durationMs === 0 || !isLoaded.current) {
-        map.current?.setCamera(toGoogleCamera(target));
+        sendCommand((view) => view.setCamera(toGoogleCamera(target)));
       } else {
-        map.current?.animateCamera(toGoogleCamera(target), { duration: durationMs });
+        sendCommand((view) => view.animateCamera(toGoogleCamera(target), { duration: durationMs }));
       }
     },
     fitBounds([west, south, east, north], { durationMs }) {
       const corners = [toLatLng({ lat: south, lon: west }), toLatLng({ lat: north, lon: east })];
-      map.current?.fitToCoordinates(corners, { animated: durationMs > 0 });
+      sendCommand((view) => view.fitToCoordinates(corners, { animated: durationMs > 0 }));
     },
   });
+
+  function handleMapReady() {
+    // When a covered screen returns, Android restores the map's saved state and reports it ready
+    // again. That can discard the command that was sent on the return.
+    if (latestCommand.current) {
+      sendCommand(latestCommand.current);
+    }
+    releaseCamera();
+    reportRegion();
+  }
 
   function reportRegion() {
     if (map.current) {
@@ -94,10 +114,7 @@ export function GoogleMap(props: MapViewProps) {
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => {
-        releaseCamera();
-        reportRegion();
-      }}
+      onMapReady={handleMapReady}
       onMapLoaded={() => {
         isLoaded.current = true;
         props.onLoad?.();
@@ -108,6 +125,7 @@ export function GoogleMap(props: MapViewProps) {
       onLongPress={({ nativeEvent }) => props.onLongPress?.(fromLatLng(nativeEvent.coordinate))}
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) {
+          latestCommand.current = null;
           props.onGestureStart?.();
         }
       }}

@@ -1,7 +1,8 @@
 import type { MarkerIcon } from '../../services/MapView';
 import { type ColorName, type Colors, THEME_COLORS, type ThemeName } from '../../ui/theme/colors';
 
-export type BadgeName = MarkerIcon | 'overboard' | 'anchor' | 'nature' | 'water_protection';
+export type BadgeName =
+  MarkerIcon | 'count' | 'overboard' | 'anchor' | 'nature' | 'water_protection';
 
 /** A small shape with an icon or a count. Lengths are in dp. */
 export interface BadgeStyle {
@@ -33,11 +34,15 @@ export const BADGE_STYLES: Record<BadgeName, BadgeStyle> = {
   other: createOutlinedStyle(28, 'primary'),
   // Filled, because a number on white reads as a speed sign.
   cluster: createFilledStyle(36, 'primary', 'onPrimary'),
+  count: { ...createOutlinedStyle(19, 'textPrimary'), border: 'outline' },
   overboard: createFilledStyle(36, 'danger', 'onDanger'),
   anchor: createOutlinedStyle(24, 'successText'),
   nature: createOutlinedStyle(22, 'zoneNature'),
   water_protection: createOutlinedStyle(22, 'zoneWaterProtection'),
 };
+
+/** The "+2" of a marker. `offset` is the distance to the right and upwards from its centre. */
+export const COUNT_BADGE = { offset: 14, fontSize: 11 };
 
 /** A speed sign is black on white in the Dark theme too, like the real one. */
 export function getSignColors(themeName: ThemeName): Colors {

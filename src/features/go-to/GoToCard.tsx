@@ -9,7 +9,6 @@ import { IconButton } from '../../ui/IconButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useFloatingStyles } from '../map/useFloatingStyles';
-import { MAX_OVERLAY_FONT_SCALE } from '../map/useMapLayout';
 import { CourseReadouts } from './CourseReadouts';
 import type { Destination } from './goToStore';
 import { LineWarning } from './LineWarning';
@@ -29,22 +28,13 @@ export function GoToCard({ destination }: { destination: Destination }) {
     <View style={[floatingStyles.surface, styles.card]}>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText
-            variant="label"
-            color="primary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-          >
+          <AppText variant="label" color="primary" numberOfLines={1}>
             {destination.name}
           </AppText>
           {isGuiding ? (
             <CourseReadouts from={fix} to={destination} />
           ) : (
-            <AppText
-              variant="bodyStrong"
-              color={hasArrived ? 'successText' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}
-            >
+            <AppText variant="bodyStrong" color={hasArrived ? 'successText' : 'textSecondary'}>
               {t(hasArrived ? 'goTo.arrived' : 'goTo.waitingForPosition')}
             </AppText>
           )}

@@ -12,7 +12,6 @@ import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePack } from '../content-pack/usePack';
-import { MAX_OVERLAY_FONT_SCALE } from '../map/useMapLayout';
 import { useSetting } from '../settings/useSetting';
 import { findLineObstacles } from '../zones/findLineObstacles';
 
@@ -39,7 +38,7 @@ export function LineWarning({ from, to }: { from: LatLon; to: LatLon }) {
   return (
     <View style={styles.warning}>
       <Icon glyph={TriangleAlert} color="warningText" size={16} />
-      <AppText variant="caption" color="warningText" maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+      <AppText variant="caption" color="warningText">
         {warning}
       </AppText>
     </View>

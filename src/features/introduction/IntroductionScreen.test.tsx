@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createTestDevice } from '../../../test/support/createTestDevice';
 import { launchApp } from '../../../test/support/launchApp';
@@ -34,6 +35,27 @@ test('Back returns to the previous step', async () => {
   await pressContinue(app, 1);
   await app.pressButton('Back');
   expect(screen.getByLabelText('Step 1 of 3')).toBeVisible();
+});
+
+describe("Android's back button", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function pressBackAfter(continueCount) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressContinue(await launchFirstTime(), continueCount);
+    const [, handleBackPress] = addListener.mock.lastCall;
+    return act(async () => handleBackPress());
+  }
+
+  test('returns to the previous step', async () => {
+    expect(await pressBackAfter(2)).toBe(true);
+    expect(screen.getByLabelText('Step 2 of 3')).toBeVisible();
+  });
+
+  test('is left to the system on the first step', async () => {
+    expect(await pressBackAfter(0)).toBe(false);
+  });
 });
 
 test('the system asks for location only after the explanation', async () => {

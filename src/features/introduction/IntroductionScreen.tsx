@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
+import { useBackButton } from '../../ui/useBackButton';
 import { useLayout } from '../../ui/useLayout';
 import { PackPicture } from '../content-pack/PackPicture';
 import { useSetting } from '../settings/useSetting';
@@ -32,6 +33,11 @@ export default function IntroductionScreen() {
     paddingRight: insets.right,
     paddingBottom: Math.max(insets.bottom, SPACING.lg),
   };
+
+  useBackButton(() => {
+    setStep(previousStep ?? step);
+    return previousStep !== undefined;
+  });
 
   async function requestLocationAndFinish(): Promise<void> {
     await permissionStore.requestForeground();

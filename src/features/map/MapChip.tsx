@@ -4,7 +4,6 @@ import { AppText } from '../../ui/AppText';
 import { Icon, type IconGlyph } from '../../ui/Icon';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/useTheme';
-import { MAX_OVERLAY_FONT_SCALE } from './useMapLayout';
 
 const TONES = {
   neutral: { content: 'textSecondary', fill: 'surface' },
@@ -24,7 +23,7 @@ export function MapChip({ tone, icon, label }: MapChipProps) {
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors.divider }]}>
       <Icon glyph={icon} color={content} size={16} />
-      <AppText variant="caption" color={content} maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+      <AppText variant="caption" color={content}>
         {label}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
@@ -9,12 +9,13 @@ import { LakeMap } from '../chart/LakeMap';
 import { usePack } from '../content-pack/usePack';
 import type { CameraController } from './cameraController';
 import type { MapModal } from './MapModals';
+import { listMarkers } from './markers';
 import { resolveMapPress } from './resolveMapPress';
 import { useCameraRequests } from './useCameraRequests';
 import { useMapOverlays } from './useMapOverlays';
 import { useMapPadding } from './useMapPadding';
-import { useMarkers } from './useMarkers';
 import { useOpenPlace } from './useOpenPlace';
+import { usePlaces } from './usePlaces';
 
 const INITIAL_ZOOM = 9.5;
 
@@ -30,15 +31,19 @@ export function MarkerMap({ cameraController, onOpenModal }: MarkerMapProps) {
   const { lake } = usePack().content;
   const [initialCamera] = useState({ center: getBoundsCenter(lake.bounds), zoom: INITIAL_ZOOM });
   const markerWindow = useStore(cameraController, (state) => state.markerWindow);
-  const { markers, markerIndex } = useMarkers(markerWindow);
+  const places = usePlaces();
+  const markers = useMemo(
+    () => (markerWindow === null ? [] : listMarkers(places, markerWindow)),
+    [places, markerWindow],
+  );
   const overlays = useMapOverlays();
   const destination = useStore(useRuntime().goToStore, (state) => state.destination);
   const padding = useMapPadding(destination !== null);
-  useCameraRequests(cameraController, markerIndex, destination);
+  useCameraRequests(cameraController, places, destination);
 
   function handlePress(position: LatLon): void {
     const { zoom } = cameraController.getState().region ?? initialCamera;
-    const action = resolveMapPress(position, zoom, markers, markerIndex);
+    const action = resolveMapPress(position, zoom, markers);
     switch (action.kind) {
       case 'open_place':
         return openPlace(action.place);

@@ -20,10 +20,11 @@ function toPackPlace(
   return { kind, id, name, icon: kind, lat, lon };
 }
 
+/** Stations come first: they bear the villages' names, which makes them the best map labels. */
 export function listPackPlaces(content: PackContent, language: Language): Place[] {
   return [
-    ...content.ports.map((port) => toPackPlace('port', port, port.name)),
     ...content.stations.map((station) => toPackPlace('station', station, station.name)),
+    ...content.ports.map((port) => toPackPlace('port', port, port.name)),
     ...content.landmarks.map((landmark) =>
       toPackPlace('landmark', landmark, landmark.name[language]),
     ),
@@ -34,6 +35,6 @@ export function toPointPlace({ id, name, category, lat, lon }: UserPoint): Place
   return { kind: 'point', id, name, icon: category, lat, lon };
 }
 
-export function getPlaceKey({ kind, id }: Place): string {
+export function getPlaceKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}:${id}`;
 }

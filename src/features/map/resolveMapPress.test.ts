@@ -1,6 +1,6 @@
 import { calculateDestination } from '../../geo/sphere';
 import { calculateMetresPerDp } from './mapScale';
-import { createMarkerIndex } from './markerIndex';
+import { listMarkers } from './markers';
 import { resolveMapPress } from './resolveMapPress';
 
 const ORIGIN = { lat: 47, lon: 8.4 };
@@ -11,10 +11,9 @@ function createPort(id, eastM = 0) {
 }
 
 function pressEastOfOrigin(places, zoom, eastDp) {
-  const index = createMarkerIndex(places);
-  const markers = index.listMarkers({ bounds: BOUNDS, zoomLevel: zoom });
+  const markers = listMarkers(places, { bounds: BOUNDS, zoomLevel: zoom });
   const eastM = eastDp * calculateMetresPerDp({ center: ORIGIN, zoom });
-  return resolveMapPress(calculateDestination(ORIGIN, 90, eastM), zoom, markers, index);
+  return resolveMapPress(calculateDestination(ORIGIN, 90, eastM), zoom, markers);
 }
 
 test.each([10, 16])('at zoom %d a tap 27 dp from a marker opens its place', (zoom) => {
@@ -35,8 +34,13 @@ test('where two hit areas overlap, the nearer marker opens', () => {
 test('a tap on a cluster zooms in until it separates', () => {
   const places = [createPort('west'), createPort('east', 200)];
   const { camera } = pressEastOfOrigin(places, 10, 0);
-  const markers = createMarkerIndex(places).listMarkers({ bounds: BOUNDS, zoomLevel: camera.zoom });
+  const markers = listMarkers(places, { bounds: BOUNDS, zoomLevel: camera.zoom });
   expect(markers.map(({ icon }) => icon)).toEqual(['port', 'port']);
+});
+
+test('a tap on a named cluster lists its places', () => {
+  const places = [createPort('west'), createPort('east', 200)];
+  expect(pressEastOfOrigin(places, 12, 0)).toEqual({ kind: 'list_places', places });
 });
 
 test.each([10, 19])('at zoom %d a tap on places at one position lists them', (zoom) => {

@@ -4,7 +4,7 @@ import { findNearest } from '../../geo/findNearest';
 import type { CameraPosition } from '../../services/MapView';
 import { TOUCH_TARGET } from '../../ui/theme/metrics';
 import { calculateMetresPerDp } from './mapScale';
-import type { Marker, MarkerIndex } from './markerIndex';
+import { findExpansionZoom, type Marker } from './markers';
 import type { Place } from './places';
 import { calculateBounds } from './viewport';
 
@@ -19,7 +19,6 @@ export function resolveMapPress(
   position: LatLon,
   zoom: number,
   markers: readonly Marker[],
-  markerIndex: MarkerIndex,
 ): MapPressAction {
   const hitDistanceM = (calculateMetresPerDp({ center: position, zoom }) * TOUCH_TARGET) / 2;
   const hitBounds = calculateBounds([position], hitDistanceM);
@@ -30,13 +29,12 @@ export function resolveMapPress(
   if (marker === null) {
     return { kind: 'show_zones' };
   }
-  if (marker.icon !== 'cluster') {
-    return { kind: 'open_place', place: marker.place };
+  const { icon, lat, lon, places } = marker;
+  if (places.length === 1) {
+    return { kind: 'open_place', place: places[0] };
   }
-  const expansionZoom = markerIndex.getExpansionZoom(marker.clusterId);
-  if (expansionZoom === null) {
-    return { kind: 'list_places', places: markerIndex.listClusterPlaces(marker.clusterId) };
-  }
-  const center = { lat: marker.lat, lon: marker.lon };
-  return { kind: 'expand_cluster', camera: { center, zoom: expansionZoom } };
+  const expansionZoom = icon === 'cluster' ? findExpansionZoom(places, zoom) : null;
+  return expansionZoom === null
+    ? { kind: 'list_places', places }
+    : { kind: 'expand_cluster', camera: { center: { lat, lon }, zoom: expansionZoom } };
 }

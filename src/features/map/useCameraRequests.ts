@@ -7,7 +7,8 @@ import { useRuntime } from '../../app/useRuntime';
 import { calculateDistanceM } from '../../geo/sphere';
 import type { CameraController } from './cameraController';
 import { getLakePosition } from './getLakePosition';
-import type { MarkerIndex } from './markerIndex';
+import { findFocusZoom } from './markers';
+import type { Place } from './places';
 import { calculateBounds } from './viewport';
 
 const MIN_LINE_MARGIN_M = 150;
@@ -16,7 +17,7 @@ const LINE_MARGIN_RATIO = 0.15;
 /** Shows the route's `focus`, and the line to each new `destination`. */
 export function useCameraRequests(
   controller: CameraController,
-  markerIndex: MarkerIndex,
+  places: readonly Place[],
   destination: LatLon | null,
 ): void {
   const runtime = useRuntime();
@@ -24,7 +25,7 @@ export function useCameraRequests(
 
   function showPlace({ lat, lon }: LatLon): void {
     const center = { lat, lon };
-    controller.showPosition({ center, zoom: markerIndex.getFocusZoom(center) });
+    controller.showPosition({ center, zoom: findFocusZoom(places, center) });
   }
 
   const handleFocus = useEffectEvent(showPlace);

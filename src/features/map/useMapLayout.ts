@@ -6,9 +6,6 @@ import { useLayout } from '../../ui/useLayout';
 
 export const CONTROL_INSET = SPACING.md;
 
-/** Text over the map follows the system's size only this far, so that the map stays visible. */
-export const MAX_OVERLAY_FONT_SCALE = 1.3;
-
 /** Wide enough for the tablet's larger speed readout. */
 const FLOATING_PANEL_WIDTH = 440;
 const MIN_REGULAR_WINDOW_WIDTH = 360;

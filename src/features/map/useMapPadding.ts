@@ -8,7 +8,7 @@ import { useLayout } from '../../ui/useLayout';
 import { useMapLayout } from './useMapLayout';
 
 const TOP_ROW_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
-const GO_TO_CARD_HEIGHT = 80;
+const GO_TO_CARD_HEIGHTS = { regular: 80, largeText: 130 };
 /** Constants without a banner, so that neither a banner nor a longer rule shifts the map. */
 const BOTTOM_PANEL_HEIGHTS = { regular: 240, largeText: 360 };
 
@@ -16,16 +16,16 @@ const BOTTOM_PANEL_HEIGHTS = { regular: 240, largeText: 360 };
 export function useMapPadding(hasDestination: boolean): MapContentProps['padding'] {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { isLargeText } = useLayout();
-  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
-  const isBottomPanel = panelPlacement === 'bottom';
-  const cardHeight = hasDestination && isBottomPanel ? GO_TO_CARD_HEIGHT : 0;
-  const panelHeight = BOTTOM_PANEL_HEIGHTS[isLargeText ? 'largeText' : 'regular'];
+  const textSize = useLayout().isLargeText ? 'largeText' : 'regular';
+  const { panelLeft, panelWidth } = useMapLayout();
+  const isPortrait = width <= height;
+  const cardHeight = hasDestination && isPortrait ? GO_TO_CARD_HEIGHTS[textSize] : 0;
+  const panelHeight = isPortrait ? BOTTOM_PANEL_HEIGHTS[textSize] : 0;
 
   const top = insets.top + TOP_ROW_HEIGHT + cardHeight;
   const right = insets.right;
   // A small phone with large text must keep an area into which the camera can fit bounds.
-  const bottom = Math.min(insets.bottom + (isBottomPanel ? panelHeight : 0), height / 2);
-  const left = width > height ? panelLeft + panelWidth : insets.left;
+  const bottom = Math.min(insets.bottom + panelHeight, height / 2);
+  const left = isPortrait ? insets.left : panelLeft + panelWidth;
   return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
 }

@@ -12,6 +12,7 @@ import { SearchField } from '../../ui/SearchField';
 import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { getLakePosition } from '../map/getLakePosition';
+import { getPlaceKey } from '../map/places';
 import { type KindChoice, KindFilter } from './KindFilter';
 import { NoResults } from './NoResults';
 import { SearchResultRow } from './SearchResultRow';
@@ -28,16 +29,16 @@ export default function SearchScreen() {
   const [kind, setKind] = useState<KindChoice>('all');
   const query = typedText.trim();
   const results = useSearchResults(query, position);
-  const entries = results?.filter(({ target }) => kind === 'all' || target.kind === kind) ?? [];
+  const targets = results?.filter((target) => kind === 'all' || target.kind === kind) ?? [];
   const heading =
     query === ''
       ? t(position === null || kind === 'article' ? 'search.aroundLake' : 'search.nearby')
-      : t('search.resultCount', { count: entries.length });
+      : t('search.resultCount', { count: targets.length });
 
   const listHeader = (
     <View>
       <KindFilter selectedKind={kind} onSelect={setKind} />
-      {entries.length > 0 && (
+      {targets.length > 0 && (
         <AppText role="heading" variant="label" color="textSecondary" style={styles.heading}>
           {heading}
         </AppText>
@@ -69,9 +70,9 @@ export default function SearchScreen() {
         </View>
       </View>
       <FlatList
-        data={entries}
-        keyExtractor={({ key }) => key}
-        renderItem={({ item }) => <SearchResultRow target={item.target} position={position} />}
+        data={targets}
+        keyExtractor={getPlaceKey}
+        renderItem={({ item }) => <SearchResultRow target={item} position={position} />}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={results === null ? <LoadingView /> : noResults}

@@ -1,5 +1,7 @@
 import type { LatLon } from '../../../contracts/common';
 import { calculateDistanceM } from '../../geo/sphere';
+import { toPointPlace } from '../map/places';
+import type { UserPoint } from '../points/userPoint';
 import type { SearchEntry, SearchTarget } from './searchEntries';
 
 /** Returns null for an article, or without a `position`. */
@@ -12,16 +14,17 @@ export function calculateTargetDistanceM(
     : calculateDistanceM(position, target);
 }
 
-/** Orders the entries for an empty query: nearest first, or as they are without a `position`. */
+/** Returns the targets for an empty query: nearest first, or in their order without a `position`. */
 export function listSuggestions(
   entries: readonly SearchEntry[],
+  points: readonly UserPoint[],
   position: LatLon | null,
-): SearchEntry[] {
-  return entries
-    .map((entry) => ({
-      entry,
-      distanceM: calculateTargetDistanceM(entry.target, position) ?? Number.MAX_VALUE,
+): SearchTarget[] {
+  return [...entries.map(({ target }) => target), ...points.map(toPointPlace)]
+    .map((target) => ({
+      target,
+      distanceM: calculateTargetDistanceM(target, position) ?? Number.MAX_VALUE,
     }))
     .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ entry }) => entry);
+    .map(({ target }) => target);
 }

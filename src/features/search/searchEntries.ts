@@ -2,17 +2,17 @@ import type { TFunction } from 'i18next';
 
 import { type Language, LANGUAGES, type LatLon } from '../../../contracts/common';
 import type { PackContent } from '../../../contracts/packContent';
-import { getPlaceKey, listPackPlaces, type Place, toPointPlace } from '../map/places';
-import type { UserPoint } from '../points/userPoint';
+import { listPackPlaces, type Place } from '../map/places';
 
 export const SEARCH_KINDS = ['port', 'station', 'landmark', 'town', 'point', 'article'] as const;
 export type SearchKind = (typeof SEARCH_KINDS)[number];
 
 export type SearchTarget =
-  Place | (LatLon & { kind: 'town'; name: string }) | { kind: 'article'; id: string; name: string };
+  | Place
+  | (LatLon & { kind: 'town'; id: string; name: string })
+  | { kind: 'article'; id: string; name: string };
 
 export interface SearchEntry {
-  key: string;
   target: SearchTarget;
   /** Further words that find the target. They rank below its name. */
   text: string;
@@ -45,36 +45,26 @@ function listArticleWords(article: PackContent['articles'][number], language: La
   ];
 }
 
-export function listSearchEntries(
-  content: PackContent,
-  points: readonly UserPoint[],
-  localization: Localization,
-): SearchEntry[] {
+export function listSearchEntries(content: PackContent, localization: Localization): SearchEntry[] {
   const { language, t } = localization;
-  const kindLabels = new Map(SEARCH_KINDS.map((kind) => [kind, t(`search.kinds.${kind}`)]));
 
   /** The kind's label lets a query such as "port Brunnen" match. */
-  function createEntry(key: string, target: SearchTarget, words: string[]): SearchEntry {
-    return { key, target, text: [kindLabels.get(target.kind), ...words].join(' ') };
+  function createEntry(target: SearchTarget, words: string[]): SearchEntry {
+    return { target, text: [t(`search.kinds.${target.kind}`), ...words].join(' ') };
   }
 
   return [
-    ...content.lake.towns.map(({ name, lat, lon }, index) =>
-      createEntry(`town:${index}`, { kind: 'town', name, lat, lon }, []),
+    ...content.lake.towns.map(({ name, lat, lon }) =>
+      createEntry({ kind: 'town', id: name, name, lat, lon }, []),
     ),
     ...listPackPlaces(content, language).map((place) =>
-      createEntry(getPlaceKey(place), place, listPlaceWords(place, content, localization)),
+      createEntry(place, listPlaceWords(place, content, localization)),
     ),
     ...content.articles.map((article) =>
       createEntry(
-        `article:${article.id}`,
         { kind: 'article', id: article.id, name: article.title[language] },
         listArticleWords(article, language),
       ),
     ),
-    ...points.map((point) => {
-      const place = toPointPlace(point);
-      return createEntry(getPlaceKey(place), place, [point.note]);
-    }),
   ];
 }

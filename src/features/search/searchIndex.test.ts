@@ -16,10 +16,10 @@ const POINT = {
 let searchIndex;
 beforeAll(async () => {
   const localization = { language: 'en', t: createI18n('en').t };
-  searchIndex = await createSearchIndex(listSearchEntries(content, [POINT], localization));
+  searchIndex = await createSearchIndex(listSearchEntries(content, localization));
 });
 
-const findTargets = (query) => searchIndex.findEntries(query).map(({ target }) => target);
+const findTargets = (query, points = [POINT]) => searchIndex.findTargets(query, points);
 
 test.each(['Flüelen', 'fluelen', 'Fluelen', 'Flueelen', 'flüe', 'fluelem'])(
   '"%s" finds the town of Flüelen first',
@@ -45,6 +45,19 @@ test.each([
 
 test('a point is found by its note', () => {
   expect(findTargets('kingfisher')).toMatchObject([{ kind: 'point', name: 'Swim bay' }]);
+});
+
+test.each(['fluelen', 'Flueelen'])('"%s" finds a point named after Flüelen', (query) => {
+  expect(findTargets(query, [{ ...POINT, name: 'Off Flüelen' }])).toContainEqual(
+    expect.objectContaining({ kind: 'point' }),
+  );
+});
+
+test('a point ranks above entries that only mention the query', () => {
+  const targets = findTargets('shore', [{ ...POINT, name: 'Shore' }]);
+  const pointIndex = targets.findIndex(({ kind }) => kind === 'point');
+  expect(pointIndex).toBe(targets.findLastIndex(({ name }) => /\bshore/i.test(name)));
+  expect(targets.length).toBeGreaterThan(pointIndex + 1);
 });
 
 test('a facility finds every port that has it', () => {

@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { usePack } from '../content-pack/usePack';
 import { usePoints } from '../points/usePoints';
 import { listSuggestions } from './listSuggestions';
-import { listSearchEntries, type SearchEntry } from './searchEntries';
+import { listSearchEntries, type SearchEntry, type SearchTarget } from './searchEntries';
 import { createSearchIndex, type SearchIndex } from './searchIndex';
 
 /** Returns null until the index of `entries` is built. */
@@ -23,20 +23,26 @@ function useSearchIndex(entries: readonly SearchEntry[]): SearchIndex | null {
 }
 
 /** Returns the matches, suggestions for an empty `query`, or null while the index is being built. */
-export function useSearchResults(query: string, position: LatLon | null): SearchEntry[] | null {
+export function useSearchResults(query: string, position: LatLon | null): SearchTarget[] | null {
   const { t } = useTranslation();
   const { content } = usePack();
   const language = useLanguage();
   const points = usePoints();
   const entries = useMemo(
-    () => listSearchEntries(content, points, { language, t }),
-    [content, points, language, t],
+    () => listSearchEntries(content, { language, t }),
+    [content, language, t],
   );
   const searchIndex = useSearchIndex(entries);
-  const suggestions = useMemo(() => listSuggestions(entries, position), [entries, position]);
+  const suggestions = useMemo(
+    () => listSuggestions(entries, points, position),
+    [entries, points, position],
+  );
   const deferredQuery = useDeferredValue(query);
   return useMemo(
-    () => (deferredQuery === '' ? suggestions : (searchIndex?.findEntries(deferredQuery) ?? null)),
-    [deferredQuery, searchIndex, suggestions],
+    () =>
+      deferredQuery === ''
+        ? suggestions
+        : (searchIndex?.findTargets(deferredQuery, points) ?? null),
+    [deferredQuery, points, searchIndex, suggestions],
   );
 }

@@ -7,6 +7,7 @@ import {
   BADGE_ICON_RATIO,
   BADGE_STYLES,
   type BadgeName,
+  COUNT_BADGE,
 } from '../../../features/chart/symbolStyles';
 import { PLACE_ICONS } from '../../../features/map/placeIcons';
 import { AppText } from '../../../ui/AppText';
@@ -36,7 +37,12 @@ export function Badge({ name, count }: { name: BadgeName; count?: string }) {
       {glyph ? (
         <Icon glyph={glyph} color={content} size={size * BADGE_ICON_RATIO} />
       ) : (
-        <AppText variant="label" color={content} allowFontScaling={false}>
+        <AppText
+          variant="label"
+          color={content}
+          allowFontScaling={false}
+          style={name === 'count' && styles.smallText}
+        >
           {count}
         </AppText>
       )}
@@ -46,4 +52,5 @@ export function Badge({ name, count }: { name: BadgeName; count?: string }) {
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', borderWidth: BADGE_BORDER_WIDTH },
+  smallText: { fontSize: COUNT_BADGE.fontSize, lineHeight: COUNT_BADGE.fontSize + 2 },
 });

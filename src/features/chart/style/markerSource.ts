@@ -3,8 +3,9 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { toCoordinate } from '../../../geo/coordinates';
 import type { MapMarker } from '../../../services/MapView';
 import { THEME_COLORS, type ThemeName } from '../../../ui/theme/colors';
-import { BADGE_STYLES } from '../symbolStyles';
+import { BADGE_STYLES, COUNT_BADGE } from '../symbolStyles';
 import {
+  ALWAYS_VISIBLE,
   CHART_FONTS,
   type ChartLayer,
   createTextPaint,
@@ -14,11 +15,11 @@ import {
 } from './layerParts';
 
 function createMarkerFeature(marker: MapMarker): Feature {
-  const { icon, label } = marker;
+  const { icon, label, hiddenCount = 0 } = marker;
   return {
     type: 'Feature',
     geometry: { type: 'Point', coordinates: toCoordinate(marker) },
-    properties: { kind: icon === 'cluster' ? 'cluster' : 'marker', icon, label },
+    properties: { kind: icon === 'cluster' ? 'cluster' : 'marker', icon, label, hiddenCount },
   };
 }
 
@@ -55,6 +56,25 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
         'icon-image': ['get', 'icon'],
         'icon-size': interpolateByZoom([9, 0.85], [11, 1]),
         'icon-allow-overlap': true,
+      },
+    },
+    {
+      id: 'marker-counts',
+      type: 'symbol',
+      filter: ['>', ['get', 'hiddenCount'], 0],
+      layout: {
+        ...ALWAYS_VISIBLE,
+        'icon-image': 'count',
+        'text-field': ['concat', '+', ['get', 'hiddenCount']],
+        'text-font': [CHART_FONTS.upright],
+        'text-size': COUNT_BADGE.fontSize,
+        'text-allow-overlap': true,
+        'text-ignore-placement': true,
+      },
+      paint: {
+        'icon-translate': [COUNT_BADGE.offset, -COUNT_BADGE.offset],
+        'text-translate': [COUNT_BADGE.offset, -COUNT_BADGE.offset],
+        'text-color': colors[BADGE_STYLES.count.content],
       },
     },
     {

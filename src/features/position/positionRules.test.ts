@@ -17,7 +17,7 @@ function trackFixes(samples, convention = 'negative') {
     .position;
 }
 
-function createSilentRun(stepM, fixCount) {
+function createZeroSpeedRun(stepM, fixCount) {
   return Array.from({ length: fixCount }, (_, index) => ({
     eastM: index * stepM,
     speedMps: 0,
@@ -80,15 +80,15 @@ describe('a reported speed of 0', () => {
     [2.1, 2.1],
     [1.9, 0],
   ])('on Android, moving at %d m/s with 5 m accuracy, gives %d m/s', (stepM, expectedMps) => {
-    expect(trackFixes(createSilentRun(stepM, 8), 'zero').speedMps).toBeCloseTo(expectedMps);
+    expect(trackFixes(createZeroSpeedRun(stepM, 8), 'zero').speedMps).toBeCloseTo(expectedMps);
   });
 
   test('on Android stands until a fix is 5 s old', () => {
-    expect(trackFixes(createSilentRun(10, 5), 'zero').speedMps).toBe(0);
+    expect(trackFixes(createZeroSpeedRun(10, 5), 'zero').speedMps).toBe(0);
   });
 
   test('on iOS always stands', () => {
-    expect(trackFixes(createSilentRun(10, 8), 'negative').speedMps).toBe(0);
+    expect(trackFixes(createZeroSpeedRun(10, 8), 'negative').speedMps).toBe(0);
   });
 });
 
@@ -114,6 +114,6 @@ describe('the heading', () => {
   });
 
   test('is derived when Android reports 0', () => {
-    expect(trackFixes(createSilentRun(10, 8), 'zero').headingDeg).toBeCloseTo(90, 1);
+    expect(trackFixes(createZeroSpeedRun(10, 8), 'zero').headingDeg).toBeCloseTo(90, 1);
   });
 });

@@ -56,7 +56,7 @@ export function findLineObstacles(
   from: LatLon,
   to: LatLon,
   lakeDate: string,
-  activity: Activity = 'motor',
+  activity: Activity,
 ): LineObstacles {
   const index = getLakeIndex(content);
   const touchedZones = new Set([

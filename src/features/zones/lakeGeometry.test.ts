@@ -44,7 +44,13 @@ describe('locatePosition', () => {
 
 describe('findLineObstacles', () => {
   function checkLine(from, to, lakeDate = JULY) {
-    return findLineObstacles(content, createPosition(...from), createPosition(...to), lakeDate);
+    return findLineObstacles(
+      content,
+      createPosition(...from),
+      createPosition(...to),
+      lakeDate,
+      'motor',
+    );
   }
 
   test.each([

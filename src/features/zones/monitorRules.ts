@@ -9,7 +9,7 @@ import { type LakeIndex, locatePosition } from './lakeIndex';
 import type { LakeMoment } from './lakeMoment';
 import { findRules, type Rule } from './rules';
 import { isInSeason } from './season';
-import { NO_WARNINGS, updateWarnings, type Warnings } from './warnings';
+import { holdWarnings, NO_WARNINGS, updateWarnings, type Warnings } from './warnings';
 
 /** Where the user is, as far as the rules are concerned. */
 export type Situation =
@@ -45,14 +45,10 @@ export function applyPosition(
   if (fix === null || quality === 'stale') {
     return INITIAL_MONITOR_STATE;
   }
-  if (!isInBounds(fix, lakeArea) && quality === 'good') {
-    return { ...INITIAL_MONITOR_STATE, situation: { kind: 'outside_coverage' } };
-  }
   const timeMs = fix.receivedAtMs;
-  const warningContext = { index, craft, lakeDate: moment.date, timeMs };
-  if (quality === 'poor') {
-    const warnings = updateWarnings(state.warnings, null, warningContext);
-    return { ...state, situation: { kind: 'no_position' }, warnings };
+  if (quality === 'poor' || !isInBounds(fix, lakeArea)) {
+    const kind = quality === 'poor' ? 'no_position' : 'outside_coverage';
+    return { ...state, situation: { kind }, warnings: holdWarnings(state.warnings, timeMs) };
   }
 
   const { surface, shoreDistanceM, zones: allZones } = locatePosition(index, fix);
@@ -61,14 +57,17 @@ export function applyPosition(
     speedKmh: toKmh(speedMps ?? 0),
     timeMs,
   });
-  if (!afloat.isAfloat) {
-    const warnings = updateWarnings(state.warnings, null, warningContext);
-    return { situation: { kind: 'on_land', shoreDistanceM }, afloat, warnings };
+  if (afloat.status === 'outlier') {
+    return { ...state, afloat };
+  }
+  if (afloat.status === 'on_land') {
+    return { situation: { kind: 'on_land', shoreDistanceM }, afloat, warnings: NO_WARNINGS };
   }
 
   const zones = allZones.filter((zone) => isInSeason(zone, moment.date));
   const vessel = {
     position: fix,
+    isOnWater: surface === 'water',
     speedMps: speedMps ?? 0,
     headingDeg: isUnderWay ? headingDeg : null,
     zones,
@@ -76,11 +75,16 @@ export function applyPosition(
   return {
     situation: {
       kind: 'afloat',
-      shoreDistanceM: surface === 'water' ? shoreDistanceM : 0,
+      shoreDistanceM: vessel.isOnWater ? shoreDistanceM : 0,
       zones,
       rules: findRules(zones, craft, moment),
     },
     afloat,
-    warnings: updateWarnings(state.warnings, vessel, warningContext),
+    warnings: updateWarnings(state.warnings, vessel, {
+      index,
+      craft,
+      lakeDate: moment.date,
+      timeMs,
+    }),
   };
 }

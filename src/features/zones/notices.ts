@@ -24,9 +24,7 @@ export function updateNotices(
 ): Notice[] {
   const heldNotices = notices
     .filter(({ zone }) => !entries.some((entry) => entry.zone === zone))
-    .map((notice) =>
-      isSustained(notice.zone) ? { ...notice, distanceM: 0, confirmedAtMs: timeMs } : notice,
-    )
+    .map((notice) => (isSustained(notice.zone) ? { ...notice, confirmedAtMs: timeMs } : notice))
     .filter(({ confirmedAtMs }) => timeMs - confirmedAtMs < HOLD_MS);
   return [...heldNotices, ...entries.map((entry) => ({ ...entry, confirmedAtMs: timeMs }))];
 }

@@ -35,6 +35,6 @@ export function predictZoneEntries(
   const shoreFraction = index.water.findCrossings(position, end)[0]?.fraction ?? Infinity;
   return crossings
     .filter(({ fraction }) => fraction < shoreFraction)
-    .filter(({ item }, i) => crossings.findIndex((crossing) => crossing.item === item) === i)
+    .filter((crossing) => crossing === crossings.find(({ item }) => item === crossing.item))
     .map(({ item, fraction }) => ({ zone: item, distanceM: fraction * lengthM }));
 }

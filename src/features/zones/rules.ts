@@ -37,6 +37,10 @@ const RULE_ORDER: Rule['kind'][] = [
 
 const LAUNCH_BANS: Rule['kind'][] = ['closed', 'no_riding', 'no_launching'];
 
+export function isProtectedArea({ type }: Zone): boolean {
+  return type === 'lock' || type === 'nature' || type === 'water_protection';
+}
+
 /** Returns the zone with the lowest limit. Among equal limits, the shortest-route rule decides. */
 export function findStrictestSpeedZone(zones: readonly Zone[]): SpeedZone | null {
   const rankRoute = (zone: Zone) => (zone.restriction === 'speed_limit_shortest_route' ? 0 : 1);

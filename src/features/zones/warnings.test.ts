@@ -81,6 +81,23 @@ describe('the advance warning', () => {
     expect(alertKinds).toEqual(['advance_warning']);
   });
 
+  test('does not report the zone as reached when the boat turns away 15 m before it', async () => {
+    const { device, zoneMonitor } = await startTestMonitor();
+    const approach = approachShore(15, 18, 0);
+    simulateLeg(device, approach);
+    simulateLeg(device, { ...approach, headingDeg: 0 });
+    expect(zoneMonitor.getState().alertDistanceM).toBeCloseTo(15, 0);
+  });
+
+  test('reports the zone as reached once the boat is inside', async () => {
+    const { device, zoneMonitor } = await startTestMonitor();
+    simulateLeg(device, approachShore(12, 50, 1));
+    expect(zoneMonitor.getState()).toMatchObject({
+      alert: { kind: 'advance_warning' },
+      alertDistanceM: 0,
+    });
+  });
+
   test('of a speed zone is not given to a windsurfer', async () => {
     const { device, alertKinds } = await startTestMonitor({ activity: 'windsurf' });
     simulateLeg(device, approachShore(100, 30, 20));
@@ -139,6 +156,17 @@ describe('the closed-area notice', () => {
     const { device, getAlertKind } = await startTestMonitor({}, createTestDevice({ time }));
     simulateLeg(device, { from: isletenLawn });
     expect(getAlertKind()).toBe(expectedKind);
+  });
+
+  test('is not given on the shore beside the area', async () => {
+    const { device, zoneMonitor } = await startTestMonitor();
+    const inland = calculateDestination(harderband, 230, 300);
+    const [{ fraction }] = getLakeIndex(content).water.findCrossings(harderband, inland);
+    simulateLeg(device, { from: calculateDestination(harderband, 230, fraction * 300 + 10) });
+    expect(zoneMonitor.getState()).toMatchObject({
+      alert: null,
+      situation: { rules: expect.arrayContaining([expect.objectContaining({ kind: 'closed' })]) },
+    });
   });
 
   test('is not given to a passenger', async () => {

@@ -12,20 +12,30 @@ import { type Craft, isClosedTo, isMotorVessel } from './craft';
 import type { LakeIndex } from './lakeIndex';
 import { HOLD_DISTANCE_M, type Notice, updateNotices } from './notices';
 import { predictZoneEntries } from './predictZoneEntries';
-import { findStrictestSpeedZone } from './rules';
+import { findStrictestSpeedZone, isProtectedArea } from './rules';
 import { isInSeason } from './season';
+
+const MAX_HOLD_MS = 5_000;
 
 export interface Warnings {
   speed: SpeedWarningState;
   closedAreas: readonly Notice[];
   zonesAhead: readonly Notice[];
+  updatedAtMs: number;
 }
 
-export const NO_WARNINGS: Warnings = { speed: NO_SPEED_WARNING, closedAreas: [], zonesAhead: [] };
+export const NO_WARNINGS: Warnings = {
+  speed: NO_SPEED_WARNING,
+  closedAreas: [],
+  zonesAhead: [],
+  updatedAtMs: -Infinity,
+};
 
 /** A vessel afloat with a good fix. */
-export interface Vessel {
+interface Vessel {
   position: LatLon;
+  /** False on the shore, which may be a harbour, but also the beach of a closed area. */
+  isOnWater: boolean;
   speedMps: number;
   /** Null unless the vessel is under way. */
   headingDeg: number | null;
@@ -38,10 +48,6 @@ interface WarningContext {
   craft: Craft;
   lakeDate: string;
   timeMs: number;
-}
-
-function isProtectedArea({ type }: Zone): boolean {
-  return type === 'lock' || type === 'nature' || type === 'water_protection';
 }
 
 function isLimitBroken(zone: Zone, vessel: Vessel, craft: Craft): zone is SpeedZone {
@@ -59,7 +65,7 @@ function updateClosedAreas(notices: readonly Notice[], vessel: Vessel, context: 
   const { index, craft, lakeDate, timeMs } = context;
   return updateNotices(notices, {
     entries: vessel.zones
-      .filter((zone) => isClosedTo(zone, craft.activity))
+      .filter((zone) => vessel.isOnWater && isClosedTo(zone, craft.activity))
       .map((zone) => ({ zone, distanceM: 0 })),
     isSustained: (zone) => isInSeason(zone, lakeDate) && isNearZone(zone, vessel, index),
     timeMs,
@@ -75,34 +81,34 @@ function updateZonesAhead(notices: readonly Notice[], vessel: Vessel, context: W
     isInSeason(zone, lakeDate) &&
     (isProtectedArea(zone) ||
       (isLimitBroken(zone, vessel, craft) && zone.speedLimitKmh < presentLimitKmh));
+  const predictedEntries =
+    headingDeg === null
+      ? []
+      : predictZoneEntries(index, { position, headingDeg, speedMps }, isRelevant);
+  // These bridge the 5 s from the entry of a speed zone to the speed warning.
+  const reachedEntries = notices
+    .filter(({ zone }) => zones.includes(zone) && isLimitBroken(zone, vessel, craft))
+    .map(({ zone }) => ({ zone, distanceM: 0 }));
   return updateNotices(notices, {
-    entries:
-      headingDeg === null
-        ? []
-        : predictZoneEntries(index, { position, headingDeg, speedMps }, isRelevant),
-    // This also bridges the 5 s from the entry of a speed zone to the speed warning.
+    entries: [...predictedEntries, ...reachedEntries],
     isSustained: (zone) => isLimitBroken(zone, vessel, craft) && isNearZone(zone, vessel, index),
     timeMs,
   });
 }
 
-/** With a null `vessel`, as after a poor fix or ashore, each warning runs out within 5 s. */
+/** A fix that says nothing about the zones neither advances nor resets the warnings, for 5 s. */
+export function holdWarnings(warnings: Warnings, timeMs: number): Warnings {
+  return timeMs - warnings.updatedAtMs <= MAX_HOLD_MS ? warnings : NO_WARNINGS;
+}
+
 export function updateWarnings(
   warnings: Warnings,
-  vessel: Vessel | null,
+  vessel: Vessel,
   context: WarningContext,
 ): Warnings {
   const { craft, timeMs } = context;
   if (craft.activity === 'passenger') {
     return NO_WARNINGS;
-  }
-  if (vessel === null) {
-    const noCause = { entries: [], isSustained: () => false, timeMs };
-    return {
-      speed: updateSpeedWarning(warnings.speed, { zone: null, speedKmh: 0, timeMs }),
-      closedAreas: updateNotices(warnings.closedAreas, noCause),
-      zonesAhead: updateNotices(warnings.zonesAhead, noCause),
-    };
   }
   const speed = updateSpeedWarning(warnings.speed, {
     zone: isMotorVessel(craft) ? findStrictestSpeedZone(vessel.zones) : null,
@@ -115,5 +121,6 @@ export function updateWarnings(
     closedAreas: updateClosedAreas(warnings.closedAreas, vessel, context),
     // The speed warning replaces the notice of a speed zone, which must not return when it clears.
     zonesAhead: zonesAhead.filter(({ zone }) => speed.zone === null || !isSpeedZone(zone)),
+    updatedAtMs: timeMs,
   };
 }

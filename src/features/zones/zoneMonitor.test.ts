@@ -57,7 +57,7 @@ describe('sound and vibration', () => {
     });
   });
 
-  test('a second warning within a minute shows the banner in silence', async () => {
+  test('a second warning within a minute shows the banner without a signal', async () => {
     const { device, alertKinds } = await startTestMonitor();
     [15, 8, 15].forEach((speedKmh) => simulateLeg(device, { ...SPEEDING, speedKmh }));
     expect(alertKinds).toEqual(['speeding', null, 'speeding']);
@@ -113,6 +113,14 @@ describe('without a good fix', () => {
     expect(getAlertKind()).toBe(expectedKind);
   });
 
+  test('a poor fix every 4 s does not keep the warning from starting', async () => {
+    const { device, getAlertKind } = await startTestMonitor();
+    for (const accuracyM of [5, 5, 5, 80, 5, 5, 5, 80]) {
+      simulateLeg(device, { ...SPEEDING, accuracyM, durationS: 0 });
+    }
+    expect(getAlertKind()).toBe('speeding');
+  });
+
   test('a stale fix ends the warning and the rules', async () => {
     const { device, zoneMonitor } = await startTestMonitor();
     simulateLeg(device, SPEEDING);
@@ -122,6 +130,18 @@ describe('without a good fix', () => {
       situation: { kind: 'no_position' },
     });
   });
+});
+
+test.each([
+  ['on land', rigi],
+  ['outside coverage', zurich],
+])('one outlier %s does not interrupt the warning of a fast boat', async (_name, outlier) => {
+  const { device, alertKinds } = await startTestMonitor();
+  const leg = { ...SPEEDING, speedKmh: 35 };
+  const from = simulateLeg(device, leg);
+  simulateLeg(device, { ...leg, from: outlier, durationS: 0 });
+  simulateLeg(device, { ...leg, from });
+  expect(alertKinds).toEqual(['speeding']);
 });
 
 test('a train on land gets no alert and no rules', async () => {

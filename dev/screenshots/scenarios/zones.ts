@@ -4,8 +4,17 @@ import type { AppPage } from '../../browser/AppPage';
 import { ZONE_POSITIONS } from '../../simulation/zonePositions';
 import type { Scenario } from '../Scenario';
 
-const { harderband, isleten, lucerneBay, northOfShoreZone, openWater, outerShoreZone, rigi } =
-  ZONE_POSITIONS;
+const {
+  breitenacherried,
+  harderband,
+  isleten,
+  lucerneBay,
+  northOfShoreZone,
+  openWater,
+  outerShoreZone,
+  rigi,
+} = ZONE_POSITIONS;
+const URNERSEE = { lat: 46.928, lon: 8.606 };
 const ZOOM_STEP_COUNT = 3;
 
 /** Zooms in on `position`, so that a tap near the middle of the map lands close to it. */
@@ -24,7 +33,7 @@ async function tapMapAt(app: AppPage, position: LatLon): Promise<void> {
 export const scenarios: Scenario[] = [
   {
     name: 'zones-open-water',
-    prepareScreen: (app) => app.simulateLeg({ from: openWater, speedKmh: 18, headingDeg: 100 }),
+    prepareScreen: (app) => app.simulateLeg({ from: URNERSEE, speedKmh: 18, headingDeg: 170 }),
   },
   {
     name: 'zones-advance-warning',
@@ -47,6 +56,10 @@ export const scenarios: Scenario[] = [
   },
   { name: 'zones-closed-area', prepareScreen: (app) => app.simulateLeg({ from: harderband }) },
   {
+    name: 'zones-protected-area',
+    prepareScreen: (app) => app.simulateLeg({ from: breitenacherried }),
+  },
+  {
     name: 'zones-on-land',
     prepareScreen: (app) => app.simulateLeg({ from: rigi, speedKmh: 104 }),
   },
@@ -55,6 +68,14 @@ export const scenarios: Scenario[] = [
     options: { settings: { activity: 'wakeboard' } },
     async prepareScreen(app) {
       await app.simulateLeg({ from: isleten });
+      await app.pressButton(new RegExp(app.t('zones.rulesHere')));
+    },
+  },
+  {
+    name: 'zones-rules-paddle',
+    options: { settings: { activity: 'paddle' } },
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: openWater });
       await app.pressButton(new RegExp(app.t('zones.rulesHere')));
     },
   },

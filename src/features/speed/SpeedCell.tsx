@@ -19,15 +19,7 @@ export function SpeedCell() {
   const otherUnit = unit === 'kmh' ? 'kn' : 'kmh';
   const value = formatSpeedValue(speedMps, unit);
   const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
-  const { fontSize, hasUnitsAbove, setCellWidth } = useSpeedFontSize(value.length);
-  const units = (
-    <>
-      <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
-      <AppText variant="badge" color="textSecondary" numberOfLines={1}>
-        {otherSpeed}
-      </AppText>
-    </>
-  );
+  const { fontSize, hasUnitsBelow, setCellWidth } = useSpeedFontSize(value.length);
 
   return (
     <Pressable
@@ -42,14 +34,12 @@ export function SpeedCell() {
       onLayout={({ nativeEvent }) => setCellWidth(nativeEvent.layout.width)}
       style={({ pressed }) => [styles.cell, pressed && PRESSED_STYLE]}
     >
-      {hasUnitsAbove ? (
-        <View style={styles.unitRow}>{units}</View>
-      ) : (
+      {!hasUnitsBelow && (
         <AppText variant="caption" color="textSecondary">
           {t('zones.speed.title')}
         </AppText>
       )}
-      <View style={styles.readout}>
+      <View style={!hasUnitsBelow && styles.readout}>
         <AppText
           variant="readoutLarge"
           color={isSpeeding ? 'dangerText' : 'textPrimary'}
@@ -57,7 +47,12 @@ export function SpeedCell() {
         >
           {value}
         </AppText>
-        {!hasUnitsAbove && <View style={{ paddingBottom: fontSize / 16 }}>{units}</View>}
+        <View style={hasUnitsBelow ? styles.unitRow : { paddingBottom: fontSize / 16 }}>
+          <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
+          <AppText variant="badge" color="textSecondary" numberOfLines={1}>
+            {hasUnitsBelow ? `· ${otherSpeed}` : otherSpeed}
+          </AppText>
+        </View>
       </View>
     </Pressable>
   );
@@ -66,6 +61,6 @@ export function SpeedCell() {
 const styles = StyleSheet.create({
   cell: { flex: 1, justifyContent: 'space-between' },
   readout: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  unitRow: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: SPACING.sm },
+  unitRow: { flexDirection: 'row', gap: SPACING.xs },
   value: { flexShrink: 0 },
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { ZONE_POSITIONS } from '../../../dev/simulation/zonePositions';
 import { launchApp } from '../../../test/support/launchApp';
 
-const { harderband, lucerneBay, openWater, rigi } = ZONE_POSITIONS;
+const { breitenacherried, harderband, lucerneBay, openWater, rigi } = ZONE_POSITIONS;
 
 test('a press swaps the units', async () => {
   const { pressButton, simulateLeg } = await launchApp();
@@ -23,12 +23,19 @@ test.each([
   ['Shore zone', { from: lucerneBay, speedKmh: 10.9 }],
   ['5 km/h over', { from: lucerneBay, speedKmh: 15 }],
   ['Closed area', { from: harderband }],
+  ['Protected', { from: breitenacherried }],
   ['On land', { from: rigi, speedKmh: 80 }],
   ['Weak GPS', { from: openWater, accuracyM: 51 }],
 ])('the status can be "%s"', async (text, leg) => {
   const { simulateLeg } = await launchApp();
   await simulateLeg(leg);
   expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a sport ban does not hide the excess speed', async () => {
+  const { simulateLeg } = await launchApp({ settings: { activity: 'wakeboard' } });
+  await simulateLeg({ from: lucerneBay, speedKmh: 15 });
+  expect(await screen.findByText('5 km/h over')).toBeOnTheScreen();
 });
 
 test('a stale fix hides the speed and gives the reason', async () => {

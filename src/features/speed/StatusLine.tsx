@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
+import Leaf from 'lucide-react-native/icons/leaf';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Mountain from 'lucide-react-native/icons/mountain';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -13,11 +14,13 @@ import { AppText } from '../../ui/AppText';
 import { Icon, type IconGlyph } from '../../ui/Icon';
 import type { ColorName } from '../../ui/theme/colors';
 import { SPACING } from '../../ui/theme/metrics';
+import { useLayout } from '../../ui/useLayout';
 import { describeStatus, type StatusTone } from './describeStatus';
 
 const TONES: Record<StatusTone, { glyph: IconGlyph; color: ColorName }> = {
   open: { glyph: WavesHorizontal, color: 'successText' },
   zone: { glyph: Info, color: 'primary' },
+  protected: { glyph: Leaf, color: 'warningText' },
   land: { glyph: Mountain, color: 'textSecondary' },
   no_fix: { glyph: LocateOff, color: 'warningText' },
   caution: { glyph: Ban, color: 'warningText' },
@@ -27,13 +30,14 @@ const TONES: Record<StatusTone, { glyph: IconGlyph; color: ColorName }> = {
 export function StatusLine() {
   const { t } = useTranslation();
   const { positionTracker, zoneMonitor } = useRuntime();
+  const { isLargeText } = useLayout();
   const position = useStore(positionTracker);
   const situation = useStore(zoneMonitor, (status) => status.situation);
   const { tone, text } = describeStatus(position, situation, t);
   const { glyph, color } = TONES[tone];
   return (
     <View style={styles.line}>
-      <Icon glyph={glyph} color={color} size={16} />
+      <Icon glyph={glyph} color={color} size={isLargeText ? 24 : 16} />
       <AppText variant="label" color={color}>
         {text}
       </AppText>

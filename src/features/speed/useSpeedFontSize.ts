@@ -3,10 +3,10 @@ import { useContext, useState } from 'react';
 import { FONTS, getMaxFontScale } from '../../ui/theme/typography';
 import { FontScaleContext, useLayout } from '../../ui/useLayout';
 
-/** Below this size, the units move above the number to give it the cell's whole width. */
+/** Below this size, the units move below the number to give it the cell's whole width. */
 const MIN_SIZE_BESIDE_UNITS = 64;
 /** Keeps the cell as low as its neighbour, since narrow panels are also short. */
-const MAX_SIZE_BELOW_UNITS = 60;
+const MAX_SIZE_ABOVE_UNITS = 60;
 const MAX_FONT_SIZE = { phone: 80, tablet: 112 };
 const UNIT_COLUMN_WIDTH = 72;
 const END_MARGIN = 8;
@@ -23,13 +23,13 @@ export function useSpeedFontSize(characterCount: number) {
   const widthEm = Math.max(characterCount - 1, MIN_DIGIT_COUNT) * DIGIT_WIDTH_EM + POINT_WIDTH_EM;
   const fitFontSize = (reservedWidth: number) =>
     Math.floor(((cellWidth ?? Infinity) / fontScale - reservedWidth) / widthEm);
-  const hasUnitsAbove = fitFontSize(UNIT_COLUMN_WIDTH) * fontScale < MIN_SIZE_BESIDE_UNITS;
-  const fittedSize = hasUnitsAbove
-    ? Math.min(MAX_SIZE_BELOW_UNITS, fitFontSize(END_MARGIN))
+  const hasUnitsBelow = fitFontSize(UNIT_COLUMN_WIDTH) * fontScale < MIN_SIZE_BESIDE_UNITS;
+  const fittedSize = hasUnitsBelow
+    ? Math.min(MAX_SIZE_ABOVE_UNITS, fitFontSize(END_MARGIN))
     : fitFontSize(UNIT_COLUMN_WIDTH);
   return {
     fontSize: Math.min(maxFontSize, fittedSize),
-    hasUnitsAbove,
+    hasUnitsBelow,
     // A hidden screen can report a width of 0.
     setCellWidth: (width: number) => setCellWidth(width > 0 ? width : null),
   };

@@ -7,6 +7,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme/metrics';
 import { describeCraft, isAdvisory, summarizeAbsenceOfRules } from './describeRule';
+import { PaddleNote } from './PaddleNote';
 import { RuleRow } from './RuleRow';
 import type { Rule } from './rules';
 import { useCraft } from './useCraft';
@@ -35,6 +36,7 @@ export function RuleList({ rules, isExplained }: { rules: Rule[]; isExplained: b
             isExplained={isExplained}
           />
         ))}
+        {craft.activity === 'paddle' && <PaddleNote />}
       </View>
     </Section>
   );

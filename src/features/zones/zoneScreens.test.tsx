@@ -37,6 +37,12 @@ describe('the zone sheet', () => {
     expect(await screen.findByText('No restriction on record here')).toBeOnTheScreen();
   });
 
+  test('tells a paddler what applies far from the shore', async () => {
+    await launchApp({ settings: { activity: 'paddle' } });
+    await tapMapZoomedIn(openWater);
+    expect(await screen.findByText(/carry a buoyancy aid/)).toBeOnTheScreen();
+  });
+
   test('gives no rules for land', async () => {
     await launchApp();
     await tapMapZoomedIn(rigi);

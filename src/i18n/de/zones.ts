@@ -11,7 +11,6 @@ export const zones: typeof english = {
     paddle: 'Paddeln',
     passenger: 'Fahrgast',
   },
-
   engine: {
     off: 'Motor aus',
     description: 'Keine Tempowarnung, wenn du nur segelst. Gilt bis zum Neustart der App.',
@@ -37,6 +36,7 @@ export const zones: typeof english = {
   status: {
     openWater: 'Offener See',
     shoreZone: 'Uferzone',
+    protected: 'Schutzgebiet',
     overLimit: '+{{excess}} km/h',
     fix: { none: 'Suche GPS', poor: 'GPS schwach', stale: 'Kein GPS' },
   },
@@ -48,7 +48,7 @@ export const zones: typeof english = {
   limitSign: 'Höchstgeschwindigkeit {{limit}} km/h',
   alert: {
     speeding: 'Langsamer',
-    shoreLimit: 'Uferzone · max. {{limit}} km/h',
+    shoreLimit: 'Uferzone · max.\u00a0{{limit}}\u00a0km/h',
     closedArea: 'Sperrzone verlassen',
     shoreAhead: 'Uferzone voraus',
     shoreReached: 'Uferzone erreicht',
@@ -90,6 +90,10 @@ export const zones: typeof english = {
       'Windsurfen, Kitesurfen und Schleppsport setzen Tageslicht und klare Sicht voraus. Vor 08:00 und nach 21:00 sind sie verboten.',
     guideSpeed:
       'Auf dem offenen See gilt für Motorschiffe eine Richtgeschwindigkeit von 50 km/h am Tag und 30 km/h in der Nacht. Sie ist kein festes Limit, deshalb warnt die App nicht.',
+  },
+  paddleNote: {
+    title: 'Auf dem ganzen See',
+    text: 'Mehr als 300 m vom Ufer brauchst du pro Person eine Schwimmhilfe oder Rettungsweste. Boote unter 2.5 m, Luftmatratzen und Einkammer-Schlauchboote bleiben höchstens 150 m vom Ufer oder von einem Begleitboot entfernt. Halte 25 m Abstand zum Schilf.',
   },
   sheet: {
     offShore: '{{distance}} vom Ufer',

@@ -9,7 +9,6 @@ export const zones = {
     paddle: 'Paddle',
     passenger: 'Passenger',
   },
-
   engine: {
     off: 'Engine off',
     description: 'No speed warning under sail alone. Resets when the app restarts.',
@@ -35,6 +34,7 @@ export const zones = {
   status: {
     openWater: 'Open water',
     shoreZone: 'Shore zone',
+    protected: 'Protected',
     overLimit: '{{excess}} km/h over',
     fix: { none: 'No GPS yet', poor: 'Weak GPS', stale: 'No GPS signal' },
   },
@@ -46,7 +46,7 @@ export const zones = {
   limitSign: 'Speed limit {{limit}} km/h',
   alert: {
     speeding: 'Slow down',
-    shoreLimit: 'Shore zone · limit {{limit}} km/h',
+    shoreLimit: 'Shore zone · limit\u00a0{{limit}}\u00a0km/h',
     closedArea: 'Leave the closed area',
     shoreAhead: 'Shore zone ahead',
     shoreReached: 'Shore zone reached',
@@ -85,6 +85,10 @@ export const zones = {
       'Windsurfing, kitesurfing and towed sports need daylight and clear visibility, and are banned before 08:00 and after 21:00.',
     guideSpeed:
       'On open water, the guide speed for motor vessels is 50 km/h by day and 30 km/h at night. It is not a fixed limit, so the app does not warn about it.',
+  },
+  paddleNote: {
+    title: 'On the whole lake',
+    text: 'More than 300 m from the shore, carry a buoyancy aid or life jacket for each person. Craft under 2.5 m, airbeds and single-chamber inflatables stay within 150 m of the shore or of an escort boat. Keep 25\u00a0m from reeds.',
   },
   sheet: {
     offShore: '{{distance}} from shore',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../../test/support/launchApp';
 import { readTestPack } from '../../../test/support/readTestPack';
@@ -20,6 +20,26 @@ test.each([
       centers.push(app.device.mapRecording.region.center);
     }
     expect(centers).toEqual(places.map(({ lat, lon }) => ({ lat, lon })));
+  },
+  180_000,
+);
+
+test.each([
+  ['port', ports],
+  ['landmark', landmarks.map((landmark) => ({ ...landmark, name: landmark.name.en }))],
+])(
+  'the marker of every %s opens its detail',
+  async (_kind, places) => {
+    const app = await launchApp();
+    for (const { name, lat, lon } of places) {
+      await app.openDrawerScreen('Map', { focus: { lat, lon } });
+      await fireEvent(screen.getByTestId('map'), 'press', { lat, lon });
+      // A port at a passenger pier shares its marker, which then lists both places.
+      if (screen.queryByRole('heading', { name: /places here/ })) {
+        await app.pressButton(new RegExp(`^${name}`));
+      }
+      expect(screen.getByRole('heading', { name })).toBeVisible();
+    }
   },
   180_000,
 );

@@ -3,9 +3,11 @@ import { Dimensions } from 'react-native';
 
 import { launchApp } from '../../../test/support/launchApp';
 import { readTestPack } from '../../../test/support/readTestPack';
+import { suspendListBatching } from '../../../test/support/suspendListBatching';
 
 const SISIKON = readTestPack().ports.find(({ id }) => id === 'sisikon');
 
+beforeAll(suspendListBatching);
 beforeAll(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }));
 
 async function openScreen(name) {
@@ -22,7 +24,7 @@ test('a port opens beside the list', async () => {
   expect(screen.getByRole('checkbox', { name: 'Guest berths only' })).toBeOnTheScreen();
 });
 
-test('the open port stays when the list is sorted anew', async () => {
+test('the open port stays when the order of the list changes', async () => {
   const app = await openScreen('Ports');
   await app.simulateLeg({ from: SISIKON });
   expect(screen.getByRole('heading', { name: 'Anlegestelle Gasthaus Obermatt' })).toBeOnTheScreen();

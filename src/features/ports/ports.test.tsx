@@ -2,11 +2,14 @@ import { screen, within } from '@testing-library/react-native';
 
 import { launchApp } from '../../../test/support/launchApp';
 import { readTestPack } from '../../../test/support/readTestPack';
+import { suspendListBatching } from '../../../test/support/suspendListBatching';
 import { calculateDestination } from '../../geo/sphere';
 
 const { ports } = readTestPack();
 const SISIKON = ports.find(({ id }) => id === 'sisikon');
 const OFF_SISIKON = calculateDestination(SISIKON, 270, 500);
+
+beforeAll(suspendListBatching);
 
 async function openPorts({ position } = {}) {
   const app = await launchApp();

@@ -1,5 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 
+import { createI18n } from '../../../i18n/createI18n';
 import { Markdown } from './Markdown';
 
 jest.mock('../../content-pack/usePack', () => ({
@@ -8,7 +10,11 @@ jest.mock('../../content-pack/usePack', () => ({
 
 async function renderMarkdown(markdownText) {
   const onOpenLink = jest.fn();
-  await render(<Markdown markdownText={markdownText} onOpenLink={onOpenLink} />);
+  await render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <Markdown markdownText={markdownText} onOpenLink={onOpenLink} />
+    </I18nextProvider>,
+  );
   return { onOpenLink };
 }
 

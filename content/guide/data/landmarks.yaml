@@ -18,7 +18,7 @@ chapel-bridge:
     de: >-
       Luzerns gedeckte Holzbrücke führt seit dem 14. Jahrhundert über die Reuss. Die Bilder unter
       ihrem Dach kamen im 17. Jahrhundert dazu. Der achteckige Wasserturm daneben ist noch älter:
-      Er entstand um 1300. 1993 zerstörte ein Brand einen grossen Teil der Brücke. Besuche sie zu
+      Er entstand um 1300. Ein Brand zerstörte 1993 einen grossen Teil der Brücke. Besuche sie zu
       Fuss, denn auf diesem Abschnitt der Reuss sind Boote verboten.
   sources: [lucerne-tours, lu-787, swissnames]
 

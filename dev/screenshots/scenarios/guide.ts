@@ -82,6 +82,7 @@ export const scenarios: Scenario[] = [
     'licences',
     'storm-warnings',
     'signs',
+    'lights-and-shapes',
     'person-overboard',
     'quagga-mussel',
   ].map(createArticleScenario),

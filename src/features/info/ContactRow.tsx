@@ -16,9 +16,10 @@ export function ContactRow({ contact }: { contact: Contact }) {
   const { isLargeText } = useLayout();
   const name = contact.name[language];
   const formattedNumber = formatPhoneNumber(contact.phone);
+  const isShortCode = !contact.phone.startsWith('+');
   return (
     <View style={styles.row}>
-      <View style={[styles.text, isLargeText && styles.wideText]}>
+      <View style={[styles.text, isShortCode && styles.narrowText, isLargeText && styles.wideText]}>
         <AppText variant="headline">{name}</AppText>
         <AppText variant="caption" color="textSecondary">
           {contact.role[language]}
@@ -45,7 +46,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flexGrow: 100, flexShrink: 1, flexBasis: 128, gap: 2 },
+  // On a phone, only the button of a short code fits beside the text. The others wrap below it.
+  text: { flexGrow: 100, flexShrink: 1, flexBasis: 220, gap: 2 },
+  narrowText: { flexBasis: 128 },
   wideText: { flexBasis: '100%' },
   button: { flexGrow: 1, flexShrink: 1, minWidth: 112 },
 });

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { POSTER_PATHS } from '../../../contracts/posters';
 import { Screen } from '../../ui/Screen';
 import { TwoPane } from '../../ui/TwoPane';
 import { useLayout } from '../../ui/useLayout';
+import { PackPicture } from '../content-pack/PackPicture';
 import { usePack } from '../content-pack/usePack';
 import { sortByDistance } from '../guide/sortByDistance';
 import { useCoarsePosition } from '../guide/useCoarsePosition';
@@ -44,8 +47,10 @@ export default function PortsScreen() {
       onSelect={hasSidePanel ? setSelectedPortId : openDetail}
     />
   );
-  const detail = selectedPort && (
+  const detail = selectedPort ? (
     <PortDetail key={selectedPort.id} port={selectedPort} presentation="pane" />
+  ) : (
+    <PackPicture path={POSTER_PATHS.anchorage} style={StyleSheet.absoluteFill} />
   );
   return (
     <Screen title={t('shell.drawer.Ports')} navigationButton="menu" fill="surface">

@@ -51,7 +51,7 @@ function checkTranslations(appDirectory: string): string[] {
 }
 
 function checkTarget(projectDirectory: string): string[] {
-  const { builtPaths, shellScripts } = readXcodeProject(
+  const { builtPaths, releaseSettingNames, shellScripts } = readXcodeProject(
     join(projectDirectory, 'LakeLucerne.xcodeproj/project.pbxproj'),
   );
   const appFileNames = [
@@ -71,12 +71,19 @@ function checkTarget(projectDirectory: string): string[] {
     ...listMissing('The Xcode target', expectedPaths, builtPaths),
     ...listMissing('The repository', builtPaths, existingPaths),
     ...listMissing('The Xcode target', ['bundle-resources.sh'], scriptNames),
+    // `checkBundle` and `redactErrors` assume bytecode whose debug information is in a source map.
+    ...listMissing('The Release configuration', ['SOURCEMAP_FILE'], releaseSettingNames),
   ];
 }
 
 function checkPodfile(projectDirectory: string): string[] {
   const podfile = readFileSync(join(projectDirectory, 'Podfile'), 'utf8');
-  const entries = [...PERMISSION_HANDLERS, 'react-native-maps/Google', '$MLRN.post_install'];
+  const entries = [
+    ...PERMISSION_HANDLERS,
+    'react-native-maps/Google',
+    '$MLRN.post_install',
+    'FOLLY_CFG_NO_COROUTINES=1',
+  ];
   const presentEntries = entries.filter((entry) => podfile.includes(entry));
   return listMissing('Podfile', entries, presentEntries);
 }

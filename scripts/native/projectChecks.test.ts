@@ -6,6 +6,7 @@ import { checkAndroidProject } from './checkAndroidProject';
 import { checkIosProject } from './checkIosProject';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const XCODE_PROJECT_PATH = 'ios/LakeLucerne.xcodeproj/project.pbxproj';
 const BUILD_OUTPUT_PATTERN = /[/\\](build|Pods|\.gradle|\.cxx)$/;
 
 let directory: string;
@@ -39,11 +40,9 @@ test.each([
   ['foregroundServiceType', MANIFEST_PATH, /android:foregroundServiceType="location"/],
   ['UIBackgroundModes lacks audio', 'ios/LakeLucerne/Info.plist', /<string>audio<\/string>/],
   ['de.lproj', 'ios/LakeLucerne/de.lproj/InfoPlist.strings', /"NSLocationWhenInUse.*/],
-  [
-    'anchor_alarm.wav',
-    'ios/LakeLucerne.xcodeproj/project.pbxproj',
-    /.*alarm.wav in Resources \*\/,/,
-  ],
+  ['anchor_alarm.wav', XCODE_PROJECT_PATH, /.*alarm.wav in Resources \*\/,/],
+  ['SOURCEMAP_FILE', XCODE_PROJECT_PATH, /.*SOURCEMAP_FILE.*/],
+  ['FOLLY_CFG_NO_COROUTINES', 'ios/Podfile', /FOLLY_CFG_NO_COROUTINES=1/],
 ])('a removed declaration is reported: %s', (expectedText, path, pattern) => {
   removeText(path, pattern);
   expect(listProblems()).toEqual([expect.stringContaining(expectedText)]);

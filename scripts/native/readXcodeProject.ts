@@ -4,10 +4,12 @@ import { project } from 'xcode';
 
 interface XcodeObject {
   isa: string;
+  name?: string;
   path?: string;
   mainGroup?: string;
   fileRef?: string;
   shellScript?: string;
+  buildSettings?: object;
   children?: { value: string }[];
   files?: { value: string }[];
   buildPhases?: { value: string }[];
@@ -16,6 +18,7 @@ interface XcodeObject {
 interface XcodeProject {
   /** The files that the target compiles or copies, relative to the project's parent directory. */
   builtPaths: string[];
+  releaseSettingNames: string[];
   shellScripts: string[];
 }
 
@@ -51,6 +54,9 @@ export function readXcodeProject(pbxprojPath: string): XcodeProject {
       .filter(({ isa }) => isa === 'PBXSourcesBuildPhase' || isa === 'PBXResourcesBuildPhase')
       .flatMap(({ files = [] }) => files)
       .flatMap(({ value }) => pathsById.get(getObject(value).fileRef) ?? []),
+    releaseSettingNames: Object.values(objects)
+      .filter(({ name }) => name === 'Release')
+      .flatMap(({ buildSettings = {} }) => Object.keys(buildSettings)),
     shellScripts: phases.flatMap(({ shellScript }) => shellScript ?? []),
   };
 }

@@ -30,7 +30,7 @@
         </intent>
     </queries>
 
-    <!-- React Navigation does not support the predictive back gesture, so it is turned off. -->
+    <!-- React Navigation's setup guide asks for enableOnBackInvokedCallback="false". -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"

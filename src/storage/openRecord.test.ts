@@ -4,6 +4,8 @@ import { createTestDevice } from '../../test/support/createTestDevice';
 import { openDatabase } from './openDatabase';
 import { openRecord } from './openRecord';
 
+const counterSchema = z.object({ count: z.number() });
+
 let device;
 let database;
 let record;
@@ -11,7 +13,7 @@ let record;
 beforeEach(async () => {
   device = createTestDevice();
   database = await openDatabase(device.databaseStorage);
-  record = await openRecord(database, 'counter', z.object({ count: z.number() }));
+  record = await openRecord(database, 'counter', counterSchema);
 });
 
 afterEach(() => database.close());
@@ -40,4 +42,39 @@ test('a write succeeds after a failed write', async () => {
   await record.write({ count: 2 });
 
   expect(await record.read()).toEqual({ status: 'found', value: { count: 2 } });
+});
+
+describe('a release with another format version', () => {
+  const addTen = ({ count }) => ({ count: count + 10 });
+  const double = ({ count }) => ({ count: count * 2 });
+
+  async function reopenRecord(migrations) {
+    await database.close();
+    database = await openDatabase(device.databaseStorage);
+    return openRecord(database, 'counter', counterSchema, migrations);
+  }
+
+  test('applies every migration in order', async () => {
+    await record.write({ count: 1 });
+
+    const newRecord = await reopenRecord([addTen, double]);
+
+    expect(await newRecord.read()).toEqual({ status: 'found', value: { count: 22 } });
+  });
+
+  test('skips the migrations that precede the stored version', async () => {
+    await (await reopenRecord([addTen])).write({ count: 1 });
+
+    const newRecord = await reopenRecord([addTen, double]);
+
+    expect(await newRecord.read()).toEqual({ status: 'found', value: { count: 2 } });
+  });
+
+  test('does not read the value of a later version', async () => {
+    await (await reopenRecord([addTen])).write({ count: 1 });
+
+    const oldRecord = await reopenRecord([]);
+
+    expect(await oldRecord.read()).toEqual({ status: 'unreadable' });
+  });
 });

@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +9,7 @@ import { Divider } from '../../ui/Divider';
 import { EmptyState } from '../../ui/EmptyState';
 import { SearchField } from '../../ui/SearchField';
 import { SPACING } from '../../ui/theme/metrics';
-import { filterPoints } from './filterPoints';
+import { filterPoints, prepareSearch } from './filterPoints';
 import { PointRow } from './PointRow';
 import type { UserPoint } from './userPoint';
 
@@ -24,6 +24,7 @@ export function PointList({ points, selectedId, onSelect }: PointListProps) {
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const matches = useMemo(() => filterPoints(points, query), [points, query]);
+  useEffect(() => prepareSearch(points), [points]);
   return (
     <>
       <View style={styles.search}>

@@ -1,4 +1,4 @@
-import { foldAccents, foldText } from './foldText';
+import { foldAccents, foldText, foldUmlautSpellings } from './foldText';
 import type { UserPoint } from './userPoint';
 
 const searchTexts = new WeakMap<UserPoint, string>();
@@ -8,11 +8,16 @@ function getSearchText(point: UserPoint): string {
   let searchText = searchTexts.get(point);
   if (searchText === undefined) {
     // The second form keeps each "e" that `foldText` drops, so that "est" finds "guest".
-    const text = `${point.name}\n${point.note}`;
-    searchText = `${foldText(text)}\n${foldAccents(text)}`;
+    const text = foldAccents(`${point.name}\n${point.note}`);
+    searchText = `${foldUmlautSpellings(text)}\n${text}`;
     searchTexts.set(point, searchText);
   }
   return searchText;
+}
+
+/** Folds `points` in advance, so that the first keystroke is as fast as the others. */
+export function prepareSearch(points: readonly UserPoint[]): void {
+  points.forEach(getSearchText);
 }
 
 /** Returns the points whose name or note contains every word of `query`, in their given order. */

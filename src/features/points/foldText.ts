@@ -7,10 +7,15 @@ export function foldAccents(text: string): string {
     .replace(/ß/g, 'ss');
 }
 
+/** Drops the "e" of "ae", "oe" and "ue" from text that `foldAccents` has returned. */
+export function foldUmlautSpellings(text: string): string {
+  return text.replace(/([aou])e+/g, '$1');
+}
+
 /**
  * Returns the form in which search compares text: without case and accents, and with an umlaut
  * equal to its two-letter spelling. "Flüelen", "Fluelen" and "Flueelen" give the same result.
  */
 export function foldText(text: string): string {
-  return foldAccents(text).replace(/([aou])e+/g, '$1');
+  return foldUmlautSpellings(foldAccents(text));
 }

@@ -52,7 +52,7 @@ test('south and west are negative', () => {
 });
 
 test('LV95 is formatted with spaces between the thousands', () => {
-  expect(formatLv95(RUETLI)).toMatch(/^2 687 87\d \/ 1 20[12] \d{3}$/);
+  expect(formatLv95(RUETLI)).toMatch(/^2\u00A0687\u00A087\d \/ 1\u00A020[12]\u00A0\d{3}$/);
 });
 
 test.each([formatDecimalDegrees, formatWgs84, formatLv95])(

@@ -16,6 +16,13 @@ async function markOverboard(app: AppPage): Promise<void> {
 
 export const scenarios: Scenario[] = [
   { name: 'emergency', prepareScreen: openEmergency },
+  {
+    name: 'emergency-last-known-position',
+    async prepareScreen(app) {
+      await openEmergency(app);
+      await app.advanceTime(180_000);
+    },
+  },
   { name: 'emergency-overboard', prepareScreen: markOverboard },
   {
     name: 'emergency-overboard-map',

@@ -84,14 +84,17 @@ export function OverboardControl() {
     );
   }
   if (isWaitingForFix) {
+    // Cancel lies below the area of the button, where a double tap cannot reach it.
     return (
-      <Notice
-        tone="warning"
-        title={t('emergency.overboard.waitingTitle')}
-        message={t('emergency.overboard.waitingMessage')}
-        action={{ label: t('common.cancel'), onPress: overboardStore.clearMark }}
-        isAnnounced
-      />
+      <>
+        <Notice
+          tone="warning"
+          title={t('emergency.overboard.waitingTitle')}
+          message={t('emergency.overboard.waitingMessage')}
+          isAnnounced
+        />
+        <Button variant="text" label={t('common.cancel')} onPress={overboardStore.clearMark} />
+      </>
     );
   }
   return (

@@ -10,8 +10,8 @@ import { describePosition } from './describePosition';
 
 function CoordinateRow({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="caption" color="textSecondary" style={styles.label}>
+    <View accessible>
+      <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
       <AppText selectable variant="headline" hasTabularDigits>
@@ -28,7 +28,7 @@ export function PositionDetails({ position }: { position: LatLon }) {
   return (
     <View style={styles.details}>
       {words !== null && (
-        <AppText selectable variant="title" style={styles.words}>
+        <AppText selectable variant="title">
           {words}
         </AppText>
       )}
@@ -39,8 +39,5 @@ export function PositionDetails({ position }: { position: LatLon }) {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: SPACING.xs },
-  words: { marginBottom: SPACING.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  label: { minWidth: 52 },
+  details: { gap: SPACING.sm },
 });

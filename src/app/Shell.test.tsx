@@ -1,7 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../test/support/createTestDevice';
+import { doubleTapButton } from '../../test/support/doubleTapButton';
 import { launchApp } from '../../test/support/launchApp';
+
+// The drawer's animation reads this enum, which the library's mock leaves undefined.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/lib/module/mock'),
+  ReduceMotion: { Never: 'never' },
+}));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -78,4 +85,17 @@ test('a first launch that cannot install the lake data can be tried again', asyn
   await app.pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Skip' })).toBeOnTheScreen();
+});
+
+test('a double tap on "Start empty" archives the damaged database once', async () => {
+  const device = createTestDevice();
+  device.databaseStorage.isDamaged = true;
+  const archiveDatabase = jest.spyOn(device.databaseStorage, 'archiveDamagedDatabase');
+  const app = await launchApp({ device });
+  await app.pressButton('Start with empty data');
+
+  await doubleTapButton('Start empty');
+
+  await screen.findByRole('button', { name: 'Skip' });
+  expect(archiveDatabase).toHaveBeenCalledTimes(1);
 });

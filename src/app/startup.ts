@@ -22,6 +22,7 @@ export interface Startup extends ReadableStore<StartupState> {
 export function createStartup(services: Services, i18n: i18n): Startup {
   const store = createStore<StartupState>(() => ({ status: 'starting' }));
   const cleanups: Cleanup[] = [];
+  let pendingStartup: Promise<void> | null = null;
 
   async function stop(): Promise<void> {
     for (const cleanup of cleanups.splice(0).reverse()) {
@@ -45,11 +46,17 @@ export function createStartup(services: Services, i18n: i18n): Startup {
     }
   }
 
+  /** Joins a start that is under way, so that a double tap never opens the database twice. */
+  function startOnce(prepareStorage?: () => Promise<void>): Promise<void> {
+    pendingStartup ??= runStartup(prepareStorage).finally(() => (pendingStartup = null));
+    return pendingStartup;
+  }
+
   return {
     ...store,
-    start: () => runStartup(),
+    start: () => startOnce(),
     startWithEmptyDatabase: () =>
-      runStartup(() => services.databaseStorage.archiveDamagedDatabase()),
+      startOnce(() => services.databaseStorage.archiveDamagedDatabase()),
     stop,
   };
 }

@@ -16,7 +16,7 @@ export const AreModalsSuppressedContext = createContext(false);
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;
 
 interface ModalLayerProps {
-  /** Called for a tap on the backdrop and for Android's back button. */
+  /** Called for a tap on the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose(): void;
   /** Positions the content on the backdrop. */
   style: StyleProp<ViewStyle>;
@@ -36,7 +36,11 @@ export function ModalLayer({ onClose, style, children }: ModalLayerProps) {
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, style]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         {children}
       </KeyboardAvoidingView>

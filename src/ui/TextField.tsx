@@ -59,6 +59,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   multiline: {
     minHeight: 96,
+    // Longer text scrolls inside the field, which keeps the caret above the keyboard.
+    maxHeight: 168,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.lg,
     textAlignVertical: 'top',

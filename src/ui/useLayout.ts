@@ -12,6 +12,8 @@ export const FontScaleContext = createContext(1);
 
 export interface Layout {
   isTablet: boolean;
+  /** Height is scarce. */
+  isLandscapePhone: boolean;
   /** True on tablets and on phones in landscape. */
   hasSidePanel: boolean;
   sidePanelWidth: number;
@@ -25,9 +27,11 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const fontScale = useContext(FontScaleContext);
   const isTablet = width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
+  const isLandscapePhone = !isTablet && width > height;
   return {
     isTablet,
-    hasSidePanel: isTablet || width > height,
+    isLandscapePhone,
+    hasSidePanel: isTablet || isLandscapePhone,
     sidePanelWidth: isTablet ? 360 : 300,
     hasPermanentDrawer: isTablet && width >= PERMANENT_DRAWER_MIN_WIDTH,
     isLargeText: fontScale > LARGE_TEXT_MIN_SCALE,

@@ -6,12 +6,14 @@ import { useRuntime } from '../../app/useRuntime';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
+import { useExclusiveTask } from '../../ui/useExclusiveTask';
 import { usePoints } from './usePoints';
 
 export function DeletePointsButton() {
   const { t } = useTranslation();
   const { pointStore } = useRuntime();
   const points = usePoints();
+  const { isRunning, runTask } = useExclusiveTask();
   const [status, setStatus] = useState<'idle' | 'confirming' | 'failed'>('idle');
 
   async function deleteAllPoints(): Promise<void> {
@@ -30,7 +32,7 @@ export function DeletePointsButton() {
         variant="destructive"
         icon={Trash}
         label={t('points.deleteAll.button', { count: points.length })}
-        isDisabled={points.length === 0}
+        isDisabled={isRunning || points.length === 0}
         onPress={() => setStatus('confirming')}
       />
       {status === 'confirming' && (
@@ -38,7 +40,7 @@ export function DeletePointsButton() {
           title={t('points.deleteAll.title', { count: points.length })}
           message={t('points.deletionIsPermanent')}
           confirmLabel={t('points.confirmDeletion')}
-          onConfirm={() => void deleteAllPoints()}
+          onConfirm={() => void runTask(deleteAllPoints)}
           onCancel={() => setStatus('idle')}
         />
       )}

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { createPoints } from '../../../test/support/createPoints';
+import { doubleTapButton } from '../../../test/support/doubleTapButton';
 import { launchApp } from '../../../test/support/launchApp';
 
 const POSITION = { lat: 46.981234567, lon: 8.501234567 };
@@ -118,4 +120,57 @@ test('the 5,001st point is refused with the limit', async () => {
   await app.pressButton('Save');
 
   expect(await screen.findByText(/already have 5,000 points/)).toBeOnTheScreen();
+});
+
+test('a double tap on Save creates one point', async () => {
+  const app = await openEditor({ Name: 'Bay' });
+
+  await doubleTapButton('Save');
+
+  await waitFor(() => expect(screen.queryByText('New point')).toBeNull());
+  expect(app.runtime.pointStore.getState().points).toHaveLength(1);
+});
+
+test('a double tap on the confirmation deletes without a failure', async () => {
+  const app = await launchApp();
+  const [point] = createPoints(1);
+  await act(() => app.runtime.pointStore.addPoints([point]));
+  await app.openStackScreen('PointEditor', { pointId: point.id });
+  await app.pressButton('Delete point');
+
+  await doubleTapButton('Delete permanently');
+
+  await waitFor(() => expect(screen.queryByText('Edit point')).toBeNull());
+  expect(app.device.crashReporter.errorCodes).toEqual([]);
+});
+
+describe('with the keyboard open', () => {
+  function emitKeyboardEvent(name) {
+    const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+    return act(async () => DeviceEventEmitter.emit(name, { endCoordinates }));
+  }
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('the map gives way to the form, and returns without being created again', async () => {
+    await openEditor();
+    const map = screen.getByTestId('map');
+
+    await emitKeyboardEvent('keyboardDidShow');
+    expect(screen.queryByTestId('map')).toBeNull();
+    await emitKeyboardEvent('keyboardDidHide');
+
+    expect(screen.getByTestId('map')).toBe(map);
+  });
+
+  test('the form scrolls to the focused field', async () => {
+    await openEditor();
+    const noteField = screen.getByLabelText('Note');
+    await fireEvent(noteField.parent.parent, 'layout', { nativeEvent: { layout: { y: 280 } } });
+    await emitKeyboardEvent('keyboardDidShow');
+
+    await fireEvent(noteField, 'focus');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 272 });
+  });
 });

@@ -13,6 +13,7 @@ import { useLayout } from '../../ui/useLayout';
 import { usePack } from '../content-pack/usePack';
 import { PointEditorForm } from './editor/PointEditorForm';
 import { PointPositionMap } from './editor/PointPositionMap';
+import { SavePointButton } from './editor/SavePointButton';
 import { usePointEditor } from './editor/usePointEditor';
 
 const MAX_MAP_HEIGHT = 240;
@@ -21,7 +22,8 @@ const MAX_MAP_SHARE = 0.29;
 export default function PointEditorScreen({ route: { params } }: StackScreenProps<'PointEditor'>) {
   const { t } = useTranslation();
   const { pointStore } = useRuntime();
-  const { hasSidePanel } = useLayout();
+  // On a phone in landscape, the keyboard leaves room for a field or a footer, but not for both.
+  const { hasSidePanel, isLandscapePhone: isSaveInHeader } = useLayout();
   const mapHeight = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * MAX_MAP_SHARE);
   const isKeyboardVisible = useKeyboardVisible();
   const lakeArea = calculateLakeArea(usePack().content.lake.bounds);
@@ -40,7 +42,13 @@ export default function PointEditorScreen({ route: { params } }: StackScreenProp
   };
   const editor = usePointEditor(initialDraft, existingPoint, lakeArea);
 
-  const form = <PointEditorForm editor={editor} existingPoint={existingPoint} />;
+  const form = (
+    <PointEditorForm
+      editor={editor}
+      existingPoint={existingPoint}
+      hasSaveButton={!isSaveInHeader}
+    />
+  );
   const map = (
     <PointPositionMap form={editor.form} initialPosition={initialDraft} lakeArea={lakeArea} />
   );
@@ -50,12 +58,16 @@ export default function PointEditorScreen({ route: { params } }: StackScreenProp
         title={t(existingPoint ? 'points.editor.editTitle' : 'points.editor.newTitle')}
         navigationButton="back"
         fill="surface"
+        actions={isSaveInHeader && <SavePointButton editor={editor} />}
       >
         {hasSidePanel ? (
           <TwoPane side={form} main={map} />
         ) : (
           <>
-            {!isKeyboardVisible && <View style={{ height: mapHeight }}>{map}</View>}
+            {/* Clipping the map keeps its zoom, and avoids creating a native map again. */}
+            <View aria-hidden={isKeyboardVisible} style={isKeyboardVisible && styles.collapsed}>
+              <View style={{ height: mapHeight }}>{map}</View>
+            </View>
             {form}
           </>
         )}
@@ -73,4 +85,7 @@ export default function PointEditorScreen({ route: { params } }: StackScreenProp
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  collapsed: { height: 0, overflow: 'hidden' },
+});

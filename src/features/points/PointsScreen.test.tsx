@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPoints } from '../../../test/support/createPoints';
+import { doubleTapButton } from '../../../test/support/doubleTapButton';
 import { launchApp } from '../../../test/support/launchApp';
 import { formatGpx } from './gpx/formatGpx';
 
@@ -56,6 +57,19 @@ test('an import reports what was added, present, outside and shortened', async (
   expect(screen.getByText(/already present/)).toHaveTextContent(
     '1 was already present. 1 lies outside the lake area. 1 had its name or note shortened.',
   );
+});
+
+test('a double tap on the import adds each waypoint once', async () => {
+  const app = await openPointList([]);
+  app.device.documentExchange.nextFile = new TextEncoder().encode(
+    '<gpx><wpt lat="47" lon="8.4"/></gpx>',
+  );
+  await app.pressButton('Import or export');
+
+  await doubleTapButton('Import a GPX file');
+
+  await screen.findByText('1 point added');
+  expect(app.runtime.pointStore.getState().points).toHaveLength(1);
 });
 
 test('a refused import names the cause', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createPoints } from '../../../test/support/createPoints';
 import { createTestDevice } from '../../../test/support/createTestDevice';
+import { doubleTapButton } from '../../../test/support/doubleTapButton';
 import { launchApp } from '../../../test/support/launchApp';
 
 async function openSettings(options) {
@@ -64,6 +65,17 @@ test('"Delete my points" deletes them all after a confirmation with the count', 
   await app.pressButton('Delete permanently');
 
   expect(await screen.findByRole('button', { name: 'Delete my points (0)' })).toBeDisabled();
+});
+
+test('a double tap on the confirmation deletes the points without a failure', async () => {
+  const app = await openSettings();
+  await act(() => app.runtime.pointStore.addPoints(createPoints(3)));
+  await app.pressButton('Delete my points (3)');
+
+  await doubleTapButton('Delete permanently');
+
+  await screen.findByRole('button', { name: 'Delete my points (0)' });
+  expect(app.device.crashReporter.errorCodes).toEqual([]);
 });
 
 test('About credits the publishers of the installed data', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
@@ -14,6 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollColumn } from '../../ui/ScrollColumn';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { SPACING } from '../../ui/theme/metrics';
 import { LakeDataSection } from '../content-pack/LakeDataSection';
 import { DeletePointsButton } from '../points/DeletePointsButton';
 import { ThemeChoice } from './ThemeChoice';
@@ -96,8 +98,15 @@ export default function SettingsScreen() {
   const hasSaveFailed = useStore(useRuntime().settingsStore, (state) => state.hasSaveFailed);
   return (
     <Screen title={t('shell.drawer.Settings')} navigationButton="menu">
+      {hasSaveFailed && (
+        <Notice
+          tone="warning"
+          message={t('settings.saveFailed')}
+          isAnnounced
+          style={styles.notice}
+        />
+      )}
       <ScrollColumn>
-        {hasSaveFailed && <Notice tone="warning" message={t('settings.saveFailed')} isAnnounced />}
         <UnitSection />
         <WarningSection />
         <AppearanceSections />
@@ -122,3 +131,7 @@ export default function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

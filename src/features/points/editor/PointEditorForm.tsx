@@ -13,6 +13,8 @@ import { useKeyboardVisible } from '../../../ui/useKeyboardVisible';
 import { GoToButton } from '../../go-to/GoToButton';
 import type { UserPoint } from '../userPoint';
 import { PointFields } from './PointFields';
+import { SavePointButton } from './SavePointButton';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 import type { PointEditor } from './usePointEditor';
 
 function ExistingPointActions({ point, onDelete }: { point: UserPoint; onDelete(): void }) {
@@ -46,18 +48,26 @@ function ExistingPointActions({ point, onDelete }: { point: UserPoint; onDelete(
 interface PointEditorFormProps {
   editor: PointEditor;
   existingPoint: UserPoint | undefined;
+  hasSaveButton: boolean;
 }
 
 /** The scrolling fields, with Save pinned below them and above the keyboard. */
-export function PointEditorForm({ editor, existingPoint }: PointEditorFormProps) {
+export function PointEditorForm({ editor, existingPoint, hasSaveButton }: PointEditorFormProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useKeyboardVisible() ? 0 : insets.bottom;
+  const { scrollViewRef, scrollToFocusedField, handleFieldFocus } = useFocusedFieldScroll();
+  const hasFooter = hasSaveButton || editor.failure !== null;
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <PointFields control={editor.form.control} />
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={scrollToFocusedField}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.fields, { paddingBottom: bottomInset + SPACING.lg }]}
+      >
+        <PointFields control={editor.form.control} onFieldFocus={handleFieldFocus} />
         {existingPoint && (
           <ExistingPointActions
             point={existingPoint}
@@ -65,17 +75,14 @@ export function PointEditorForm({ editor, existingPoint }: PointEditorFormProps)
           />
         )}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
-        {editor.failure && (
-          <Notice tone="warning" message={t(`points.failures.${editor.failure}`)} isAnnounced />
-        )}
-        <Button
-          variant="primary"
-          label={t('points.editor.save')}
-          isDisabled={editor.isBusy}
-          onPress={() => void editor.savePoint()}
-        />
-      </View>
+      {hasFooter && (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+          {editor.failure && (
+            <Notice tone="warning" message={t(`points.failures.${editor.failure}`)} isAnnounced />
+          )}
+          {hasSaveButton && <SavePointButton editor={editor} />}
+        </View>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
-import { Controller } from 'react-hook-form';
+import { useState } from 'react';
+import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import { type TextInputProps, View } from 'react-native';
 
 import { ChoiceChips } from '../../../ui/ChoiceChips';
 import { Section } from '../../../ui/Section';
@@ -9,36 +10,39 @@ import { CATEGORY_ICONS } from '../categoryIcons';
 import { POINT_CATEGORIES } from '../userPoint';
 import type { PointEditor } from './usePointEditor';
 
-type FormControl = PointEditor['form']['control'];
+interface PointFieldsProps {
+  control: PointEditor['form']['control'];
+  /** `fieldTop` is the field's offset in the parent view. */
+  onFieldFocus(fieldTop: number): void;
+}
 
-interface FormTextFieldProps extends TextInputProps {
-  control: FormControl;
+interface FormTextFieldProps extends PointFieldsProps, TextInputProps {
   name: 'name' | 'note' | 'coordinates';
   hint?: string;
 }
 
-function FormTextField({ control, name, ...fieldProps }: FormTextFieldProps) {
+function FormTextField({ control, onFieldFocus, name, ...inputProps }: FormTextFieldProps) {
   const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  const [fieldTop, setFieldTop] = useState(0);
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          label={t(`points.editor.${name}`)}
-          value={field.value}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          errorMessage={fieldState.error?.message}
-          {...fieldProps}
-        />
-      )}
-    />
+    <View onLayout={({ nativeEvent }) => setFieldTop(nativeEvent.layout.y)}>
+      <TextField
+        ref={ref}
+        label={t(`points.editor.${name}`)}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => onFieldFocus(fieldTop)}
+        onBlur={onBlur}
+        errorMessage={fieldState.error?.message}
+        {...inputProps}
+      />
+    </View>
   );
 }
 
-export function PointFields({ control }: { control: FormControl }) {
+export function PointFields(props: PointFieldsProps) {
   const { t } = useTranslation();
   const categoryOptions = POINT_CATEGORIES.map((value) => ({
     value,
@@ -47,10 +51,10 @@ export function PointFields({ control }: { control: FormControl }) {
   }));
   return (
     <>
-      <FormTextField control={control} name="name" enterKeyHint="done" />
+      <FormTextField {...props} name="name" enterKeyHint="done" />
       <Section title={t('points.editor.category')}>
         <Controller
-          control={control}
+          control={props.control}
           name="category"
           render={({ field }) => (
             <ChoiceChips
@@ -62,9 +66,9 @@ export function PointFields({ control }: { control: FormControl }) {
           )}
         />
       </Section>
-      <FormTextField control={control} name="note" multiline />
+      <FormTextField {...props} name="note" multiline />
       <FormTextField
-        control={control}
+        {...props}
         name="coordinates"
         hint={t('points.editor.coordinatesHint')}
         keyboardType="numbers-and-punctuation"

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Bounds } from '../../../../contracts/common';
 import { useRuntime } from '../../../app/useRuntime';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import type { WriteResult } from '../pointStore';
 import type { PointDraft, UserPoint } from '../userPoint';
 import { createPointFormSchema, toFormValues } from './pointForm';
@@ -25,6 +26,7 @@ export function usePointEditor(
     defaultValues: toFormValues(initialDraft),
     resolver: zodResolver(createPointFormSchema(initialDraft, lakeArea, t)),
   });
+  const { isRunning, runTask } = useExclusiveTask();
   const [failure, setFailure] = useState<EditorFailure | null>(null);
   const [isFinished, setIsFinished] = useState(false);
   const [blockedNavigation, setBlockedNavigation] = useState<NavigationAction | null>(null);
@@ -44,7 +46,7 @@ export function usePointEditor(
     setIsFinished(result === 'saved');
   }
 
-  const savePoint = form.handleSubmit(async (draft) =>
+  const submitForm = form.handleSubmit(async (draft) =>
     applyResult(
       await (existingPoint
         ? pointStore.updatePoint(existingPoint, draft)
@@ -60,9 +62,9 @@ export function usePointEditor(
   return {
     form,
     failure,
-    isBusy: form.formState.isSubmitting || isFinished,
-    savePoint,
-    deletePoint,
+    isBusy: isRunning || isFinished,
+    savePoint: () => runTask(submitForm),
+    deletePoint: (id: string) => runTask(() => deletePoint(id)),
     isAskingToDiscard: blockedNavigation !== null,
     discardChanges: () => blockedNavigation && navigation.dispatch(blockedNavigation),
     keepEditing: () => setBlockedNavigation(null),

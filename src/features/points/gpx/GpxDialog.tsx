@@ -7,6 +7,7 @@ import { useRuntime } from '../../../app/useRuntime';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Notice } from '../../../ui/Notice';
+import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { usePoints } from '../usePoints';
 import { describeExchange, type ExchangeReport } from './describeExchange';
 import { exportPoints, importPoints } from './exchangeGpx';
@@ -15,14 +16,14 @@ export function GpxDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const pointCount = usePoints().length;
-  const [isRunning, setIsRunning] = useState(false);
+  const { isRunning, runTask } = useExclusiveTask();
   const [report, setReport] = useState<ExchangeReport | null>(null);
 
-  async function runExchange(exchangePoints: typeof importPoints): Promise<void> {
-    setIsRunning(true);
-    setReport(null);
-    setReport(describeExchange(await exchangePoints(runtime), t));
-    setIsRunning(false);
+  function runExchange(exchangePoints: typeof importPoints): Promise<void> {
+    return runTask(async () => {
+      setReport(null);
+      setReport(describeExchange(await exchangePoints(runtime), t));
+    });
   }
 
   // The dialog stays while an import runs, so that its report is never lost.

@@ -47,6 +47,15 @@ async function dragAnchor(app: AppPage): Promise<void> {
   await app.simulateLeg({ from, headingDeg: 215, speedKmh: 1, accuracyM: 4, durationS: 90 });
 }
 
+async function revokePermission(app: AppPage): Promise<void> {
+  await armWatch(app);
+  await app.page.evaluate(async () => {
+    window.preview.standIns.locationPermissions.status.isBackgroundGranted = false;
+    await window.preview.getRuntime().permissionStore.refreshStatus();
+  });
+  await app.advanceTime(10_000);
+}
+
 const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
   off: openWatch,
   'no-fix': openScreen,
@@ -99,13 +108,17 @@ const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
     await armWatch(app);
     await app.advanceTime(72_000);
   },
-  async interrupted(app) {
+  interrupted: revokePermission,
+  async 'permission-lost'(app) {
+    await revokePermission(app);
+    await app.pressButton(app.t('anchor.alarm.silence'));
+  },
+  async move(app) {
     await armWatch(app);
-    await app.page.evaluate(async () => {
-      window.preview.standIns.locationPermissions.status.isBackgroundGranted = false;
-      await window.preview.getRuntime().permissionStore.refreshStatus();
+    await app.page.getByTestId('anchor-marker').dragTo(app.page.getByText('N', { exact: true }), {
+      force: true,
     });
-    await app.advanceTime(10_000);
+    await app.page.getByRole('button', { name: app.t('anchor.move.confirm') }).waitFor();
   },
   async gap(app) {
     await openWatch(app);

@@ -40,10 +40,14 @@ test('the slider reaches 200 m', async () => {
   expect((await getRing(app)).radiusM).toBe(200);
 });
 
-test('holding the button stops the watch', async () => {
+test('holding the button stops the watch, even if the pointer moves', async () => {
   const app = await openArmedWatch();
-  await app.page.getByRole('button', { name: 'Hold to stop' }).hover();
+  const button = app.page.getByRole('button', { name: 'Hold to stop' });
+  await button.hover();
   await app.page.mouse.down();
+  await app.page.getByText('Keep holding').waitFor();
+  await button.hover({ position: { x: 20, y: 20 } });
+  await app.advanceTime(1_500);
   await app.page.getByText('Off', { exact: true }).waitFor();
   expect(await getRing(app)).toBeNull();
 });

@@ -46,7 +46,10 @@ export function HoldToStopButton({ isOnAlarm = false, style }: HoldToStopButtonP
       easing: Easing.linear,
       useNativeDriver: true,
     }).start();
-    const cancelStop = services.clock.startTimeout(anchorWatch.stopWatch, HOLD_DURATION_MS);
+    const cancelStop = services.clock.startTimeout(
+      () => void anchorWatch.stopWatch(),
+      HOLD_DURATION_MS,
+    );
     return () => {
       cancelStop();
       progress.setValue(0);

@@ -20,6 +20,7 @@ interface ChartInput {
   lake: Lake;
   neighbouringLakes: MultiPolygon;
   zones: Zone[];
+  stationNames: string[];
   /** The water farther from the shore than the inner zone, and than the outer zone. */
   waterBeyond: { innerZone: MultiPolygon; outerZone: MultiPolygon };
   /** Null for the sample pack, which has no relief. */
@@ -38,10 +39,10 @@ async function buildBackdrops(lake: Lake, terrain: Terrain | null) {
 }
 
 export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> {
-  const { lake, neighbouringLakes, zones, waterBeyond, terrainPath } = input;
+  const { lake, neighbouringLakes, zones, stationNames, waterBeyond, terrainPath } = input;
   const terrain = terrainPath === null ? null : await readTerrain(terrainPath);
   const openWater = calculateOpenWater(waterBeyond.outerZone, zones);
-  const placeLabels = createPlaceLabels(lake);
+  const placeLabels = createPlaceLabels(lake, stationNames);
 
   const [glyphs, sprites, backdrops] = await Promise.all([
     buildGlyphs(JSON.stringify(placeLabels)),

@@ -54,7 +54,10 @@ function selectInlandAnchor(town: LatLon, shoreline: MultiPolygon): string {
   return ANCHORS[waterVotes.indexOf(Math.max(...waterVotes))]!;
 }
 
-export function createPlaceLabels({ towns, basins, shoreline }: Lake): Feature[] {
+export function createPlaceLabels(
+  { towns, basins, shoreline }: Lake,
+  stationNames: string[],
+): Feature[] {
   const peaks = readYaml(join(__dirname, 'peaks.yaml'), z.array(peakSchema));
   return [
     ...towns.map(({ name, ...position }) => {
@@ -62,6 +65,7 @@ export function createPlaceLabels({ towns, basins, shoreline }: Lake): Feature[]
       return createLabel('town', toCoordinate(position), minZoom, {
         name,
         anchor: selectInlandAnchor(position, shoreline),
+        hasStation: stationNames.includes(name),
       });
     }),
     ...basins.map(({ name, ...position }) => {

@@ -32,6 +32,7 @@ const BADGE_ICONS: Record<BadgeName, string | null> = {
   other: 'map-pin',
   cluster: null,
   count: null,
+  destination: 'flag',
   overboard: 'life-buoy',
   anchor: 'anchor',
   nature: 'leaf',

@@ -47,6 +47,7 @@ export async function buildPackFiles(sources: SourcePaths | null): Promise<PackP
       lake,
       neighbouringLakes: toMultiPolygon(lakes.neighbouringWater),
       zones,
+      stationNames: timetable.content.stations.map(({ name }) => name),
       waterBeyond,
       terrainPath: sources?.terrain ?? null,
     }),

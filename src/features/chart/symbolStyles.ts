@@ -2,7 +2,7 @@ import type { MarkerIcon } from '../../services/MapView';
 import { type ColorName, type Colors, THEME_COLORS, type ThemeName } from '../../ui/theme/colors';
 
 export type BadgeName =
-  MarkerIcon | 'count' | 'overboard' | 'anchor' | 'nature' | 'water_protection';
+  MarkerIcon | 'count' | 'destination' | 'overboard' | 'anchor' | 'nature' | 'water_protection';
 
 /** A small shape with an icon or a count. Lengths are in dp. */
 export interface BadgeStyle {
@@ -35,6 +35,8 @@ export const BADGE_STYLES: Record<BadgeName, BadgeStyle> = {
   // Filled, because a number on white reads as a speed sign.
   cluster: createFilledStyle(36, 'primary', 'onPrimary'),
   count: { ...createOutlinedStyle(19, 'textPrimary'), border: 'outline' },
+  // It covers the marker of its place.
+  destination: createFilledStyle(36, 'primary', 'onPrimary'),
   overboard: createFilledStyle(36, 'danger', 'onDanger'),
   anchor: createOutlinedStyle(24, 'successText'),
   nature: createOutlinedStyle(22, 'zoneNature'),

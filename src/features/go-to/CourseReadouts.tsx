@@ -10,7 +10,10 @@ import { SPACING } from '../../ui/theme/metrics';
 import { useMapLayout } from '../map/useMapLayout';
 import { calculateCourse } from './calculateCourse';
 
-function formatDuration(durationMin: number): string {
+function formatDuration(durationMin: number | null): string {
+  if (durationMin === null) {
+    return '– min';
+  }
   const hours = Math.floor(durationMin / 60);
   return hours === 0 ? `${durationMin} min` : `${hours} h ${durationMin % 60} min`;
 }
@@ -25,7 +28,7 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   const readouts = [
     { label: t('goTo.distance'), value: formatDistance(distanceM) },
     { label: t('goTo.bearing'), value: `${String(bearingDeg).padStart(3, '0')}°` },
-    { label: t('goTo.duration'), value: durationMin === null ? '–' : formatDuration(durationMin) },
+    { label: t('goTo.duration'), value: formatDuration(durationMin) },
   ];
   return (
     <View style={styles.readouts}>

@@ -28,7 +28,7 @@ test('the card shows distance, bearing and time at the present speed', async () 
 
 test('at rest the time is unknown', async () => {
   await startGuidance(SWIM_BAY);
-  expect(screen.getByLabelText('Time at this speed –')).toBeVisible();
+  expect(screen.getByLabelText('Time at this speed – min')).toBeVisible();
 });
 
 test('a stale fix gives no figures', async () => {

@@ -28,7 +28,7 @@ export function GoToCard({ destination }: { destination: Destination }) {
     <View style={[floatingStyles.surface, styles.card]}>
       <View style={styles.header}>
         <View style={styles.text}>
-          <AppText variant="label" color="primary" numberOfLines={1}>
+          <AppText variant="label" color="primary" numberOfLines={2}>
             {destination.name}
           </AppText>
           {isGuiding ? (

@@ -40,7 +40,7 @@ export function MapControls({ toolbar, onZoom }: MapControlsProps) {
           <NavigationButton kind="menu" variant="floating" />
           {toolbar}
         </View>
-        {!isBesidePanel && <MapStatus />}
+        <MapStatus />
       </View>
       <View style={styles.trailingColumn}>
         <SosButton />

@@ -6,7 +6,6 @@ import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { SpeedReadouts } from '../speed/SpeedReadouts';
 import { MapBanner } from './MapBanner';
-import { MapStatus } from './MapStatus';
 import { useBanner } from './useBanner';
 import { CONTROL_INSET, useMapLayout } from './useMapLayout';
 
@@ -30,17 +29,10 @@ export function MapPanel({ onShowLake, children }: MapPanelProps) {
       : [styles.floating, { width: panelWidth, marginLeft: panelLeft, marginBottom: bottomInset }];
 
   return (
-    <View style={[styles.panel, frameStyle, panelPlacement === 'side' && styles.fullHeight]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.fullHeight}>
+    <View style={[styles.panel, frameStyle]}>
+      <ScrollView alwaysBounceVertical={false}>
         {bannerKind !== null && <MapBanner kind={bannerKind} onShowLake={onShowLake} />}
-        <View style={[styles.content, bannerKind !== null && styles.readoutsFirst]}>
-          {panelPlacement === 'side' && (
-            <View style={styles.status}>
-              <MapStatus />
-            </View>
-          )}
-          {hasReadouts && <SpeedReadouts />}
-        </View>
+        <View style={styles.content}>{hasReadouts && <SpeedReadouts />}</View>
       </ScrollView>
       <View style={[styles.actions, hasReadouts && styles.belowReadouts]}>{children}</View>
     </View>
@@ -61,11 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  fullHeight: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  // In the side panel, the status must not push the speed out of view below a banner.
-  readoutsFirst: { flexDirection: 'column-reverse' },
-  status: { flexGrow: 1, alignItems: 'flex-start', paddingBottom: SPACING.sm },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   actions: { paddingHorizontal: SPACING.lg },
   belowReadouts: { paddingTop: SPACING.sm },
 }));

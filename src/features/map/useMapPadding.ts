@@ -8,24 +8,28 @@ import { useLayout } from '../../ui/useLayout';
 import { useMapLayout } from './useMapLayout';
 
 const TOP_ROW_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
-const GO_TO_CARD_HEIGHTS = { regular: 80, largeText: 130 };
+const GO_TO_CARD_HEIGHTS = { regular: 80, largeText: 200 };
 /** Constants without a banner, so that neither a banner nor a longer rule shifts the map. */
-const BOTTOM_PANEL_HEIGHTS = { regular: 240, largeText: 360 };
+const PANEL_HEIGHTS = { regular: 240, largeText: 360 };
+/** The camera rests during guidance, so both ends of the line must lie clear of a banner. */
+const BANNER_HEIGHT = 84;
+/** A small phone with large text must keep an area into which the camera can fit bounds. */
+const MAX_HEIGHT_RATIOS = { top: 0.38, bottom: 0.48 };
 
 /** Returns the edges of the map that the controls and the panel cover. */
 export function useMapPadding(hasDestination: boolean): MapContentProps['padding'] {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const textSize = useLayout().isLargeText ? 'largeText' : 'regular';
-  const { panelLeft, panelWidth } = useMapLayout();
-  const isPortrait = width <= height;
-  const cardHeight = hasDestination && isPortrait ? GO_TO_CARD_HEIGHTS[textSize] : 0;
-  const panelHeight = isPortrait ? BOTTOM_PANEL_HEIGHTS[textSize] : 0;
+  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
+  const isBesidePanel = panelPlacement === 'side';
+  const topHeight = TOP_ROW_HEIGHT + (hasDestination ? GO_TO_CARD_HEIGHTS[textSize] : 0);
+  const panelHeight = PANEL_HEIGHTS[textSize] + (hasDestination ? BANNER_HEIGHT : 0);
+  const bottomHeight = isBesidePanel ? 0 : panelHeight;
 
-  const top = insets.top + TOP_ROW_HEIGHT + cardHeight;
+  const top = Math.min(insets.top + topHeight, height * MAX_HEIGHT_RATIOS.top);
   const right = insets.right;
-  // A small phone with large text must keep an area into which the camera can fit bounds.
-  const bottom = Math.min(insets.bottom + panelHeight, height / 2);
-  const left = isPortrait ? insets.left : panelLeft + panelWidth;
+  const bottom = Math.min(insets.bottom + bottomHeight, height * MAX_HEIGHT_RATIOS.bottom);
+  const left = isBesidePanel ? panelLeft + panelWidth : insets.left;
   return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
 }

@@ -1,4 +1,5 @@
 import Anchor from 'lucide-react-native/icons/anchor';
+import Flag from 'lucide-react-native/icons/flag';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { useTheme } from '../../../ui/theme/useTheme';
 
 const GLYPHS: Partial<Record<BadgeName, IconGlyph>> = {
   ...PLACE_ICONS,
+  destination: Flag,
   overboard: LifeBuoy,
   anchor: Anchor,
 };

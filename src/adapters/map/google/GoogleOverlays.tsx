@@ -103,7 +103,12 @@ export function GoogleOverlays({ overlays }: { overlays: ReadableStore<MapOverla
     <>
       {anchorRing && <AnchorRing {...anchorRing} />}
       {goToLine && (
-        <Line {...goToLine} color={colors.primary} width={OVERLAY_STYLES.goToLine.width} />
+        <>
+          <Line {...goToLine} color={colors.primary} width={OVERLAY_STYLES.goToLine.width} />
+          <ViewMarker identifier="destination" position={goToLine.to} zIndex={Z_INDEXES.mark}>
+            <Badge name="destination" />
+          </ViewMarker>
+        </>
       )}
       {overboardMark && (
         <ViewMarker identifier="overboard" position={overboardMark} zIndex={Z_INDEXES.mark}>

@@ -41,6 +41,15 @@ test('the anchor ring lies at its radius', () => {
   }
 });
 
+test('a flag marks the end of the go-to line', () => {
+  const goToLine = { from: TEST_VESSEL, to: { lat: 47, lon: 8.4 } };
+
+  expect(findFeature('mark', { goToLine })).toMatchObject({
+    geometry: { coordinates: [8.4, 47] },
+    properties: { icon: 'destination' },
+  });
+});
+
 test('the overboard mark shows without a vessel', () => {
   const feature = findFeature('mark', { overboardMark: { lat: 47, lon: 8.4 } });
 

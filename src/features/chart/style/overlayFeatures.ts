@@ -58,7 +58,10 @@ export function createOverlayFeatures(overlays: MapOverlays): FeatureCollection 
     );
   }
   if (goToLine) {
-    features.push(createFeature('go_to', createLine(goToLine.from, goToLine.to)));
+    features.push(
+      createFeature('go_to', createLine(goToLine.from, goToLine.to)),
+      createFeature('mark', createPoint(goToLine.to), { icon: 'destination' }),
+    );
   }
   if (overboardMark) {
     features.push(createFeature('mark', createPoint(overboardMark), { icon: 'overboard' }));

@@ -18,7 +18,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [react()],
   define: {
     __DEV__: JSON.stringify(mode === 'development'),
-    __HAS_BACKEND__: JSON.stringify(Boolean(BACKEND_URL)),
+    __BACKEND_URL__: JSON.stringify(BACKEND_URL || null),
     global: 'globalThis',
   },
   resolve: {
@@ -26,18 +26,6 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS } } },
-  server: {
-    // A phone needs no CORS headers, so the backend sends none and the preview uses a proxy.
-    proxy: BACKEND_URL
-      ? {
-          '/backend': {
-            target: BACKEND_URL,
-            changeOrigin: true,
-            rewrite: (path) => path.slice('/backend'.length),
-          },
-        }
-      : undefined,
-  },
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 4_000,

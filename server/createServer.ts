@@ -27,7 +27,7 @@ export async function createServer(
     requestTimeout: REQUEST_TIMEOUT_MS,
   });
 
-  // All data is public and no request carries credentials, so any origin may read it.
+  // Lets the browser preview use this server. All data is public, and no request has credentials.
   server.addHook('onRequest', async (_request, reply) => {
     reply.header('access-control-allow-origin', '*');
   });

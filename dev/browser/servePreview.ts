@@ -12,7 +12,6 @@ const START_TIMEOUT_MS = 60_000;
 interface PreviewBuild {
   packDirectory: string;
   outputDirectory: string;
-  backendUrl?: string;
 }
 
 export interface PreviewServer {
@@ -20,7 +19,7 @@ export interface PreviewServer {
   stop(): void;
 }
 
-function getViteInvocation({ packDirectory, outputDirectory, backendUrl = '' }: PreviewBuild) {
+function getViteInvocation({ packDirectory, outputDirectory }: PreviewBuild) {
   return {
     commonArguments: ['--config', 'dev/vite.config.mts', '--outDir', resolve(outputDirectory)],
     options: {
@@ -29,7 +28,8 @@ function getViteInvocation({ packDirectory, outputDirectory, backendUrl = '' }: 
         ...process.env,
         NODE_ENV: 'production',
         PACK_DIRECTORY: resolve(packDirectory),
-        BACKEND_URL: backendUrl,
+        // A developer's own backend must not answer the tests and screenshots.
+        BACKEND_URL: '',
       },
     },
   };

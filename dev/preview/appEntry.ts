@@ -17,9 +17,9 @@ import { type LaunchOptions, parseLaunchOptions } from './launchOptions';
 
 const CLOCK_TICK_MS = 100;
 
-function createPreviewDevice(options: LaunchOptions): StandIns {
+function createPreviewDevice(options: LaunchOptions, backendUrl: string | null): StandIns {
   const { pausedAt, languageTag = navigator.language, fontScale = 1 } = options;
-  const { isOnline = __HAS_BACKEND__ } = options;
+  const { isOnline = backendUrl !== null } = options;
   const standIns = createStandIns({
     wallTimeMs: pausedAt === undefined ? Date.now() : Date.parse(pausedAt),
     databaseName: 'preview',
@@ -41,17 +41,16 @@ function createPreviewDevice(options: LaunchOptions): StandIns {
   return standIns;
 }
 
-/** Returns the app's real HTTP sources behind Vite's proxy if there is a backend, else the fakes. */
-function selectNetwork({ fileSystem, network }: StandIns): NetworkServices {
-  const proxyUrl = `${location.origin}/backend`;
-  return __HAS_BACKEND__
-    ? { backend: createHttpBackend(proxyUrl, createFetchDownloader(fileSystem)) }
-    : network;
+function selectNetwork(standIns: StandIns, backendUrl: string | null): NetworkServices {
+  return backendUrl === null
+    ? standIns.network
+    : { backend: createHttpBackend(backendUrl, createFetchDownloader(standIns.fileSystem)) };
 }
 
-async function startPreview(options: LaunchOptions): Promise<void> {
-  const standIns = createPreviewDevice(options);
-  const app = createApp({ ...standIns, network: selectNetwork(standIns) });
+async function startPreview(options: LaunchOptions & { backendUrl?: string }): Promise<void> {
+  const { backendUrl = __BACKEND_URL__ } = options;
+  const standIns = createPreviewDevice(options, backendUrl);
+  const app = createApp({ ...standIns, network: selectNetwork(standIns, backendUrl) });
 
   function getRuntime() {
     const state = app.startup.getState();

@@ -1,2 +1,2 @@
-/** Defined by Vite: true if the preview was started with BACKEND_URL. */
-declare const __HAS_BACKEND__: boolean;
+/** Defined by Vite: the environment's BACKEND_URL, or null without it. */
+declare const __BACKEND_URL__: string | null;

@@ -9,4 +9,5 @@ import { createSimulation } from '../simulator/simulation';
 import { Simulator } from '../simulator/Simulator';
 
 const simulation = createSimulation(Date.now());
+simulation.updateControls({ isOnline: __BACKEND_URL__ !== null });
 createRoot(document.getElementById('root')!).render(createElement(Simulator, { simulation }));

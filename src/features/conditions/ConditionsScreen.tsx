@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONDITIONS_CREDIT } from '../../../contracts/conditions';
+import { CONDITIONS_CREDIT, getDangerLevel } from '../../../contracts/conditions';
 import { useFocusedWallTime } from '../../app/useFocusedWallTime';
 import { useRuntime } from '../../app/useRuntime';
 import { AppText } from '../../ui/AppText';
@@ -30,6 +30,9 @@ export default function ConditionsScreen() {
   const query = useQuery({ ...createConditionsQuery(useRuntime().services), enabled: false });
   const conditions = query.data?.value ?? null;
   const cardProps = { conditions, nowMs, style: hasSidePanel && styles.column };
+  const levelScale = conditions && <LevelScale levelM={conditions.levelM} />;
+  // Below the cards, a flood warning would be off the screen.
+  const isFlood = conditions !== null && getDangerLevel(conditions.levelM) > 1;
   return (
     <Screen title={t('shell.drawer.Conditions')} navigationButton="menu">
       <ScrollView
@@ -39,11 +42,12 @@ export default function ConditionsScreen() {
         ]}
       >
         <ConditionsNotice query={query} />
+        {isFlood && levelScale}
         <View style={[styles.cards, hasSidePanel && styles.sideBySide]}>
           <MeasurementCard quantity="tempC" {...cardProps} />
           <MeasurementCard quantity="levelM" {...cardProps} />
         </View>
-        {conditions && <LevelScale levelM={conditions.levelM} />}
+        {!isFlood && levelScale}
         <AppText variant="caption" color="textSecondary" style={styles.credit}>
           {t('conditions.credit', { publisher: CONDITIONS_CREDIT.text })}
         </AppText>

@@ -4,6 +4,7 @@ import type { FakeEndpoint } from '../../standIns/network/FakeEndpoint';
 import type { Scenario } from '../Scenario';
 
 const ONLINE = { isOnline: true };
+const AFTER_TIMETABLE = { pausedAt: '2030-01-12T10:00:00Z' };
 
 function openStation(app: AppPage, stationId = 'vitznau'): Promise<void> {
   return app.openStackScreen('StationDepartures', { stationId });
@@ -80,9 +81,31 @@ export const scenarios: Scenario[] = [
     options: { pausedAt: '2026-01-12T10:00:00Z' },
     prepareScreen: (app) => openStation(app, 'meggenhorn'),
   },
+  { name: 'departures-expired', options: AFTER_TIMETABLE, prepareScreen: openStation },
   {
-    name: 'departures-expired',
-    options: { pausedAt: '2030-01-12T10:00:00Z' },
-    prepareScreen: openStation,
+    name: 'departures-expired-loading',
+    options: { ...AFTER_TIMETABLE, ...ONLINE },
+    prepareScreen: (app) => openWithBehaviour(app, 'hang'),
+  },
+  {
+    name: 'departures-expired-failed',
+    options: { ...AFTER_TIMETABLE, ...ONLINE },
+    prepareScreen: (app) => openWithBehaviour(app, 'fail'),
+  },
+  {
+    name: 'departures-expired-stations',
+    options: { ...AFTER_TIMETABLE, ...ONLINE },
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: ZONE_POSITIONS.lucerneBay });
+      await app.openDrawerScreen('Stations');
+    },
+  },
+  {
+    name: 'departures-expired-update',
+    options: { ...AFTER_TIMETABLE, ...ONLINE },
+    async prepareScreen(app) {
+      await openStation(app);
+      await app.pressButton(app.t('departures.missing.update'));
+    },
   },
 ];

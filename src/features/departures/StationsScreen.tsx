@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/Screen';
 import { TwoPane } from '../../ui/TwoPane';
 import { useLayout } from '../../ui/useLayout';
+import { usePaneSelection } from '../../ui/usePaneSelection';
 import { usePack } from '../content-pack/usePack';
 import { sortByDistance } from '../guide/sortByDistance';
 import { useCoarsePosition } from '../guide/useCoarsePosition';
@@ -19,7 +20,6 @@ export default function StationsScreen() {
   const { stations } = usePack().content;
   const position = useCoarsePosition();
   const [query, setQuery] = useState('');
-  const [selectedStationId, setSelectedStationId] = useState<string>();
 
   const allRows = useMemo(() => sortByDistance(stations, position), [stations, position]);
   const rows = allRows.filter(({ place }) => foldText(place.name).includes(foldText(query.trim())));
@@ -27,19 +27,18 @@ export default function StationsScreen() {
     (stationId: string) => navigation.navigate('StationDepartures', { stationId }),
     [navigation],
   );
-  const station = stations.find(({ id }) => id === selectedStationId) ?? allRows[0]?.place;
-  if (hasSidePanel && station !== undefined && station.id !== selectedStationId) {
-    // The open station stays when the order changes.
-    setSelectedStationId(station.id);
-  }
+  const { selectedItem: station, selectItem } = usePaneSelection(
+    allRows.map(({ place }) => place),
+    openDepartures,
+  );
 
   const list = (
     <StationList
       rows={rows}
       query={query}
       onChangeQuery={setQuery}
-      selectedStationId={hasSidePanel ? selectedStationId : undefined}
-      onSelect={hasSidePanel ? setSelectedStationId : openDepartures}
+      selectedStationId={station?.id}
+      onSelect={selectItem}
     />
   );
   const departures = station && (

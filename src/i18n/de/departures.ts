@@ -8,7 +8,7 @@ export const departures: typeof english = {
     source: 'Nächstes Schiff laut Offline-Fahrplan',
     noMatch: 'Keine Station mit diesem Namen',
     noBoats: 'Heute keine Schiffe',
-    noTimetable: 'Kein Fahrplan in der App',
+    noTimetable: 'Nicht im öffentlichen Fahrplan',
   },
   station: 'Schiffstation',
   map: 'Karte',
@@ -51,20 +51,22 @@ export const departures: typeof english = {
   source: {
     live: 'Aktueller Fahrplan, geprüft um {{time}}',
     checking: 'Suche nach Änderungen …',
+    failed: 'Der aktuelle Fahrplan konnte nicht geladen werden',
     pack: 'Offline-Fahrplan vom {{date}} – evtl. veraltet',
     cache: 'Fahrplan gespeichert am {{date}} – evtl. veraltet',
   },
-  empty: {
-    noBoats: 'An diesem Tag keine Schiffe',
-    noDate: {
-      title: 'Kein Fahrplan für diesen Tag',
-      message:
-        'Der Fahrplan deckt diesen Tag nicht ab, es können also trotzdem Schiffe fahren. Aktualisiere die Seedaten in den Einstellungen oder schau am Steg nach.',
-    },
-    noStation: {
-      title: 'Kein Fahrplan für diese Station',
-      message:
-        'Schiffe ausserhalb des öffentlichen Fahrplans können hier trotzdem anlegen. Schau am Steg nach.',
-    },
+  noBoats: 'An diesem Tag keine Schiffe',
+  missing: {
+    day: 'Kein Fahrplan für diesen Tag',
+    today: 'Kein Offline-Fahrplan für heute',
+    validity:
+      'Es können trotzdem Schiffe fahren. Der Fahrplan in der App gilt vom {{from}} bis {{to}}.',
+    openStation: 'Öffne eine Station, um ihre Abfahrten online abzufragen.',
+    laterBoats: 'Hier endet der Fahrplan. Später können trotzdem Schiffe fahren.',
+    update: 'Seedaten aktualisieren',
+    website: 'Website der SGV öffnen',
+    station: 'Kein Fahrplan für diese Station',
+    stationHint:
+      'Schiffe ausserhalb des öffentlichen Fahrplans können hier trotzdem anlegen. Schau am Steg nach.',
   },
 };

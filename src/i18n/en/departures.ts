@@ -6,7 +6,7 @@ export const departures = {
     source: 'Next boat in the offline timetable',
     noMatch: 'No station with this name',
     noBoats: 'No boats today',
-    noTimetable: 'No timetable in the app',
+    noTimetable: 'Not in the public timetable',
   },
   station: 'Boat station',
   map: 'Map',
@@ -49,19 +49,20 @@ export const departures = {
   source: {
     live: 'Current timetable, checked at {{time}}',
     checking: 'Checking for changes…',
+    failed: 'The current timetable could not be loaded',
     pack: 'Offline timetable from {{date}} – may be outdated',
     cache: 'Timetable saved on {{date}} – may be outdated',
   },
-  empty: {
-    noBoats: 'No boats on this day',
-    noDate: {
-      title: 'No timetable for this day',
-      message:
-        'The timetable does not cover this day, so boats may still run. Update the lake data in Settings, or check at the pier.',
-    },
-    noStation: {
-      title: 'No timetable for this station',
-      message: 'Boats outside the public timetable may still call here. Check at the pier.',
-    },
+  noBoats: 'No boats on this day',
+  missing: {
+    day: 'No timetable for this day',
+    today: 'No offline timetable for today',
+    validity: 'Boats may still run. The timetable in the app covers {{from}} to {{to}}.',
+    openStation: 'Open a station to look up its departures online.',
+    laterBoats: 'The timetable ends here. Later boats may still run.',
+    update: 'Update lake data',
+    website: 'Open the SGV website',
+    station: 'No timetable for this station',
+    stationHint: 'Boats outside the public timetable may still call here. Check at the pier.',
   },
 };

@@ -1,3 +1,4 @@
+import { type ComponentRef, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView } from 'react-native';
 
@@ -20,8 +21,17 @@ export function DateChips({ dates, selectedDate, onSelect }: DateChipsProps) {
   const language = useLanguage();
   const styles = useStyles();
   const { screenMargin } = useLayout();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  // "Next day" can select a chip that is off the screen.
+  const isInSecondHalf = dates.indexOf(selectedDate) >= dates.length / 2;
+  useEffect(() => {
+    if (isInSecondHalf) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }, [isInSecondHalf]);
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={t('departures.day')}

@@ -10,14 +10,14 @@ import { Notice } from '../../../ui/Notice';
 import { SPACING } from '../../../ui/theme/metrics';
 import { getMinutesUntil, hasDeparted } from '../departureTimes';
 import { listJourneys, type StationReference } from '../journeys';
-import type { DayTimetable } from '../selectTimetable';
+import type { DayTimetableResult } from '../useDayTimetable';
 import { CallsSheet } from './CallsSheet';
 import { DepartureRow } from './DepartureRow';
 import { DestinationPicker } from './DestinationPicker';
 import { EmptyDay } from './EmptyDay';
 
 interface DayBoardProps {
-  timetable: DayTimetable;
+  timetable: DayTimetableResult;
   originKey: string;
   nowMs: number;
   isToday: boolean;
@@ -75,7 +75,7 @@ export function DayBoard(props: DayBoardProps) {
           />
         ))}
       </View>
-      {departedCount === journeys.length && (
+      {timetable.isDateInTimetable && departedCount === journeys.length && (
         <Notice
           tone="neutral"
           icon={Moon}
@@ -84,7 +84,7 @@ export function DayBoard(props: DayBoardProps) {
         />
       )}
       {!timetable.isDateInTimetable && (
-        <Notice tone="warning" message={t('departures.empty.noDate.message')} />
+        <Notice tone="warning" message={t('departures.missing.laterBoats')} />
       )}
       {openDeparture && (
         <CallsSheet departure={openDeparture} onClose={() => setOpenDeparture(null)} />

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
 import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Divider';
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
@@ -28,17 +29,19 @@ export function DestinationPicker(props: DestinationPickerProps) {
   function renderOption(option: StationReference | null, subtitle?: string) {
     const isSelected = option?.stationKey === destination?.stationKey;
     return (
-      <ListRow
-        key={option?.stationKey}
-        title={option?.stationName ?? t('departures.destination.all')}
-        subtitle={subtitle}
-        trailing={isSelected ? <Icon glyph={Check} color="primary" /> : null}
-        isSelected={isSelected}
-        onPress={() => {
-          onChange(option);
-          setIsOpen(false);
-        }}
-      />
+      <Fragment key={option?.stationKey}>
+        {option && <Divider />}
+        <ListRow
+          title={option?.stationName ?? t('departures.destination.all')}
+          subtitle={subtitle}
+          trailing={isSelected ? <Icon glyph={Check} color="primary" /> : null}
+          isSelected={isSelected}
+          onPress={() => {
+            onChange(option);
+            setIsOpen(false);
+          }}
+        />
+      </Fragment>
     );
   }
 

@@ -9,7 +9,7 @@ import { Notice } from '../../../ui/Notice';
 import { usePack } from '../../content-pack/usePack';
 import type { DayTimetableResult } from '../useDayTimetable';
 
-/** Says where the departures come from. It is always present, so the rows below hold still. */
+/** Says where the departures come from. It is present with any rows, so that they hold still. */
 export function FreshnessNotice({ timetable }: { timetable: DayTimetableResult }) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -27,15 +27,23 @@ export function FreshnessNotice({ timetable }: { timetable: DayTimetableResult }
     const message = markIfSample(t('departures.source.checking'));
     return <Notice tone="neutral" icon={RefreshCw} message={message} />;
   }
+  const retryAction =
+    freshness === 'failed' ? { label: t('common.retry'), onPress: retryRequest } : undefined;
+  if (!timetable.isDateInTimetable && timetable.departures.length === 0) {
+    const message = t('departures.source.failed');
+    return (
+      retryAction && (
+        <Notice tone="warning" icon={CloudOff} message={message} action={retryAction} />
+      )
+    );
+  }
   const key = fetchedAtMs === null ? 'departures.source.pack' : 'departures.source.cache';
   return (
     <Notice
       tone="warning"
       icon={CloudOff}
       message={markIfSample(t(key, { date }))}
-      action={
-        freshness === 'failed' ? { label: t('common.retry'), onPress: retryRequest } : undefined
-      }
+      action={retryAction}
     />
   );
 }

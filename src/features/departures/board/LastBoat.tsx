@@ -77,14 +77,24 @@ interface LastBoatBackProps {
 
 export function LastBoatBack({ originKey, destination, date, nowMs }: LastBoatBackProps) {
   const { t } = useTranslation();
-  const { departures, freshness } = useDayTimetable(destination.stationKey, date);
+  const { stationKey, stationName: name } = destination;
+  const { departures, isDateInTimetable, freshness } = useDayTimetable(stationKey, date);
+  if (!isDateInTimetable) {
+    const isChecking = freshness === 'checking';
+    return (
+      <LastBoatLine
+        label={t('departures.lastBoat.back', { name })}
+        departure={null}
+        nowMs={nowMs}
+        caveat={t(isChecking ? 'common.loading' : 'departures.lastBoat.outdated')}
+      />
+    );
+  }
   const departure = findLastBoat(departures, originKey);
   const isOutdated = freshness === 'outdated' || freshness === 'failed';
   return (
     <LastBoatLine
-      label={t(departure ? 'departures.lastBoat.back' : 'departures.lastBoat.noneBack', {
-        name: destination.stationName,
-      })}
+      label={t(departure ? 'departures.lastBoat.back' : 'departures.lastBoat.noneBack', { name })}
       departure={departure}
       nowMs={nowMs}
       caveat={isOutdated ? t('departures.lastBoat.outdated') : undefined}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { toLakeTime } from '../../../../contracts/lakeTime';
+import { findTimetable } from '../../../../contracts/serviceDay';
 import type { Station } from '../../../../contracts/station';
 import { useFocusedWallTime } from '../../../app/useFocusedWallTime';
 import { AppText } from '../../../ui/AppText';
@@ -14,6 +16,7 @@ import { SPACING } from '../../../ui/theme/metrics';
 import { usePack } from '../../content-pack/usePack';
 import type { WithDistance } from '../../guide/sortByDistance';
 import { COUNTDOWN_INTERVAL_MS } from '../departureTimes';
+import { MissingTimetableNotice } from './MissingTimetableNotice';
 import { StationRow } from './StationRow';
 
 interface StationListProps {
@@ -29,10 +32,11 @@ export function StationList(props: StationListProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
-  const { isSample } = usePack().content.lake;
+  const { lake, timetable, utcOffsets } = usePack().content;
+  const hasTimetable = findTimetable([timetable], toLakeTime(nowMs, utcOffsets).date) !== undefined;
   const summary = [
     t(rows[0]?.distanceM === null ? 'departures.list.byName' : 'departures.list.byDistance'),
-    t(isSample ? 'common.sampleData' : 'departures.list.source'),
+    hasTimetable && t(lake.isSample ? 'common.sampleData' : 'departures.list.source'),
   ];
   return (
     <FlatList
@@ -55,9 +59,10 @@ export function StationList(props: StationListProps) {
             query={query}
             onChangeQuery={onChangeQuery}
           />
+          {!hasTimetable && <MissingTimetableNotice />}
           {rows.length > 0 && (
             <AppText variant="caption" color="textSecondary">
-              {summary.join(' · ')}
+              {summary.filter(Boolean).join(' · ')}
             </AppText>
           )}
         </View>

@@ -45,11 +45,15 @@ function useNextDeparture(station: string, nowMs: number) {
   return { today, departure: nextToday ?? firstTomorrow, isToday };
 }
 
-function getAbsenceKey({ departures, isDateInTimetable }: DeparturesResponse) {
-  if (!isDateInTimetable) {
+function getAbsenceKey(today: DeparturesResponse) {
+  if (!today.isStationInTimetable) {
     return 'departures.list.noTimetable';
   }
-  return departures.length === 0 ? 'departures.list.noBoats' : 'departures.noMoreBoats';
+  if (!today.isDateInTimetable) {
+    // The list's notice explains this once for all rows.
+    return 'departures.station';
+  }
+  return today.departures.length === 0 ? 'departures.list.noBoats' : 'departures.noMoreBoats';
 }
 
 export const StationRow = memo(function StationRowContent(props: StationRowProps) {

@@ -42,7 +42,7 @@ export function Shell({ navigationRef }: { navigationRef: NavigationRef }) {
           </ErrorBoundary>
         </AreModalsSuppressedContext>
       </View>
-      <AnchorOverlay />
+      <AnchorOverlay onOpenEmergency={() => navigationRef.current?.navigate('Emergency')} />
     </ThemeProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import { ANCHOR, getPositionAt } from '../../../test/support/anchorWatch';
@@ -146,6 +146,14 @@ describe('the overlay', () => {
     await app.advanceTime(72_000);
     expect(screen.getByRole('heading', { name: 'GPS lost' })).toBeOnTheScreen();
     expect(screen.getByText('1:12')).toBeOnTheScreen();
+  });
+
+  test('SOS on the alarm opens the emergency screen, and the watch stays armed', async () => {
+    const app = await openArmedScreen();
+    await app.advanceTime(60_000);
+    await fireEvent.press(within(screen.getByLabelText('GPS lost')).getByText('SOS'));
+    expect(await screen.findByRole('button', { name: /112/ })).toBeOnTheScreen();
+    expect(app.getWatch().state).toBe('armed');
   });
 
   test("the alarm consumes Android's back button", async () => {

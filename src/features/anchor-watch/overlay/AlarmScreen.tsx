@@ -18,6 +18,7 @@ import { HoldToStopButton } from '../HoldToStopButton';
 import { RingMap } from '../ring/RingMap';
 import type { AlarmReason } from '../rules/anchorRule';
 import { useLiveWatch } from '../useLiveWatch';
+import { AlarmSosButton } from './AlarmSosButton';
 import { AlarmSummary } from './AlarmSummary';
 import { PulsingBorder } from './PulsingBorder';
 import { SilenceButton } from './SilenceButton';
@@ -34,7 +35,12 @@ function useExclusiveInput(): void {
   }, []);
 }
 
-export function AlarmScreen({ reason }: { reason: AlarmReason }) {
+interface AlarmScreenProps {
+  reason: AlarmReason;
+  onOpenEmergency(): void;
+}
+
+export function AlarmScreen({ reason, onOpenEmergency }: AlarmScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -72,7 +78,10 @@ export function AlarmScreen({ reason }: { reason: AlarmReason }) {
         {!isWide && map}
         <View style={styles.actions}>
           <SilenceButton />
-          <HoldToStopButton isOnAlarm />
+          <View style={styles.secondaryActions}>
+            <HoldToStopButton isOnAlarm style={styles.stopButton} />
+            <AlarmSosButton onOpenEmergency={onOpenEmergency} />
+          </View>
         </View>
       </View>
       {isWide && map}
@@ -94,4 +103,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.water,
   },
   actions: { gap: SPACING.xl },
+  secondaryActions: { flexDirection: 'row', gap: SPACING.md },
+  stopButton: { flex: 1 },
 }));

@@ -47,7 +47,10 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const pack = usePack();
   const { hasPermanentDrawer } = useLayout();
   const isVisible = useDrawerStatus() === 'open' || hasPermanentDrawer;
-  const isArmed = useStore(useRuntime().anchorWatch, (watch) => watch.state !== 'off');
+  const isArmed = useStore(
+    useRuntime().anchorWatch,
+    (watch) => watch.state !== 'off' && !watch.isInterrupted,
+  );
   const packDate = formatDate(pack.publishedAt, 'dayMonthYear', language);
 
   return (

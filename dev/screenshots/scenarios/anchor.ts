@@ -56,6 +56,17 @@ async function revokePermission(app: AppPage): Promise<void> {
   await app.advanceTime(10_000);
 }
 
+async function armWithoutPermission(app: AppPage): Promise<void> {
+  await openWatch(app);
+  await app.page.evaluate(() => {
+    const { locationPermissions } = window.preview.standIns;
+    locationPermissions.status = { access: 'precise', isBackgroundGranted: false };
+    locationPermissions.promptAnswer = 'refuse';
+    return window.preview.getRuntime().permissionStore.refreshStatus();
+  });
+  await app.pressButton(app.t('anchor.arm'));
+}
+
 const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
   off: openWatch,
   'no-fix': openScreen,
@@ -86,14 +97,10 @@ const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
     });
     await app.pressButton(app.t('anchor.arm'));
   },
+  disclosure: armWithoutPermission,
   async 'permission-refused'(app) {
-    await openWatch(app);
-    await app.page.evaluate(() => {
-      const { locationPermissions } = window.preview.standIns;
-      locationPermissions.status = { access: 'precise', isBackgroundGranted: false };
-      locationPermissions.promptAnswer = 'refuse';
-    });
-    await app.pressButton(app.t('anchor.arm'));
+    await armWithoutPermission(app);
+    await app.pressButton(app.t('anchor.disclosure.accept'));
   },
   async test(app) {
     await openWatch(app);

@@ -27,6 +27,29 @@ const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(la
 afterEach(() => jest.restoreAllMocks());
 
 describe('arming', () => {
+  async function acceptDisclosure(promptAnswer) {
+    const device = createTestDevice();
+    device.locationPermissions.status = { access: 'precise', isBackgroundGranted: false };
+    device.locationPermissions.promptAnswer = promptAnswer;
+    const app = await openScreen(device);
+    await app.pressButton('Arm');
+    expect(device.locationPermissions.status.isBackgroundGranted).toBe(false);
+    await app.pressButton('Continue');
+    return app;
+  }
+
+  test('background location is requested only after its disclosure', async () => {
+    await acceptDisclosure('grant');
+    expect(await screen.findByText(/^Armed since/)).toBeOnTheScreen();
+  });
+
+  test('a refused prompt leads to the settings and leaves the watch off', async () => {
+    const app = await acceptDisclosure('refuse');
+    await app.pressButton('Open settings');
+    expect(app.device.locationPermissions.openSettingsCount).toBe(1);
+    expect(app.getWatch().state).toBe('off');
+  });
+
   test('Arm is disabled, with the reason, once the fix is stale', async () => {
     const app = await openScreen();
     await app.advanceTime(11_000);

@@ -124,6 +124,11 @@ export const anchor: typeof english = {
         'Die App kann die Weckerlautstärke nicht lesen. Teste sie einmal vor dem Aktivieren.',
     },
   },
+  disclosure: {
+    message:
+      'Für die Ankerwache verwendet diese App deinen Standort auch dann, wenn sie geschlossen ist oder nicht benutzt wird. Deine Position bleibt auf diesem Gerät. Wähle bei der Nachfrage «Immer».',
+    accept: 'Weiter',
+  },
   failure: {
     permission: {
       title: 'Standort «Immer» nötig',

@@ -121,6 +121,11 @@ export const anchor = {
       problem: 'The app cannot read the alarm volume. Test it once before arming.',
     },
   },
+  disclosure: {
+    message:
+      'To watch your anchor, this app uses your location even when it is closed or not in use. Your position stays on this device. When asked, choose “Always” or “All the time”.',
+    accept: 'Continue',
+  },
   failure: {
     permission: {
       title: 'Background location needed',

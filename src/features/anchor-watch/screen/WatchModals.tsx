@@ -8,6 +8,7 @@ import { Sheet } from '../../../ui/Sheet';
 import { isFreshFix } from '../rules/freshFix';
 import { AnchorPositionForm } from './AnchorPositionForm';
 import { ArmingFailureModal } from './ArmingFailureModal';
+import { DisclosureDialog } from './DisclosureDialog';
 import { RadiusSuggestionForm } from './RadiusSuggestionForm';
 import { ReadinessList } from './ReadinessList';
 import type { ScreenModel } from './ScreenModel';
@@ -91,6 +92,9 @@ export function WatchModals({ watch, checks, editor, arming, sheet, setSheet }: 
         )}
       </Sheet>
     );
+  }
+  if (arming.step === 'disclosure') {
+    return <DisclosureDialog onAccept={arming.acceptDisclosure} onClose={arming.cancelArming} />;
   }
   if (arming.step !== null && arming.step !== 'test') {
     return <ArmingFailureModal failure={arming.step} onClose={arming.cancelArming} />;

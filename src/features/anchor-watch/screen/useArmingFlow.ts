@@ -5,12 +5,16 @@ import { listReadinessChecks } from '../rules/readiness';
 import type { ArmingFailure } from '../watch/arming';
 import type { RingEditor } from './useRingEditor';
 
-/** `test`: the alarm must be heard first. `review`: a readiness check has failed. */
-type ArmingStep = 'test' | 'review' | ArmingFailure;
+/**
+ * `disclosure`: the stores require an explanation before the background location prompt.
+ * `test`: the alarm must be heard first. `review`: a readiness check has failed.
+ */
+type ArmingStep = 'disclosure' | 'test' | 'review' | ArmingFailure;
 
 export interface ArmingFlow {
   step: ArmingStep | null;
   startArming(): void;
+  acceptDisclosure(): void;
   /** Arms despite the failed readiness checks, except a missing alarm test. */
   armAnyway(): void;
   endAlarmTest(wasHeard: boolean): void;
@@ -37,7 +41,8 @@ export function useArmingFlow({ center, radiusM }: RingEditor): ArmingFlow {
     }
   }
 
-  async function startArming(): Promise<void> {
+  async function requestPermissionsAndArm(): Promise<void> {
+    setStep(null);
     if (await anchorWatch.requestPermissions()) {
       await continueArming({ hasReviewed: false });
     } else {
@@ -47,7 +52,14 @@ export function useArmingFlow({ center, radiusM }: RingEditor): ArmingFlow {
 
   return {
     step,
-    startArming: () => void startArming(),
+    startArming() {
+      if (permissionStore.getState().isBackgroundGranted) {
+        void requestPermissionsAndArm();
+      } else {
+        setStep('disclosure');
+      }
+    },
+    acceptDisclosure: () => void requestPermissionsAndArm(),
     armAnyway: () => void continueArming({ hasReviewed: true }),
     endAlarmTest(wasHeard) {
       anchorWatch.endAlarmTest({ wasHeard });

@@ -1,6 +1,7 @@
 import { TOUCH_TARGET } from '../../src/ui/theme/metrics';
 
-const CONTROLS = 'button, input, textarea, [role="slider"], [tabindex="0"]';
+const CONTROLS =
+  'button, input, textarea, [role="slider"], [tabindex="0"]:not([role="presentation"])';
 const TEXTS = '[dir="auto"]:not(input, textarea)';
 const TOLERANCE = 1;
 const CATALOG_KEY = /^[a-z]\w+(\.[a-z]\w+){2,}$|{{|\bundefined\b|\bNaN\b/;

@@ -5,7 +5,7 @@ import type { Scenario } from '../Scenario';
 const OFF_FLUELEN = { lat: 46.903, lon: 8.616 };
 const HARDERBAND = { lat: 46.9255, lon: 8.591 };
 const HOPFRAEBEN = { lat: 46.9945, lon: 8.5925 };
-const OFF_WEGGIS = { lat: 47.022, lon: 8.44 };
+const OFF_WEGGIS = { lat: 47.026, lon: 8.44 };
 const HORW_BAY = { lat: 47.0, lon: 8.322 };
 
 function showPosition(position: LatLon, zoomOutCount = 0) {
@@ -19,6 +19,7 @@ function showPosition(position: LatLon, zoomOutCount = 0) {
 
 export const scenarios: Scenario[] = [
   { name: 'chart-basin', prepareScreen: showPosition(OFF_WEGGIS, 2) },
+  { name: 'chart-shore', prepareScreen: showPosition(OFF_WEGGIS) },
   { name: 'chart-nature', prepareScreen: showPosition(OFF_FLUELEN) },
   { name: 'chart-closed-area', prepareScreen: showPosition(HARDERBAND) },
   { name: 'chart-water-protection', prepareScreen: showPosition(HOPFRAEBEN) },

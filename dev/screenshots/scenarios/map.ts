@@ -1,10 +1,14 @@
 import type { LatLon } from '../../../contracts/common';
 import type { AppPage } from '../../browser/AppPage';
+import { DEVICES } from '../../browser/devices';
 import type { Scenario } from '../Scenario';
 
 const URNERSEE = { lat: 46.932, lon: 8.6 };
 const OFF_VITZNAU = { lat: 47.0065, lon: 8.4795 };
 const LUCERNE_BAY = { lat: 47.051, lon: 8.3185 };
+const TELLSPLATTE = { lat: 46.9337, lon: 8.6115 };
+/** Where the phone's map centres the vessel. */
+const PHONE_MAP_CENTER = { x: 195, y: 345 };
 const LAKE_ZURICH = { lat: 47.3, lon: 8.57 };
 
 function crossUrnersee(app: AppPage) {
@@ -46,6 +50,16 @@ export const scenarios: Scenario[] = [
       await app.simulateLeg({ from: OFF_VITZNAU });
       await app.waitUntilSettled();
       await app.simulateLeg({ from: OFF_VITZNAU, accuracyM: 120, durationS: 2 });
+    },
+  },
+  {
+    name: 'map-places-sheet',
+    options: { device: DEVICES.phone, fontScale: 1 },
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: TELLSPLATTE });
+      await app.pressButton(app.t('map.zoomOut'));
+      await app.waitUntilSettled();
+      await app.page.getByTestId('map').click({ position: PHONE_MAP_CENTER });
     },
   },
   createPermissionScenario('undetermined'),

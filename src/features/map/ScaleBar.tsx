@@ -31,6 +31,15 @@ export function ScaleBar({ cameraController }: { cameraController: CameraControl
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  label: { fontSize: 14, lineHeight: 18, textShadowColor: colors.land, textShadowRadius: 3 },
+  label: {
+    alignSelf: 'flex-start',
+    overflow: 'hidden',
+    marginBottom: 2,
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    fontSize: 14,
+    lineHeight: 18,
+    backgroundColor: colors.surface,
+  },
   bar: { height: 2, borderRadius: 1, backgroundColor: colors.textPrimary },
 }));

@@ -46,7 +46,8 @@ function createTownLayers(colors: Colors): ChartLayer[] {
   const overview = createTownLayer({
     'text-max-width': 7,
     'text-variable-anchor': ['bottom', 'top', 'left'],
-    'text-radial-offset': 1.3,
+    'text-radial-offset': 1.5,
+    'text-padding': 0,
   });
   const inland = createTownLayer({ 'text-anchor': ['get', 'anchor'], 'text-radial-offset': 1 });
   // Capitals tell a town from its boat station of the same name.

@@ -21,7 +21,7 @@ interface PointRowProps {
   onSelect(point: UserPoint): void;
 }
 
-export const PointRow = memo(function PointRow({ point, isSelected, onSelect }: PointRowProps) {
+function UnmemoizedPointRow({ point, isSelected, onSelect }: PointRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -53,7 +53,9 @@ export const PointRow = memo(function PointRow({ point, isSelected, onSelect }: 
       />
     </View>
   );
-});
+}
+
+export const PointRow = memo(UnmemoizedPointRow);
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },

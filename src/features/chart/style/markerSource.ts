@@ -84,7 +84,6 @@ export function createMarkerLayers(themeName: ThemeName): ChartLayer[] {
       layout: {
         'icon-image': 'cluster',
         'icon-size': interpolateByZoom([9, 0.72], [12, 0.9], [14, 1]),
-        'icon-padding': 0,
         'icon-allow-overlap': true,
         'text-field': ['get', 'label'],
         'text-font': [CHART_FONTS.upright],

@@ -16,6 +16,7 @@ import { useOpenWebsite } from '../guide/useOpenWebsite';
 import { ConditionsNotice } from './ConditionsNotice';
 import { createConditionsQuery } from './conditionsQuery';
 import { LevelScale } from './LevelScale';
+import { isStale } from './measurementAge';
 import { MeasurementCard } from './MeasurementCard';
 
 const AGE_INTERVAL_MS = 60_000;
@@ -32,7 +33,10 @@ export default function ConditionsScreen() {
   const cardProps = { conditions, nowMs, style: hasSidePanel && styles.column };
   const levelScale = conditions && <LevelScale levelM={conditions.levelM} />;
   // Below the cards, a flood warning would be off the screen.
-  const isFlood = conditions !== null && getDangerLevel(conditions.levelM) > 1;
+  const isFloodCurrent =
+    conditions !== null &&
+    getDangerLevel(conditions.levelM) > 1 &&
+    !isStale(Date.parse(conditions.levelMeasuredAt), nowMs);
   return (
     <Screen title={t('shell.drawer.Conditions')} navigationButton="menu">
       <ScrollView
@@ -42,12 +46,12 @@ export default function ConditionsScreen() {
         ]}
       >
         <ConditionsNotice query={query} />
-        {isFlood && levelScale}
+        {isFloodCurrent && levelScale}
         <View style={[styles.cards, hasSidePanel && styles.sideBySide]}>
           <MeasurementCard quantity="tempC" {...cardProps} />
           <MeasurementCard quantity="levelM" {...cardProps} />
         </View>
-        {!isFlood && levelScale}
+        {!isFloodCurrent && levelScale}
         <AppText variant="caption" color="textSecondary" style={styles.credit}>
           {t('conditions.credit', { publisher: CONDITIONS_CREDIT.text })}
         </AppText>

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
 import { Button } from '../../../ui/Button';
@@ -15,6 +15,9 @@ import { CallsSheet } from './CallsSheet';
 import { DepartureRow } from './DepartureRow';
 import { DestinationPicker } from './DestinationPicker';
 import { EmptyDay } from './EmptyDay';
+
+/** In a lower window, a departed boat would push the next one off the screen. */
+const MIN_HEIGHT_WITH_DEPARTED_BOAT = 700;
 
 interface DayBoardProps {
   timetable: DayTimetableResult;
@@ -32,6 +35,7 @@ export function DayBoard(props: DayBoardProps) {
   const { timetable, originKey, nowMs, isToday } = props;
   const { destination, onChangeDestination, onShowNextDay } = props;
   const { t } = useTranslation();
+  const shownDepartedCount = useWindowDimensions().height < MIN_HEIGHT_WITH_DEPARTED_BOAT ? 0 : 1;
   const [isEarlierShown, setIsEarlierShown] = useState(false);
   const [openDeparture, setOpenDeparture] = useState<Departure | null>(null);
   if (timetable.departures.length === 0) {
@@ -40,7 +44,7 @@ export function DayBoard(props: DayBoardProps) {
 
   const journeys = listJourneys(timetable.departures, destination?.stationKey ?? null);
   const departedCount = journeys.filter(({ departure }) => hasDeparted(departure, nowMs)).length;
-  const hiddenCount = isEarlierShown ? 0 : Math.max(0, departedCount - 1);
+  const hiddenCount = isEarlierShown ? 0 : Math.max(0, departedCount - shownDepartedCount);
   const nextJourney = isToday ? journeys[departedCount] : undefined;
   const emptyMessage =
     destination && journeys.length === 0

@@ -13,6 +13,7 @@ import { Divider } from '../../../ui/Divider';
 import { EmptyState } from '../../../ui/EmptyState';
 import { SearchField } from '../../../ui/SearchField';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useLayout } from '../../../ui/useLayout';
 import { usePack } from '../../content-pack/usePack';
 import type { WithDistance } from '../../guide/sortByDistance';
 import { COUNTDOWN_INTERVAL_MS } from '../departureTimes';
@@ -31,12 +32,16 @@ export function StationList(props: StationListProps) {
   const { rows, query, onChangeQuery, selectedStationId, onSelect } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { hasSidePanel } = useLayout();
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
   const { lake, timetable, utcOffsets } = usePack().content;
   const hasTimetable = findTimetable([timetable], toLakeTime(nowMs, utcOffsets).date) !== undefined;
+  // The notice would repeat the detail pane, or push the matches under the keyboard.
+  const hasNotice = !hasTimetable && !hasSidePanel && query === '';
+  const sourceKey = lake.isSample ? 'common.sampleData' : 'departures.list.source';
   const summary = [
     t(rows[0]?.distanceM === null ? 'departures.list.byName' : 'departures.list.byDistance'),
-    hasTimetable && t(lake.isSample ? 'common.sampleData' : 'departures.list.source'),
+    !hasNotice && t(hasTimetable ? sourceKey : 'departures.missing.today'),
   ];
   return (
     <FlatList
@@ -59,7 +64,7 @@ export function StationList(props: StationListProps) {
             query={query}
             onChangeQuery={onChangeQuery}
           />
-          {!hasTimetable && <MissingTimetableNotice />}
+          {hasNotice && <MissingTimetableNotice />}
           {rows.length > 0 && (
             <AppText variant="caption" color="textSecondary">
               {summary.filter(Boolean).join(' · ')}

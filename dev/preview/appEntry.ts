@@ -12,6 +12,7 @@ import { createStandIns, type StandIns } from '../standIns/createStandIns';
 import { WebChartMap } from '../standIns/map/WebChartMap';
 import { createFetchDownloader } from '../standIns/network/createFetchDownloader';
 import { createBlobUrl } from './createBlobUrl';
+import { deferMap } from './deferMap';
 import { emulateFontScale } from './emulateFontScale';
 import { type LaunchOptions, parseLaunchOptions } from './launchOptions';
 
@@ -24,7 +25,10 @@ function createPreviewDevice(options: LaunchOptions, backendUrl: string | null):
     wallTimeMs: pausedAt === undefined ? Date.now() : Date.parse(pausedAt),
     databaseName: 'preview',
     rxStorage: getRxStorageLocalstorage(),
-    mapViews: { ChartMap: WebChartMap, GoogleMap: null },
+    mapViews: {
+      ChartMap: options.isMapDeferred ? deferMap(WebChartMap) : WebChartMap,
+      GoogleMap: null,
+    },
     readBundledFile: async (fileName) => (await fetch(`/${fileName}`)).bytes(),
     createFileUrl: createBlobUrl,
   });

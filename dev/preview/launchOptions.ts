@@ -10,6 +10,7 @@ export interface LaunchOptions {
   isOnline?: boolean;
   permission?: LocationPermissionStatus;
   isDatabaseDamaged?: boolean;
+  isMapDeferred?: boolean;
   settings?: Partial<Settings>;
 }
 

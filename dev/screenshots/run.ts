@@ -44,6 +44,7 @@ async function captureVariant(
   imagePath: string,
 ): Promise<void> {
   const app = await AppPage.loadApp(tab, url, {
+    isMapDeferred: true,
     ...variant,
     ...scenario.options,
     settings: { ...variant.settings, ...scenario.options?.settings },

@@ -4,12 +4,6 @@ import { createTestDevice } from '../../test/support/createTestDevice';
 import { doubleTapButton } from '../../test/support/doubleTapButton';
 import { launchApp } from '../../test/support/launchApp';
 
-// The drawer's animation reads this enum, which the library's mock leaves undefined.
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/lib/module/mock'),
-  ReduceMotion: { Never: 'never' },
-}));
-
 afterEach(() => jest.restoreAllMocks());
 
 async function openDrawer() {

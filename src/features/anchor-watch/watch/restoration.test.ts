@@ -188,7 +188,7 @@ describe('unreadable saved state', () => {
   async function corruptSavedState(device) {
     const database = await openDatabase(device.databaseStorage);
     const record = await openRecord(database, 'anchor_watch', z.unknown());
-    await record.write({ version: 1, watch: { ring: null } });
+    await record.write({ watch: { ring: null } });
     await database.close();
     return device;
   }

@@ -23,7 +23,6 @@ const savedWatchSchema = z.object({
 export type SavedWatch = z.infer<typeof savedWatchSchema>;
 
 const savedStateSchema = z.object({
-  version: z.literal(1),
   /** Null while the watch is off. */
   watch: savedWatchSchema.nullable(),
   lastRadiusM: radiusSchema,
@@ -69,7 +68,7 @@ export async function openSavedState(context: WatchContext): Promise<SavedState>
     cancelRetry?.();
     const { lastRadiusM, hasConfirmedAlarmTest } = view.getState();
     const isSaved = await record
-      .write({ version: 1, watch: latestWatch, lastRadiusM, hasConfirmedAlarmTest })
+      .write({ watch: latestWatch, lastRadiusM, hasConfirmedAlarmTest })
       .then(
         () => true,
         () => false,

@@ -1,4 +1,5 @@
 import { createRegion } from '../../../test/support/createTestMap';
+import { calculateDestination } from '../../geo/sphere';
 import { createCameraController } from './cameraController';
 
 const LAKE_BOUNDS = [8.27, 46.88, 8.63, 47.09];
@@ -82,4 +83,22 @@ test('a hidden map catches up with one move when it is shown again', () => {
   expect(camera.moveTo.mock.calls).toEqual([
     [{ center: laterPosition, zoom: 13 }, expect.objectContaining({ durationMs: 0 })],
   ]);
+});
+
+test.each([
+  [99, 'off'],
+  [101, 'on'],
+])('%d m from the start of a shown course, following is %s', (distanceM, expectedMode) => {
+  const { controller } = setUpController();
+  controller.showCourse(LAKE_BOUNDS, VESSEL);
+  controller.handleVesselChange(calculateDestination(VESSEL, 90, distanceM));
+  expect(controller.getState().followMode).toBe(expectedMode);
+});
+
+test('a gesture on a shown course keeps following off', () => {
+  const { controller } = setUpController();
+  controller.showCourse(LAKE_BOUNDS, VESSEL);
+  controller.handleGestureStart();
+  controller.handleVesselChange(calculateDestination(VESSEL, 90, 500));
+  expect(controller.getState().followMode).toBe('off');
 });

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Bounds, LatLon } from '../../../contracts/common';
+import { calculateDistanceM } from '../../geo/sphere';
 import {
   type CameraPosition,
   type MapCamera,
@@ -16,6 +17,8 @@ const FOLLOW_DURATION_MS = 1_000;
 const FOLLOW_ZOOM = 13;
 /** Following from further out zooms in to `FOLLOW_ZOOM`. */
 const MIN_KEPT_ZOOM = 12;
+/** After `showCourse`, following resumes once the vessel is this far from the course's start. */
+const RESUME_DISTANCE_M = 100;
 
 interface CameraState {
   /** Null until the map is ready. */
@@ -39,7 +42,8 @@ export interface CameraController extends ReadableStore<CameraState> {
   /** Shows the whole lake until there is a vessel to follow. */
   showLake(): void;
   showPosition(target: CameraPosition): void;
-  showBounds(bounds: Bounds): void;
+  /** Shows `bounds` until the vessel has left `start`, and then follows it. */
+  showCourse(bounds: Bounds, start: LatLon): void;
   changeZoom(zoomDelta: number): void;
 }
 
@@ -54,8 +58,15 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
   let pendingMove: CameraMove | null = null;
   /** Every move repeats it, because a move interrupts the zoom animation of the previous one. */
   let requestedZoom: number | null = null;
+  /** Null unless the camera still shows what `showCourse` requested. */
+  let courseStart: LatLon | null = null;
 
   const getZoom = () => requestedZoom ?? store.getState().region?.zoom ?? ZOOM_LIMITS.min;
+
+  function setFollowMode(followMode: CameraState['followMode']): void {
+    courseStart = null;
+    store.setState({ followMode });
+  }
 
   function runMove(move: CameraMove | null, durationMs: number): void {
     pendingMove = move;
@@ -71,13 +82,13 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
   }
 
   function fitBounds(bounds: Bounds, followMode: CameraState['followMode']): void {
-    store.setState({ followMode });
+    setFollowMode(followMode);
     requestedZoom = null;
     runMove((map, durationMs) => map.fitBounds(bounds, { durationMs }), MOVE_DURATION_MS);
   }
 
   function followVessel({ lat, lon }: LatLon): void {
-    store.setState({ followMode: 'on' });
+    setFollowMode('on');
     moveTo({ center: { lat, lon }, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
   }
 
@@ -88,7 +99,10 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     ...store,
     followVessel,
     showLake,
-    showBounds: (bounds) => fitBounds(bounds, 'off'),
+    showCourse(bounds, start) {
+      fitBounds(bounds, 'off');
+      courseStart = start;
+    },
     setCamera(nextCamera) {
       camera = nextCamera;
       runMove(pendingMove, 0);
@@ -104,15 +118,22 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     },
     handleGestureStart() {
       requestedZoom = null;
-      store.setState({ followMode: 'off' });
+      setFollowMode('off');
     },
     handleVesselChange(position) {
       const { followMode } = store.getState();
       if (followMode === 'off') {
+        if (
+          position &&
+          courseStart &&
+          calculateDistanceM(courseStart, position) > RESUME_DISTANCE_M
+        ) {
+          followVessel(position);
+        }
         return;
       }
       if (position === null) {
-        store.setState({ followMode: 'waiting' });
+        setFollowMode('waiting');
       } else if (followMode === 'waiting') {
         followVessel(position);
       } else {
@@ -124,7 +145,7 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
       }
     },
     showPosition(target) {
-      store.setState({ followMode: 'off' });
+      setFollowMode('off');
       moveTo(target);
     },
     changeZoom: (zoomDelta) =>

@@ -35,7 +35,7 @@ export function useCameraRequests(
       showPlace(to);
     } else {
       const marginM = MIN_LINE_MARGIN_M + calculateDistanceM(from, to) * LINE_MARGIN_RATIO;
-      controller.showBounds(calculateBounds([from, to], marginM));
+      controller.showCourse(calculateBounds([from, to], marginM), from);
     }
   });
 

@@ -47,6 +47,8 @@ export function WebChartMap(props: MapViewProps) {
         });
       },
       fitBounds(bounds, { durationMs }) {
+        // A screen that was hidden until this render has not reported its size to the map yet.
+        map.current?.resize();
         // A covered screen has no size in a browser, and the engine notices its return only later.
         map.current?.resize();
         map.current?.setPadding(latestProps.current.padding ?? NO_PADDING);

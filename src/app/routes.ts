@@ -20,7 +20,7 @@ export type StackRoutes = {
   Home: NavigatorScreenParams<DrawerRoutes> | undefined;
   PointEditor: { pointId: string } | { position: LatLon };
   PortDetail: { portId: string };
-  StationDepartures: { stationId: string };
+  StationDepartures: { stationId: string; destinationId?: string };
   LandmarkDetail: { landmarkId: string };
   InfoSection: { section: InfoSection };
   Article: { articleId: string };

@@ -11,7 +11,9 @@ import { StationDepartures } from './board/StationDepartures';
 export default function StationDeparturesScreen({ route }: StackScreenProps<'StationDepartures'>) {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
-  const station = usePack().content.stations.find(({ id }) => id === route.params.stationId);
+  const { stations } = usePack().content;
+  const station = stations.find(({ id }) => id === route.params.stationId);
+  const destination = stations.find(({ id }) => id === route.params.destinationId);
   if (station === undefined) {
     return <RemovedEntry screenTitle={t('shell.drawer.Stations')} />;
   }
@@ -20,7 +22,13 @@ export default function StationDeparturesScreen({ route }: StackScreenProps<'Sta
       key={station.id}
       companion={isTablet && <MiniMap place={station} icon="station" />}
     >
-      <StationDepartures station={station} presentation="screen" />
+      <StationDepartures
+        station={station}
+        initialDestination={
+          destination && { stationKey: destination.transitStopKey, stationName: destination.name }
+        }
+        presentation="screen"
+      />
     </DetailFrame>
   );
 }

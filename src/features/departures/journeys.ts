@@ -3,6 +3,9 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Departure } from '../../../contracts/departures';
 import { foldAccents } from '../points/foldText';
 
+/** Luzern Bahnhofquai, where most visitors start and end their day. */
+export const LUCERNE_STATION_KEY = '8508492';
+
 export interface StationReference {
   stationKey: string;
   stationName: string;

@@ -19,6 +19,7 @@ import { PosterLayout } from '../guide/PosterLayout';
 import { RemovedEntry } from '../guide/RemovedEntry';
 import { SourceList } from '../guide/SourceList';
 import { usePlaceSubtitle } from '../guide/usePlaceSubtitle';
+import { BoatConnections } from './BoatConnections';
 
 function LandmarkDetail({ landmark }: { landmark: Landmark }) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ function LandmarkDetail({ landmark }: { landmark: Landmark }) {
         footer={<MapActions destination={place} />}
       >
         <AppText>{keepUnitsTogether(landmark.description[language])}</AppText>
+        <BoatConnections landmark={landmark} />
         <SourceList sources={landmark.sources} />
       </PosterLayout>
     </DetailFrame>

@@ -7,11 +7,8 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { SPACING } from '../../../ui/theme/metrics';
 import { formatLakeClockTime, hasDeparted } from '../departureTimes';
-import { findLastBoat, type StationReference } from '../journeys';
+import { findLastBoat, LUCERNE_STATION_KEY, type StationReference } from '../journeys';
 import { useDayTimetable } from '../useDayTimetable';
-
-/** Luzern Bahnhofquai, where most visitors end their day. */
-const LUCERNE_STATION_KEY = '8508492';
 
 interface LastBoatLineProps {
   label: string;

@@ -29,6 +29,7 @@ const MIN_HEIGHT_WITH_POSTER = { phone: 760, tablet: 1_000 };
 
 interface StationDeparturesProps {
   station: Station;
+  initialDestination?: StationReference;
   presentation: 'screen' | 'pane';
 }
 
@@ -38,7 +39,8 @@ function useHasPoster(): boolean {
   return !isLargeText && height >= MIN_HEIGHT_WITH_POSTER[isTablet ? 'tablet' : 'phone'];
 }
 
-export function StationDepartures({ station, presentation }: StationDeparturesProps) {
+export function StationDepartures(props: StationDeparturesProps) {
+  const { station, initialDestination, presentation } = props;
   const { t } = useTranslation();
   const hasPoster = useHasPoster();
   const showOnMap = useShowOnMap();
@@ -46,7 +48,7 @@ export function StationDepartures({ station, presentation }: StationDeparturesPr
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
   const today = toLakeTime(nowMs, usePack().content.utcOffsets).date;
   const [pickedDate, setPickedDate] = useState(today);
-  const [destination, setDestination] = useState<StationReference | null>(null);
+  const [destination, setDestination] = useState(initialDestination ?? null);
 
   const dates = Array.from({ length: DAY_COUNT }, (_, index) => addCalendarDays(today, index));
   // At the lake's midnight the picked day can become the past.

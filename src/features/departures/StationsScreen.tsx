@@ -7,6 +7,7 @@ import { TwoPane } from '../../ui/TwoPane';
 import { useLayout } from '../../ui/useLayout';
 import { usePaneSelection } from '../../ui/usePaneSelection';
 import { usePack } from '../content-pack/usePack';
+import { angliciseName } from '../guide/angliciseName';
 import { sortByDistance } from '../guide/sortByDistance';
 import { useCoarsePosition } from '../guide/useCoarsePosition';
 import { foldText } from '../points/foldText';
@@ -22,7 +23,11 @@ export default function StationsScreen() {
   const [query, setQuery] = useState('');
 
   const allRows = useMemo(() => sortByDistance(stations, position), [stations, position]);
-  const rows = allRows.filter(({ place }) => foldText(place.name).includes(foldText(query.trim())));
+  const rows = allRows.filter(({ place }) =>
+    [place.name, angliciseName(place.name)].some((name) =>
+      foldText(name).includes(foldText(query.trim())),
+    ),
+  );
   const openDepartures = useCallback(
     (stationId: string) => navigation.navigate('StationDepartures', { stationId }),
     [navigation],

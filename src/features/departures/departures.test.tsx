@@ -226,6 +226,14 @@ describe('stations', () => {
     expect(queryBoat(/^Flüelen.*07:12.*tomorrow/)).toBeVisible();
   });
 
+  test('"Lucerne" finds the stations of Luzern', async () => {
+    const { searchFor } = await openStations();
+
+    await searchFor('Lucerne');
+
+    expect(queryBoat(/^Luzern Bahnhofquai/)).toBeVisible();
+  });
+
   test('a search without a match can be cleared', async () => {
     const app = await openStations();
     await app.searchFor('Zürich');

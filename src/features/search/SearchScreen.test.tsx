@@ -58,3 +58,8 @@ test('without a match, "Clear search" brings the suggestions back', async () => 
   await pressButton('Clear search');
   expect(await screen.findByRole('heading', { name: 'Around the lake' })).toBeVisible();
 });
+
+test.each(['Luzern', 'Luzern Bahnhofquai'])('"Lucerne" finds %s', async (name) => {
+  await searchFor('Lucerne');
+  expect(await screen.findByText(name)).toBeVisible();
+});

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { type Language, LANGUAGES, type LatLon } from '../../../contracts/common';
 import type { PackContent } from '../../../contracts/packContent';
+import { angliciseName } from '../guide/angliciseName';
 import { listPackPlaces, type Place } from '../map/places';
 
 export const SEARCH_KINDS = ['port', 'station', 'landmark', 'town', 'point', 'article'] as const;
@@ -55,10 +56,13 @@ export function listSearchEntries(content: PackContent, localization: Localizati
 
   return [
     ...content.lake.towns.map(({ name, lat, lon }) =>
-      createEntry({ kind: 'town', id: name, name, lat, lon }, []),
+      createEntry({ kind: 'town', id: name, name, lat, lon }, [angliciseName(name)]),
     ),
     ...listPackPlaces(content, language).map((place) =>
-      createEntry(place, listPlaceWords(place, content, localization)),
+      createEntry(place, [
+        angliciseName(place.name),
+        ...listPlaceWords(place, content, localization),
+      ]),
     ),
     ...content.articles.map((article) =>
       createEntry(

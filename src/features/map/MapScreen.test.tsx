@@ -105,6 +105,17 @@ describe('states', () => {
     expect(screen.getByRole('button', { name: /^Anchor watch armed/ })).toHaveTextContent('12 m');
   });
 
+  test.each([
+    [29, 'Anchor watch armed, 29 m from the anchor'],
+    [31, 'Anchor watch armed, outside the circle, 31 m from the anchor'],
+  ])('at %d m in a 30 m circle the Anchor button is named "%s"', async (durationS, name) => {
+    const { runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await act(() => runtime.anchorWatch.armWatch({ center: OPEN_WATER, radiusM: 30 }));
+    await simulateLeg({ from: OPEN_WATER, speedKmh: 3.6, durationS });
+    expect(screen.getByRole('button', { name })).toBeVisible();
+  });
+
   test('the sample pack is marked', async () => {
     await launchApp();
     expect(screen.getByText('Sample data')).toBeVisible();

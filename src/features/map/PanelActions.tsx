@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Anchor from 'lucide-react-native/icons/anchor';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,12 +29,18 @@ function AnchorButton({ style }: { style: StyleProp<ViewStyle> }) {
   const { anchorWatch } = useRuntime();
   const isArmed = useStore(anchorWatch, ({ state }) => state !== 'off');
   const distance = useStore(anchorWatch, ({ lastDistanceM }) => lastDistanceM?.toFixed(0) ?? '–');
+  const isOutsideRing = useStore(
+    anchorWatch,
+    ({ ring, lastDistanceM }) => ring !== null && (lastDistanceM ?? 0) > ring.radiusM,
+  );
+  const armedVariant = isOutsideRing ? 'destructive' : 'active';
+  const armedName = t(isOutsideRing ? 'map.anchorOutside' : 'map.anchorArmed', { distance });
   return (
     <Button
-      icon={Anchor}
-      variant={isArmed ? 'active' : 'secondary'}
+      icon={isOutsideRing ? TriangleAlert : Anchor}
+      variant={isArmed ? armedVariant : 'secondary'}
       label={isArmed ? `${distance} m` : t('map.anchor')}
-      accessibleName={isArmed ? t('map.anchorArmed', { distance }) : undefined}
+      accessibleName={isArmed ? armedName : undefined}
       onPress={() => navigation.navigate('Home', { screen: 'AnchorWatch' })}
       style={style}
     />

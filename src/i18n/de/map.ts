@@ -4,6 +4,7 @@ export const map: typeof english = {
   layers: 'Ebenen',
   anchor: 'Anker',
   anchorArmed: 'Ankerwache aktiv, {{distance}} m vom Anker',
+  anchorOutside: 'Ankerwache aktiv, ausserhalb des Kreises, {{distance}} m vom Anker',
   centre: 'Standort',
   centreFollowing: 'Standort, die Karte folgt dir',
   zoomIn: 'Vergrössern',

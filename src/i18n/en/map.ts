@@ -2,6 +2,7 @@ export const map = {
   layers: 'Layers',
   anchor: 'Anchor',
   anchorArmed: 'Anchor watch armed, {{distance}} m from the anchor',
+  anchorOutside: 'Anchor watch armed, outside the circle, {{distance}} m from the anchor',
   centre: 'Centre',
   centreFollowing: 'Centre, following your position',
   zoomIn: 'Zoom in',

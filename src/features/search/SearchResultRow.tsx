@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building-2';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,6 +27,8 @@ function getTargetIcon(target: SearchTarget): IconGlyph {
       return Building;
     case 'article':
       return BookOpen;
+    case 'conditions':
+      return Thermometer;
     default:
       return PLACE_ICONS[target.icon];
   }
@@ -51,6 +54,8 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
     switch (target.kind) {
       case 'article':
         return navigation.navigate('Article', { articleId: target.id });
+      case 'conditions':
+        return navigation.navigate('Home', { screen: 'Conditions' }, { pop: true });
       case 'town':
       case 'point':
         return showOnMap(target);
@@ -70,7 +75,7 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
           onPress={openTarget}
         />
       </View>
-      {target.kind !== 'article' && (
+      {'lat' in target && (
         <SquareButton
           variant="filled"
           accessibleName={t('goTo.actionWithName', { name: target.name })}

@@ -63,3 +63,9 @@ test.each(['Luzern', 'Luzern Bahnhofquai'])('"Lucerne" finds %s', async (name) =
   await searchFor('Lucerne');
   expect(await screen.findByText(name)).toBeVisible();
 });
+
+test('"temperature" leads to the conditions', async () => {
+  const { pressButton } = await searchFor('temperature');
+  await pressButton(/^Water temperature/);
+  expect(await screen.findByRole('heading', { name: 'Conditions' })).toBeVisible();
+});

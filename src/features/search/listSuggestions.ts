@@ -4,14 +4,12 @@ import { toPointPlace } from '../map/places';
 import type { UserPoint } from '../points/userPoint';
 import type { SearchEntry, SearchTarget } from './searchEntries';
 
-/** Returns null for an article, or without a `position`. */
+/** Returns null for a target without coordinates, or without a `position`. */
 export function calculateTargetDistanceM(
   target: SearchTarget,
   position: LatLon | null,
 ): number | null {
-  return position === null || target.kind === 'article'
-    ? null
-    : calculateDistanceM(position, target);
+  return position === null || !('lat' in target) ? null : calculateDistanceM(position, target);
 }
 
 /** Returns the targets for an empty query: nearest first, or in their order without a `position`. */

@@ -11,7 +11,8 @@ export type SearchKind = (typeof SEARCH_KINDS)[number];
 export type SearchTarget =
   | Place
   | (LatLon & { kind: 'town'; id: string; name: string })
-  | { kind: 'article'; id: string; name: string };
+  | { kind: 'article'; id: string; name: string }
+  | { kind: 'conditions'; id: string; name: string };
 
 export interface SearchEntry {
   target: SearchTarget;
@@ -63,6 +64,9 @@ export function listSearchEntries(content: PackContent, localization: Localizati
         angliciseName(place.name),
         ...listPlaceWords(place, content, localization),
       ]),
+    ),
+    ...(['tempC', 'levelM'] as const).map((id) =>
+      createEntry({ kind: 'conditions', id, name: t(`conditions.${id}.title`) }, []),
     ),
     ...content.articles.map((article) =>
       createEntry(

@@ -21,6 +21,7 @@ export const search: typeof english = {
     town: 'Ortschaft',
     point: 'Mein Punkt',
     article: 'Info',
+    conditions: 'Messwert',
   },
   filters: {
     all: 'Alle',

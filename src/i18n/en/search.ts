@@ -18,6 +18,7 @@ export const search = {
     town: 'Town',
     point: 'My point',
     article: 'Info',
+    conditions: 'Conditions',
   },
   filters: {
     all: 'All',

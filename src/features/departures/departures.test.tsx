@@ -188,7 +188,7 @@ describe('destination', () => {
   test('the last boat back is shown', async () => {
     await pickBrunnen();
 
-    expect(screen.getByText('Last boat back from Brunnen')).toBeVisible();
+    expect(screen.getByText('Last direct boat back from Brunnen')).toBeVisible();
     expect(screen.getByText('20:02')).toBeVisible();
   });
 });

@@ -17,7 +17,7 @@ export const anchor: typeof english = {
     south: 'S',
     west: 'W',
     track: 'Letzte 2 h',
-    dragHint: 'Anker ziehen',
+    dragHint: 'Anker verschieben',
     threshold: 'Alarm ab {{distance}} m',
   },
   readout: {

@@ -44,7 +44,7 @@ export const departures: typeof english = {
   lastBoat: {
     toLucerne: 'Letztes Schiff nach Luzern',
     ofDay: 'Letztes Schiff des Tages',
-    back: 'Letztes Schiff zurück ab {{name}}',
+    back: 'Letztes direktes Schiff zurück ab {{name}}',
     noneBack: 'Kein direktes Schiff zurück ab {{name}}',
     outdated: 'Prüfe die Zeit am Steg',
   },

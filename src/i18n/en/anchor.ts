@@ -15,7 +15,7 @@ export const anchor = {
     south: 'S',
     west: 'W',
     track: 'Last 2 h',
-    dragHint: 'Drag the anchor',
+    dragHint: 'Move the anchor',
     threshold: 'Alarm at {{distance}} m',
   },
   readout: {

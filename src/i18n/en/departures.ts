@@ -42,7 +42,7 @@ export const departures = {
   lastBoat: {
     toLucerne: 'Last boat to Lucerne',
     ofDay: 'Last boat of the day',
-    back: 'Last boat back from {{name}}',
+    back: 'Last direct boat back from {{name}}',
     noneBack: 'No direct boat back from {{name}}',
     outdated: 'Check the time at the pier',
   },

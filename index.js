@@ -12,6 +12,6 @@ if (!__DEV__) {
 }
 
 const { Root, startup } = createApp(createNativeServices());
-startup.start();
+startup.startApp();
 
 AppRegistry.registerComponent(appName, () => (__DEV__ ? Root : redactRenderErrors(Root)));

@@ -23,7 +23,7 @@ function parseColor(hex: string): Buffer {
   return Buffer.from(hex.slice(1), 'hex');
 }
 
-function mix(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
@@ -60,10 +60,10 @@ export function renderRelief(terrain: Terrain, themeName: BackdropThemeName): Pr
       const rockFraction = smoothStep(1_300, 2_100, elevationsM[index]!);
       const fade = calculateEdgeFade(terrain, x, y);
       for (let channel = 0; channel < 3; channel++) {
-        const lowland = mix(land[channel]!, forest[channel]!, forestFraction);
-        const ground = mix(lowland, rock[channel]!, rockFraction);
-        const shaded = mix(ground, slopeTint[channel]!, slopeFraction);
-        pixels[index * 3 + channel] = Math.round(mix(land[channel]!, shaded, fade));
+        const lowland = interpolateValue(land[channel]!, forest[channel]!, forestFraction);
+        const ground = interpolateValue(lowland, rock[channel]!, rockFraction);
+        const shaded = interpolateValue(ground, slopeTint[channel]!, slopeFraction);
+        pixels[index * 3 + channel] = Math.round(interpolateValue(land[channel]!, shaded, fade));
       }
     }
   }

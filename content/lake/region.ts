@@ -48,19 +48,19 @@ export function simplifyRegion(region: Region): Region {
   return createRegion(ramerDouglasPeuckerPaths(region, SIMPLIFICATION_TOLERANCE));
 }
 
-function inflate(paths: Paths64, distanceM: number, endType: EndType): Region {
+function inflateRegion(paths: Paths64, distanceM: number, endType: EndType): Region {
   const delta = distanceM * UNITS_PER_METRE;
   return inflatePaths(paths, delta, JoinType.Round, endType, undefined, ARC_TOLERANCE);
 }
 
 /** Moves the outline of `region` outwards by `distanceM`, or inwards if that is negative. */
 export function offsetRegion(region: Region, distanceM: number): Region {
-  return simplifyRegion(inflate(region, distanceM, EndType.Polygon));
+  return simplifyRegion(inflateRegion(region, distanceM, EndType.Polygon));
 }
 
 /** Returns everything within `distanceM` of the open `paths`. A single point gives a disc. */
 export function bufferPaths(paths: Path64[], distanceM: number): Region {
-  return inflate(paths, distanceM, EndType.Round);
+  return inflateRegion(paths, distanceM, EndType.Round);
 }
 
 function listChildren(node: PolyPath64): { ring: Path64; node: PolyPath64 }[] {

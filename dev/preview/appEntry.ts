@@ -51,7 +51,7 @@ function selectNetwork(standIns: StandIns, backendUrl: string | null): NetworkSe
     : { backend: createHttpBackend(backendUrl, createFetchDownloader(standIns.fileSystem)) };
 }
 
-async function startPreview(options: LaunchOptions & { backendUrl?: string }): Promise<void> {
+async function startPreview(options: LaunchOptions): Promise<void> {
   const { backendUrl = __BACKEND_URL__ } = options;
   const standIns = createPreviewDevice(options, backendUrl);
   const app = createApp({ ...standIns, network: selectNetwork(standIns, backendUrl) });
@@ -64,7 +64,7 @@ async function startPreview(options: LaunchOptions & { backendUrl?: string }): P
     return state.runtime;
   }
 
-  await app.startup.start();
+  await app.startup.startApp();
   if (options.settings && app.startup.getState().status === 'ready') {
     await getRuntime().settingsStore.updateSettings(options.settings);
   }

@@ -8,6 +8,8 @@ export interface LaunchOptions {
   languageTag?: string;
   fontScale?: number;
   isOnline?: boolean;
+  /** Replaces the `BACKEND_URL` that the preview was built with. */
+  backendUrl?: string;
   permission?: LocationPermissionStatus;
   isDatabaseDamaged?: boolean;
   isMapDeferred?: boolean;

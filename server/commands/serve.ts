@@ -16,7 +16,7 @@ function waitForTermination(): Promise<NodeJS.Signals> {
   });
 }
 
-async function serve(config: ServerConfig, database: Database): Promise<void> {
+async function startServing(config: ServerConfig, database: Database): Promise<void> {
   const termination = waitForTermination();
   const server = await createServer(config, database, createDeparturesFinder(database));
 
@@ -49,5 +49,5 @@ async function serve(config: ServerConfig, database: Database): Promise<void> {
 runCommand(async () => {
   const config = readServerConfig(process.env);
   const database = new Database(config.DATABASE_URL);
-  await serve(config, database).finally(() => database.close());
+  await startServing(config, database).finally(() => database.close());
 });

@@ -1,6 +1,6 @@
 import { DatabaseError, Pool, type QueryResultRow } from 'pg';
 
-import { migrate } from './migrate';
+import { applyMigrations } from './applyMigrations';
 import type { Query } from './Query';
 
 /** Together they stay below the app's request timeout of 8 s. */
@@ -41,7 +41,7 @@ export class Database {
   }
 
   ensureMigrated(): Promise<void> {
-    this.migration ??= this.runTransaction(migrate).catch((error: unknown) => {
+    this.migration ??= this.runTransaction(applyMigrations).catch((error: unknown) => {
       this.migration = null;
       throw error;
     });

@@ -29,7 +29,7 @@ export function StartupGate({ startup, navigationRef }: StartupGateProps) {
         <ThemeProvider theme="automatic">
           <RecoveryScreen
             cause={state.cause}
-            onRetry={() => void startup.start()}
+            onRetry={() => void startup.startApp()}
             onStartEmpty={() => void startup.startWithEmptyDatabase()}
           />
         </ThemeProvider>

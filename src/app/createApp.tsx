@@ -12,7 +12,7 @@ import type { StackRoutes } from './routes';
 import { createStartup } from './startup';
 import { StartupGate } from './StartupGate';
 
-/** Assembles the app on `services`. The entry point renders `Root` and calls `startup.start()`. */
+/** Assembles the app on `services`. The entry point renders `Root` and calls `startup.startApp()`. */
 export function createApp(services: Services) {
   const i18n = createI18n(selectLanguage(services.systemPreferences.getState().languageTags));
   const startup = createStartup(services, i18n);

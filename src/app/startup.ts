@@ -13,10 +13,10 @@ type StartupState =
 
 export interface Startup extends ReadableStore<StartupState> {
   /** Never rejects: a failure becomes the `failed` state, from which it can be called again. */
-  start(): Promise<void>;
+  startApp(): Promise<void>;
   /** Sets a damaged database aside and starts with an empty one. */
   startWithEmptyDatabase(): Promise<void>;
-  stop(): Promise<void>;
+  stopApp(): Promise<void>;
 }
 
 export function createStartup(services: Services, i18n: i18n): Startup {
@@ -24,7 +24,7 @@ export function createStartup(services: Services, i18n: i18n): Startup {
   const cleanups: Cleanup[] = [];
   let pendingStartup: Promise<void> | null = null;
 
-  async function stop(): Promise<void> {
+  async function stopApp(): Promise<void> {
     for (const cleanup of cleanups.splice(0).reverse()) {
       await cleanup();
     }
@@ -41,7 +41,7 @@ export function createStartup(services: Services, i18n: i18n): Startup {
       services.crashReporter.reportError(
         cause === 'pack' ? 'pack_load_failed' : 'database_open_failed',
       );
-      await stop().catch(() => services.crashReporter.reportError('startup_failed'));
+      await stopApp().catch(() => services.crashReporter.reportError('startup_failed'));
       store.setState({ status: 'failed', cause }, true);
     }
   }
@@ -54,9 +54,9 @@ export function createStartup(services: Services, i18n: i18n): Startup {
 
   return {
     ...store,
-    start: () => startOnce(),
+    startApp: () => startOnce(),
     startWithEmptyDatabase: () =>
       startOnce(() => services.databaseStorage.archiveDamagedDatabase()),
-    stop,
+    stopApp,
   };
 }

@@ -16,8 +16,8 @@ export function setUpBrowser() {
   });
   afterAll(() => browser.close());
 
-  return async function openApp(options = {}, url = process.env.PREVIEW_URL) {
-    const app = await AppPage.openApp(browser, url, options);
+  return async function openApp(options = {}) {
+    const app = await AppPage.openApp(browser, process.env.PREVIEW_URL, options);
     openPages.push(app);
     return app;
   };

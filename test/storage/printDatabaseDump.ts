@@ -68,9 +68,9 @@ function printSql(databasePath) {
 async function printDatabaseDump() {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'lake-dump-'));
   const startup = createStartup(createDevice(dataDirectory), createI18n('en'));
-  await startup.start();
+  await startup.startApp();
   await fillCollections(startup.getState().runtime);
-  await startup.stop();
+  await startup.stopApp();
   printSql(join(dataDirectory, 'database', '_trial_lake'));
   rmSync(dataDirectory, { recursive: true });
 }

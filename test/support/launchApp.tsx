@@ -15,7 +15,7 @@ afterEach(async () => {
 /** Renders the whole app on stand-ins. Pass the same `device` again to simulate a restart. */
 export async function launchApp({ device = createTestDevice(), settings = {} } = {}) {
   const { Root, startup, navigationRef } = createApp(device);
-  await startup.start();
+  await startup.startApp();
   const { runtime } = startup.getState();
   await runtime?.settingsStore.updateSettings({ hasSeenIntroduction: true, ...settings });
   const { unmount } = await render(<Root />);
@@ -26,7 +26,7 @@ export async function launchApp({ device = createTestDevice(), settings = {} } =
     if (isRunning) {
       isRunning = false;
       await unmount();
-      await startup.stop();
+      await startup.stopApp();
     }
   }
   terminateFunctions.push(terminateApp);

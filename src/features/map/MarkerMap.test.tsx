@@ -96,6 +96,16 @@ test('panning lists the markers of the new region', async () => {
   }
 });
 
+test('panning never clusters the places again', async () => {
+  await launchApp();
+  await fireMapEvent('regionChange', createRegion({ center: OPEN_WATER, zoom: 15 }));
+  const loadIndex = jest.spyOn(Supercluster.prototype, 'load');
+  for (const { lat, lon } of stations.slice(0, 3)) {
+    await fireMapEvent('regionChange', createRegion({ center: { lat, lon }, zoom: 15 }));
+  }
+  expect(loadIndex).not.toHaveBeenCalled();
+});
+
 test('following a vessel does not cluster the places again', async () => {
   const { simulateLeg } = await launchApp();
   await simulateLeg({ from: OPEN_WATER });

@@ -67,12 +67,19 @@ function toMarker({ places }: Cluster, zoomLevel: number): Marker {
   };
 }
 
+const markerCache = new WeakMap<readonly Place[], Map<number, Marker[]>>();
+
+/** Each zoom level of a list of places is clustered once, at first use. Panning only filters. */
 export function listMarkers(
   places: readonly Place[],
   { bounds, zoomLevel }: MarkerWindow,
 ): Marker[] {
-  const placesInWindow = places.filter((place) => isInBounds(place, bounds));
-  return clusterPlaces(placesInWindow, zoomLevel).map((cluster) => toMarker(cluster, zoomLevel));
+  const markersByZoom = markerCache.get(places) ?? new Map<number, Marker[]>();
+  const markers =
+    markersByZoom.get(zoomLevel) ??
+    clusterPlaces(places, zoomLevel).map((cluster) => toMarker(cluster, zoomLevel));
+  markerCache.set(places, markersByZoom.set(zoomLevel, markers));
+  return markers.filter((marker) => isInBounds(marker, bounds));
 }
 
 /** Returns the lowest zoom above `zoom` that splits `places`, or null if zoom 17 does not. */
@@ -88,10 +95,11 @@ export function findExpansionZoom(places: readonly Place[], zoom: number): numbe
 /** Returns the lowest zoom, from 14, at which the place at `position` has its own marker. */
 export function findFocusZoom(places: readonly Place[], position: LatLon): number {
   const bounds = calculateBounds([position], FOCUS_MARGIN_M);
+  const nearbyPlaces = places.filter((place) => isInBounds(place, bounds));
   const isOwnMarker = (marker: Marker) =>
     marker.places.length === 1 && calculateDistanceM(marker, position) <= FOCUS_TOLERANCE_M;
   for (let zoomLevel = MIN_FOCUS_ZOOM; zoomLevel <= MAX_SEPARATION_ZOOM; zoomLevel += 1) {
-    if (listMarkers(places, { bounds, zoomLevel }).some(isOwnMarker)) {
+    if (listMarkers(nearbyPlaces, { bounds, zoomLevel }).some(isOwnMarker)) {
       return zoomLevel;
     }
   }

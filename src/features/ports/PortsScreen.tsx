@@ -7,6 +7,7 @@ import { POSTER_PATHS } from '../../../contracts/posters';
 import { Screen } from '../../ui/Screen';
 import { TwoPane } from '../../ui/TwoPane';
 import { useLayout } from '../../ui/useLayout';
+import { usePaneSelection } from '../../ui/usePaneSelection';
 import { PackPicture } from '../content-pack/PackPicture';
 import { usePack } from '../content-pack/usePack';
 import { sortByDistance } from '../guide/sortByDistance';
@@ -22,7 +23,6 @@ export default function PortsScreen() {
   const { ports } = usePack().content;
   const position = useCoarsePosition();
   const [filter, setFilter] = useState(EMPTY_PORT_FILTER);
-  const [selectedPortId, setSelectedPortId] = useState<string>();
 
   const rows = useMemo(
     () => sortByDistance(filterPorts(ports, filter), position),
@@ -32,19 +32,18 @@ export default function PortsScreen() {
     (portId: string) => navigation.navigate('PortDetail', { portId }),
     [navigation],
   );
-  const selectedPort = (rows.find(({ place }) => place.id === selectedPortId) ?? rows[0])?.place;
-  if (hasSidePanel && selectedPort !== undefined && selectedPort.id !== selectedPortId) {
-    // The first row is only the default: the open detail must not follow when the order changes.
-    setSelectedPortId(selectedPort.id);
-  }
+  const { selectedItem: selectedPort, selectItem } = usePaneSelection(
+    rows.map(({ place }) => place),
+    openDetail,
+  );
 
   const list = (
     <PortList
       rows={rows}
       filter={filter}
       onChangeFilter={setFilter}
-      selectedPortId={hasSidePanel ? selectedPortId : undefined}
-      onSelect={hasSidePanel ? setSelectedPortId : openDetail}
+      selectedPortId={selectedPort?.id}
+      onSelect={selectItem}
     />
   );
   const detail = selectedPort ? (

@@ -9,7 +9,7 @@ interface TestDatabase {
   drop: () => Promise<void>;
 }
 
-async function execute(sql: string): Promise<void> {
+async function executeStatement(sql: string): Promise<void> {
   const client = new Client(requireDatabaseUrl());
   await client.connect();
   try {
@@ -22,8 +22,8 @@ async function execute(sql: string): Promise<void> {
 /** Creates an empty schema at DATABASE_URL. Connections to the returned URL see only that schema. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const schemaName = `test_${randomUUID().replaceAll('-', '')}`;
-  await execute(`CREATE SCHEMA ${schemaName}`);
+  await executeStatement(`CREATE SCHEMA ${schemaName}`);
   const url = new URL(requireDatabaseUrl());
   url.searchParams.set('options', `--search_path=${schemaName}`);
-  return { url: url.href, drop: () => execute(`DROP SCHEMA ${schemaName} CASCADE`) };
+  return { url: url.href, drop: () => executeStatement(`DROP SCHEMA ${schemaName} CASCADE`) };
 }

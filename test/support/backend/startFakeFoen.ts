@@ -21,7 +21,7 @@ interface FoenState {
 export async function startFakeFoen() {
   const state: FoenState = { data_live: [], data_1hour_mean: [] };
 
-  function respond(query: string): { status: number; body: string } {
+  function createResponse(query: string): { status: number; body: string } {
     if (state.override && query.includes(state.override.series ?? '')) {
       return state.override;
     }
@@ -36,7 +36,7 @@ export async function startFakeFoen() {
   }
 
   const server = createServer(async (request, response) => {
-    const { status, body } = respond(((await json(request)) as { query: string }).query);
+    const { status, body } = createResponse(((await json(request)) as { query: string }).query);
     response.writeHead(status).end(body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

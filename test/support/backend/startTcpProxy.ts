@@ -10,7 +10,7 @@ export async function startTcpProxy(databaseUrl: string) {
   const sockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';
 
-  function relay(source: Socket, destination: Socket): void {
+  function relayData(source: Socket, destination: Socket): void {
     sockets.add(source);
     source.on('data', (bytes) => mode === 'forward' && destination.write(bytes));
     source.on('error', () => destination.destroy()).on('close', () => destination.destroy());
@@ -22,8 +22,8 @@ export async function startTcpProxy(databaseUrl: string) {
       return;
     }
     const upstream = connect(target);
-    relay(client, upstream);
-    relay(upstream, client);
+    relayData(client, upstream);
+    relayData(upstream, client);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;

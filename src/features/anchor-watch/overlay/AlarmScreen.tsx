@@ -1,19 +1,13 @@
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRuntime } from '../../../app/useRuntime';
 import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useBackButton } from '../../../ui/useBackButton';
 import { HoldToStopButton } from '../HoldToStopButton';
 import { RingMap } from '../ring/RingMap';
 import type { AlarmReason } from '../rules/anchorRule';
@@ -25,14 +19,8 @@ import { SilenceButton } from './SilenceButton';
 
 /** Keeps the keyboard off "Silence", and Android's back button off the screens beneath. */
 function useExclusiveInput(): void {
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(() => true);
 }
 
 interface AlarmScreenProps {

@@ -8,7 +8,7 @@ import type { Query } from './Query';
 const MIGRATION_LOCK_ID = 9_179;
 
 /** Must run in a transaction. The lock lets several servers and an import start at once. */
-export async function migrate(query: Query): Promise<void> {
+export async function applyMigrations(query: Query): Promise<void> {
   await query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK_ID]);
   const [schema] = await query<{ name: string }>('SELECT current_schema() AS name');
   await new Postgrator({

@@ -1,3 +1,4 @@
+import { DEVICES } from '../../dev/browser/devices';
 import { setUpBrowser } from './setUpBrowser';
 
 const OPEN_WATER = { lat: 46.98, lon: 8.51 };
@@ -75,4 +76,15 @@ test('dragging the map ends following', async () => {
   await page.mouse.up();
   await page.getByRole('button', { name: 'Centre', exact: true }).waitFor();
   expect(await page.getByRole('button', { name: /following/ }).count()).toBe(0);
+});
+
+test.each([
+  ['a small phone', { device: DEVICES.small }],
+  ['a phone with large text', { device: DEVICES.phone, fontScale: 2 }],
+])('on %s the overboard banner leaves the upper half of the map visible', async (_, options) => {
+  const app = await openApp(options);
+  await app.simulateLeg({ from: OPEN_WATER });
+  await app.page.evaluate(() => window.preview.getRuntime().overboardStore.markPosition());
+  const [banner] = await measureButtons(app, [/^Person overboard/]);
+  expect(banner.y).toBeGreaterThan(options.device.height / 2);
 });

@@ -12,6 +12,14 @@ async function searchFor(app: AppPage, query: string) {
 export const scenarios: Scenario[] = [
   { name: 'search-suggestions', prepareScreen: (app) => searchFor(app, '') },
   { name: 'search-results', prepareScreen: (app) => searchFor(app, 'flueelen') },
+  { name: 'search-zones', prepareScreen: (app) => searchFor(app, 'Isleten') },
+  {
+    name: 'search-zone-on-map',
+    async prepareScreen(app) {
+      await searchFor(app, 'Reussdelta');
+      await app.page.getByText(app.t('zones.type.nature')).first().click();
+    },
+  },
   { name: 'search-no-results', prepareScreen: (app) => searchFor(app, 'Atlantis') },
   {
     name: 'search-go-to',

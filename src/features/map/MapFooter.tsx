@@ -39,7 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     paddingLeft: SPACING.lg,
     paddingRight: CONTROL_INSET,
     paddingBottom: SPACING.sm,

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { SpeedReadouts } from '../speed/SpeedReadouts';
 import { MapBanner } from './MapBanner';
-import { useBanner } from './useBanner';
+import { useBanner, useHasPersistentBanner } from './useBanner';
 import { CONTROL_INSET, useMapLayout } from './useMapLayout';
+import { MAX_HEIGHT_RATIOS } from './useMapPadding';
 
 interface MapPanelProps {
   onShowLake(): void;
@@ -23,9 +24,12 @@ export function MapPanel({ onShowLake, children }: MapPanelProps) {
   const bannerKind = useBanner();
   const hasReadouts = bannerKind !== 'permission';
   const bottomInset = Math.max(insets.bottom, CONTROL_INSET);
+  const { height } = useWindowDimensions();
+  // Matches the limit of the map's padding, so that the panel cannot cover the camera's target.
+  const maxHeight = useHasPersistentBanner() ? height * MAX_HEIGHT_RATIOS.bottom : undefined;
   const frameStyle =
     panelPlacement === 'bottom'
-      ? [styles.attached, { paddingBottom: bottomInset }]
+      ? [styles.attached, { maxHeight, paddingBottom: bottomInset }]
       : [styles.floating, { width: panelWidth, marginLeft: panelLeft, marginBottom: bottomInset }];
 
   return (

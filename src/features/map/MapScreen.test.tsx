@@ -61,6 +61,21 @@ describe('camera', () => {
     const { device, simulateLeg } = await launchApp();
     const { region } = device.mapRecording;
     await simulateLeg({ from: LAKE_ZURICH, durationS: 2 });
+    expect(device.mapRecording.region).toEqual(region);
+  });
+
+  test('it fits the lake again when the coverage banner appears', async () => {
+    const { device, simulateLeg } = await launchApp();
+    const [overview] = device.mapRecording.cameraMoves;
+    await simulateLeg({ from: LAKE_ZURICH, durationS: 3 });
+    expect(device.mapRecording.cameraMoves).toEqual([overview, overview]);
+  });
+
+  test('it keeps a panned view when the coverage banner appears', async () => {
+    const { device, simulateLeg } = await launchApp();
+    await fireEvent(screen.getByTestId('map'), 'gestureStart');
+    const { region } = device.mapRecording;
+    await simulateLeg({ from: LAKE_ZURICH, durationS: 3 });
     expect(device.mapRecording.region).toBe(region);
   });
 
@@ -86,6 +101,25 @@ describe('camera', () => {
     await pressButton('Centre');
     await openDrawerScreen('Map', { focus: { ...OPEN_WATER } });
     expectCenter(device, OPEN_WATER);
+  });
+});
+
+describe('bottom padding', () => {
+  const getBottomPadding = () => screen.getByTestId('map').props.padding.bottom;
+
+  test('it increases for the coverage banner', async () => {
+    const { simulateLeg } = await launchApp();
+    const initialPadding = getBottomPadding();
+    await simulateLeg({ from: LAKE_ZURICH });
+    expect(getBottomPadding()).toBeGreaterThan(initialPadding);
+  });
+
+  test('it increases for the overboard banner', async () => {
+    const { runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    const initialPadding = getBottomPadding();
+    await act(async () => runtime.overboardStore.markPosition());
+    expect(getBottomPadding()).toBeGreaterThan(initialPadding);
   });
 });
 

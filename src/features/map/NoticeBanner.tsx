@@ -6,6 +6,7 @@ import { Icon, type IconGlyph } from '../../ui/Icon';
 import { SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
 
 const TONES = {
   neutral: { content: 'textPrimary', fill: 'surfaceVariant' },
@@ -23,11 +24,12 @@ interface NoticeBannerProps {
 /** A strip at the top of the map's panel. Its button wraps below a long text. */
 export function NoticeBanner({ tone, icon, title, message, action }: NoticeBannerProps) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const { content, fill } = TONES[tone];
   useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <View style={[styles.content, message !== undefined && styles.fullWidth]}>
+      <View style={[styles.content, (isLargeText || message !== undefined) && styles.fullWidth]}>
         <Icon glyph={icon} color={content} size={28} />
         <View style={styles.text}>
           <AppText variant="headline" color={content}>

@@ -42,6 +42,7 @@ export interface CameraController extends ReadableStore<CameraState> {
   /** Shows the whole lake until there is a vessel to follow. */
   showLake(): void;
   showPosition(target: CameraPosition): void;
+  showBounds(bounds: Bounds): void;
   /** Shows `bounds` until the vessel has left `start`, and then follows it. */
   showCourse(bounds: Bounds, start: LatLon): void;
   changeZoom(zoomDelta: number): void;
@@ -99,6 +100,7 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     ...store,
     followVessel,
     showLake,
+    showBounds: (bounds) => fitBounds(bounds, 'off'),
     showCourse(bounds, start) {
       fitBounds(bounds, 'off');
       courseStart = start;

@@ -1,10 +1,12 @@
 import type { Bounds, LatLon } from '../../../contracts/common';
+import type { MultiPolygon } from '../../../contracts/geometry';
 import { isInBounds } from '../../geo/bounds';
 import { calculateDestination } from '../../geo/sphere';
 import type { MapRegion } from '../../services/MapView';
 
 /** An animation to zoom 13 can end at 12.9999. */
 const ZOOM_TOLERANCE = 0.01;
+const MIN_AREA_MARGIN_M = 150;
 
 /** The area and integer zoom level for which markers are listed. */
 export interface MarkerWindow {
@@ -33,6 +35,16 @@ export function calculateBounds(positions: readonly LatLon[], marginM: number): 
   const lats = extremes.map(({ lat }) => lat);
   const lons = extremes.map(({ lon }) => lon);
   return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+}
+
+/** Returns the bounds of `polygon` with enough margin to show the adjacent shore. */
+export function calculateAreaBounds(polygon: MultiPolygon): Bounds {
+  const coordinates = polygon.coordinates.flat(2);
+  const lons = coordinates.map(([lon]) => lon);
+  const lats = coordinates.map(([, lat]) => lat);
+  const southWest = { lat: Math.min(...lats), lon: Math.min(...lons) };
+  const northEast = { lat: Math.max(...lats), lon: Math.max(...lons) };
+  return expandBounds(calculateBounds([southWest, northEast], MIN_AREA_MARGIN_M), 0.15);
 }
 
 function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building-2';
+import LandPlot from 'lucide-react-native/icons/land-plot';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,7 @@ import { useGoTo } from '../go-to/useGoTo';
 import { PLACE_ICONS } from '../map/placeIcons';
 import { useOpenPlace } from '../map/useOpenPlace';
 import { useShowOnMap } from '../map/useShowOnMap';
+import { useShowZoneOnMap } from '../map/useShowZoneOnMap';
 import { calculateTargetDistanceM } from './listSuggestions';
 import type { SearchTarget } from './searchEntries';
 
@@ -25,6 +27,8 @@ function getTargetIcon(target: SearchTarget): IconGlyph {
   switch (target.kind) {
     case 'town':
       return Building;
+    case 'zone':
+      return LandPlot;
     case 'article':
       return BookOpen;
     case 'conditions':
@@ -46,8 +50,11 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
   const { isLargeText } = useLayout();
   const openPlace = useOpenPlace();
   const showOnMap = useShowOnMap();
+  const showZoneOnMap = useShowZoneOnMap();
   const goTo = useGoTo();
-  const kindLabel = t(`search.kinds.${target.kind}`);
+  const kindLabel = t(
+    target.kind === 'zone' ? `zones.type.${target.zone.type}` : `search.kinds.${target.kind}`,
+  );
   const distanceM = calculateTargetDistanceM(target, position);
 
   function openTarget(): void {
@@ -56,6 +63,8 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
         return navigation.navigate('Article', { articleId: target.id });
       case 'conditions':
         return navigation.navigate('Home', { screen: 'Conditions' }, { pop: true });
+      case 'zone':
+        return showZoneOnMap(target.zone);
       case 'town':
       case 'point':
         return showOnMap(target);

@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../../test/support/launchApp';
 import { readTestPack } from '../../../test/support/readTestPack';
+import { isInBounds } from '../../geo/bounds';
 
 const content = readTestPack();
 const [port] = content.ports;
+const closedArea = content.zones.find(({ type }) => type === 'lock');
 
 async function searchFor(query, position) {
   const app = await launchApp();
@@ -36,6 +38,24 @@ test('a town is shown on the map', async () => {
   await pressButton(/^Flüelen\s*Town/);
   const { lat, lon } = content.lake.towns.find(({ name }) => name === 'Flüelen');
   expect(device.mapRecording.region.center).toEqual({ lat, lon });
+});
+
+test('a zone is shown whole on the map', async () => {
+  const { device, user } = await searchFor(closedArea.name.en);
+  await user.press(await screen.findByText(closedArea.name.en));
+  const { bounds } = device.mapRecording.cameraMoves.at(-1);
+  const coordinates = closedArea.polygon.coordinates.flat(2);
+  expect(coordinates.filter(([lon, lat]) => !isInBounds({ lat, lon }, bounds))).toEqual([]);
+});
+
+test('showing a zone enables its layer', async () => {
+  const { runtime, user } = await searchFor(closedArea.name.en);
+  const getLayerVisibility = () => runtime.settingsStore.getState().settings.layerVisibility;
+  const layerVisibility = { ...getLayerVisibility(), lock: false };
+  const result = await screen.findByText(closedArea.name.en);
+  await act(() => runtime.settingsStore.updateSettings({ layerVisibility }));
+  await user.press(result);
+  expect(getLayerVisibility().lock).toBe(true);
 });
 
 test('an article opens', async () => {

@@ -30,9 +30,10 @@ export default function SearchScreen() {
   const query = typedText.trim();
   const results = useSearchResults(query, position);
   const targets = results?.filter((target) => kind === 'all' || target.kind === kind) ?? [];
+  const hasDistances = position !== null && kind !== 'article' && kind !== 'zone';
   const heading =
     query === ''
-      ? t(position === null || kind === 'article' ? 'search.aroundLake' : 'search.nearby')
+      ? t(hasDistances ? 'search.nearby' : 'search.aroundLake')
       : t('search.resultCount', { count: targets.length });
 
   const listHeader = (

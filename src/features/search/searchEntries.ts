@@ -2,15 +2,25 @@ import type { TFunction } from 'i18next';
 
 import { type Language, LANGUAGES, type LatLon } from '../../../contracts/common';
 import type { PackContent } from '../../../contracts/packContent';
+import type { Zone } from '../../../contracts/zone';
 import { angliciseName } from '../guide/angliciseName';
 import { listPackPlaces, type Place } from '../map/places';
 
-export const SEARCH_KINDS = ['port', 'station', 'landmark', 'town', 'point', 'article'] as const;
+export const SEARCH_KINDS = [
+  'port',
+  'station',
+  'landmark',
+  'town',
+  'zone',
+  'point',
+  'article',
+] as const;
 export type SearchKind = (typeof SEARCH_KINDS)[number];
 
 export type SearchTarget =
   | Place
   | (LatLon & { kind: 'town'; id: string; name: string })
+  | { kind: 'zone'; id: string; name: string; zone: Zone }
   | { kind: 'article'; id: string; name: string }
   | { kind: 'conditions'; id: string; name: string };
 
@@ -47,6 +57,14 @@ function listArticleWords(article: PackContent['articles'][number], language: La
   ];
 }
 
+function listZoneWords(zone: Zone, t: TFunction): string[] {
+  return [
+    t(`zones.type.${zone.type}`),
+    ...LANGUAGES.map((code) => zone.name[code]),
+    ...zone.bannedSports.map((sport) => t(`zones.sport.${sport}`)),
+  ];
+}
+
 export function listSearchEntries(content: PackContent, localization: Localization): SearchEntry[] {
   const { language, t } = localization;
 
@@ -65,6 +83,15 @@ export function listSearchEntries(content: PackContent, localization: Localizati
         ...listPlaceWords(place, content, localization),
       ]),
     ),
+    // The shore speed zones encircle the lake, so they have no location to show.
+    ...content.zones
+      .filter(({ type }) => type !== 'shore_speed')
+      .map((zone) =>
+        createEntry(
+          { kind: 'zone', id: zone.id, name: zone.name[language], zone },
+          listZoneWords(zone, t),
+        ),
+      ),
     ...(['tempC', 'levelM'] as const).map((id) =>
       createEntry({ kind: 'conditions', id, name: t(`conditions.${id}.title`) }, []),
     ),

@@ -73,3 +73,16 @@ test('the kind of place narrows a query', () => {
 test.each(['zzzzzz', '(*)', 'x'.repeat(10_000)])('query %# finds nothing', (query) => {
   expect(findTargets(query)).toEqual([]);
 });
+
+test.each(['lock', 'nature', 'water_protection', 'sport_ban'])(
+  'a %s zone is found by its name',
+  (zoneType) => {
+    const { id, name } = content.zones.find(({ type }) => type === zoneType);
+    expect(findTargets(name.en)).toContainEqual(expect.objectContaining({ kind: 'zone', id }));
+  },
+);
+
+test('a shore speed zone is not indexed', () => {
+  const { id, name } = content.zones.find(({ type }) => type === 'shore_speed');
+  expect(findTargets(name.en)).not.toContainEqual(expect.objectContaining({ kind: 'zone', id }));
+});

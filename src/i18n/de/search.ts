@@ -10,7 +10,7 @@ export const search: typeof english = {
   noResults: {
     title: 'Nichts gefunden für «{{query}}»',
     message:
-      'Versuche es mit einer Ortschaft, einem Hafen, einer Schiffstation oder einem Thema wie «Sturm».',
+      'Versuche es mit einer Ortschaft, einem Hafen, einer Schiffstation, einer Zone oder einem Thema wie «Sturm».',
     searchAll: 'Überall suchen',
   },
   noPoints: 'Noch keine Punkte – drücke lange auf die Karte',
@@ -19,6 +19,7 @@ export const search: typeof english = {
     station: 'Schiffstation',
     landmark: 'Sehenswürdigkeit',
     town: 'Ortschaft',
+    zone: 'Zone',
     point: 'Mein Punkt',
     article: 'Info',
     conditions: 'Messwert',
@@ -29,6 +30,7 @@ export const search: typeof english = {
     station: 'Schiffstationen',
     landmark: 'Sehenswertes',
     town: 'Ortschaften',
+    zone: 'Zonen',
     point: 'Meine Punkte',
     article: 'Info',
   },

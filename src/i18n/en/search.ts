@@ -7,7 +7,8 @@ export const search = {
   resultCount_other: '{{count}} results',
   noResults: {
     title: 'Nothing found for “{{query}}”',
-    message: 'Try the name of a town, port, boat station or landmark, or a topic such as “storm”.',
+    message:
+      'Try the name of a town, port, boat station, landmark or zone, or a topic such as “storm”.',
     searchAll: 'Search everything',
   },
   noPoints: 'No points yet – long-press the map',
@@ -16,6 +17,7 @@ export const search = {
     station: 'Boat station',
     landmark: 'Landmark',
     town: 'Town',
+    zone: 'Zone',
     point: 'My point',
     article: 'Info',
     conditions: 'Conditions',
@@ -26,6 +28,7 @@ export const search = {
     station: 'Boat stations',
     landmark: 'Landmarks',
     town: 'Towns',
+    zone: 'Zones',
     point: 'My points',
     article: 'Info',
   },

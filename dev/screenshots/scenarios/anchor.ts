@@ -122,9 +122,8 @@ const preparations: Record<string, (app: AppPage) => Promise<unknown>> = {
   },
   async move(app) {
     await armWatch(app);
-    await app.page.getByTestId('anchor-marker').dragTo(app.page.getByText('N', { exact: true }), {
-      force: true,
-    });
+    const marker = app.page.getByTestId('anchor-marker');
+    await marker.dragTo(marker, { targetPosition: { x: 50, y: 6 }, force: true });
     await app.page.getByRole('button', { name: app.t('anchor.move.confirm') }).waitFor();
   },
   async gap(app) {

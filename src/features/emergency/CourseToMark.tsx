@@ -15,14 +15,22 @@ import { formatDirection } from './describePosition';
 
 const METRE_PRECISION_LIMIT_M = 100;
 
+interface CourseToMarkProps {
+  mark: LatLon;
+  color: ColorName;
+  /** Omits the compass direction after the bearing, so that the course fits on one line. */
+  isCompact?: boolean;
+}
+
 /** The distance and bearing from the vessel to `mark`. The arrow is north-up, like the map. */
-export function CourseToMark({ mark, color }: { mark: LatLon; color: ColorName }) {
+export function CourseToMark({ mark, color, isCompact = false }: CourseToMarkProps) {
   const { t } = useTranslation();
   const { fix, quality } = useStore(useRuntime().positionTracker);
   if (fix === null || quality === 'stale') {
     return <AppText color={color}>{t('emergency.position.waiting')}</AppText>;
   }
   const { distanceM, bearingDeg } = calculateCourse(fix, mark, null);
+  const bearing = `${String(bearingDeg).padStart(3, '0')}°`;
   return (
     <View accessible style={styles.course}>
       <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
@@ -34,7 +42,7 @@ export function CourseToMark({ mark, color }: { mark: LatLon; color: ColorName }
           : formatDistance(distanceM)}
       </AppText>
       <AppText variant="headline" color={color} hasTabularDigits>
-        {`${String(bearingDeg).padStart(3, '0')}° ${formatDirection(bearingDeg, t)}`}
+        {isCompact ? bearing : `${bearing} ${formatDirection(bearingDeg, t)}`}
       </AppText>
     </View>
   );

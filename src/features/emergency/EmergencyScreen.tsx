@@ -18,7 +18,7 @@ const EMERGENCY_NUMBER = '112';
 export default function EmergencyScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { hasSidePanel } = useLayout();
+  const { hasSidePanel, isTablet } = useLayout();
   const actions = (
     <View style={styles.actions}>
       <CallButton
@@ -50,11 +50,14 @@ export default function EmergencyScreen() {
       {hasSidePanel ? (
         <View style={styles.columns}>
           <View style={styles.column}>
-            <ScrollColumn>{actions}</ScrollColumn>
+            <ScrollColumn>
+              {actions}
+              {isTablet && position}
+            </ScrollColumn>
           </View>
           <View style={styles.column}>
             <ScrollColumn>
-              {position}
+              {!isTablet && position}
               {script}
             </ScrollColumn>
           </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
@@ -9,13 +9,19 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { PRESSED_STYLE, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
+import { useLayout } from '../../ui/useLayout';
 import { CourseToMark } from './CourseToMark';
+
+const MIN_WIDTH_FOR_DIRECTION = 360;
 
 /** A strip at the top of the map's panel. A tap opens the emergency screen. */
 export function OverboardBanner() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const { isLandscapePhone, isLargeText } = useLayout();
+  const { width } = useWindowDimensions();
+  const isCompact = isLandscapePhone || isLargeText || width < MIN_WIDTH_FOR_DIRECTION;
   const mark = useStore(useRuntime().overboardStore, (state) => state.mark);
   if (mark === null) {
     return null;
@@ -30,7 +36,7 @@ export function OverboardBanner() {
         <AppText variant="headline" color="onDanger">
           {t('emergency.overboard.title')}
         </AppText>
-        <CourseToMark mark={mark} color="onDanger" />
+        <CourseToMark mark={mark} color="onDanger" isCompact={isCompact} />
       </View>
       <Icon glyph={ChevronRight} color="onDanger" />
     </Pressable>

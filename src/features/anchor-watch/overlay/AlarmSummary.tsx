@@ -8,6 +8,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
+import { useLayout } from '../../../ui/useLayout';
 import { getAnchorDistanceParts } from '../anchorDistance';
 import type { AlarmReason } from '../rules/anchorRule';
 import { isFreshFix } from '../rules/freshFix';
@@ -49,18 +50,15 @@ export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: Alar
   const { t } = useTranslation();
   const { readout, caption } = useAlarmDetail(watch, reason);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
+  const { isLargeText } = useLayout();
+  const regularVariant = isNarrow ? 'alert' : 'display';
   const title = t(`anchor.alarm.${reason}.title`);
   useAnnouncement(`${title}. ${t(`anchor.alarm.${reason}.advice`)}`);
   return (
     <View style={styles.summary}>
       <View style={styles.title}>
         <Icon glyph={ICONS[reason]} color="onDanger" size={30} />
-        <AppText
-          role="heading"
-          variant={isNarrow ? 'alert' : 'display'}
-          color="onDanger"
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText role="heading" variant={isLargeText ? 'title' : regularVariant} color="onDanger">
           {title}
         </AppText>
       </View>

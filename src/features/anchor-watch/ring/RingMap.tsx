@@ -17,7 +17,7 @@ import { ShoreLayer } from './ShoreLayer';
 import { TrackLayer } from './TrackLayer';
 
 /** The drawing extends this far beyond the view, behind the header, legend and insets. */
-const BLEED_DP = 160;
+const BLEED_DP = 200;
 const EDGE_MARGIN_DP = 4;
 /** On a smaller map, the boat and the anchor shrink. */
 const FULL_SIZE_RANGE_DP = 120;

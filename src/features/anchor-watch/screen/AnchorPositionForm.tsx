@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -70,7 +69,6 @@ export function AnchorPositionForm({ boatPosition, onSetAnchor }: AnchorPosition
           onPress={() => void handleSubmit(setAnchor)()}
         />
         <Button
-          icon={LocateFixed}
           label={t('anchor.useMyPosition')}
           isDisabled={boatPosition === null}
           onPress={() => setAnchor({ bearingDeg: 0, distanceM: 0 })}

@@ -7,6 +7,7 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/useTheme';
+import { useLayout } from '../../../ui/useLayout';
 
 const SAMPLE_WIDTH = 16;
 const MAX_LABEL_SCALE = 1.3;
@@ -40,8 +41,9 @@ interface MapLegendProps {
 
 export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, !isLargeText && styles.overlapping]}>
       <View style={styles.items}>
         {thresholdM !== null && (
           <>
@@ -69,13 +71,13 @@ export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
 
 const styles = StyleSheet.create({
   legend: {
-    // The ring leaves the corners free, so the legend can reach into them.
-    marginTop: -SPACING.lg,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
+  // The ring leaves the corners free, so a legend of regular size can reach into them.
+  overlapping: { marginTop: -SPACING.lg },
   items: { flex: 1, alignItems: 'flex-start', gap: 2 },
   item: {
     flexDirection: 'row',

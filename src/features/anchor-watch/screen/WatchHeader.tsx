@@ -12,10 +12,11 @@ import { NavigationButton } from '../../../ui/NavigationButton';
 import { SosButton } from '../../../ui/SosButton';
 import type { ColorName } from '../../../ui/theme/colors';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useLayout } from '../../../ui/useLayout';
 import { usePack } from '../../content-pack/usePack';
 import type { LiveWatch } from '../useLiveWatch';
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_STATUS_SCALE = 1.3;
 
 function useStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label: string } {
   const { t } = useTranslation();
@@ -39,16 +40,12 @@ function useStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label
 export function WatchHeader({ watch }: { watch: LiveWatch }) {
   const { t } = useTranslation();
   const { icon, color, label } = useStatus(watch);
+  const { isLargeText } = useLayout();
   return (
     <View style={styles.header}>
       <NavigationButton kind="menu" variant="floating" />
       <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant="title"
-          style={styles.title}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
+        <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'title'} style={styles.title}>
           {t('anchor.title')}
         </AppText>
         <View style={styles.status}>
@@ -57,7 +54,7 @@ export function WatchHeader({ watch }: { watch: LiveWatch }) {
             variant="label"
             color={color}
             hasTabularDigits
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_STATUS_SCALE}
           >
             {label}
           </AppText>

@@ -22,6 +22,8 @@ import { WatchNotices } from './WatchNotices';
 import { WatchReadouts } from './WatchReadouts';
 
 const MIN_WIDTH_FOR_TWO_ACTIONS = 360;
+/** In a narrower panel, the icon makes the label "Use my position" wrap. */
+const MIN_WIDTH_FOR_POSITION_ICON = 390;
 
 /** The readouts and controls scroll. The main action stays in view. */
 export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenModel) {
@@ -51,17 +53,9 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
           distanceM={center && usableFix && calculateDistanceM(center, usableFix)}
           radiusM={radiusM}
         />
-        <View style={styles.controls}>
+        <View style={[styles.controls, isTablet && styles.tabletControls]}>
           <RadiusControl radiusM={radiusM} onChange={anchorWatch.setRadius} />
-          {isTablet ? (
-            <View style={styles.checks}>
-              <ReadinessList
-                checks={checks}
-                device={watch.device}
-                onTestAlarm={anchorWatch.startAlarmTest}
-              />
-            </View>
-          ) : (
+          {!isTablet && (
             <ReadinessSummary
               checks={checks}
               device={watch.device}
@@ -71,7 +65,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
           {isOff && obstacle === null && (
             <ControlPair>
               <Button
-                icon={LocateFixed}
+                icon={panelWidth < MIN_WIDTH_FOR_POSITION_ICON ? undefined : LocateFixed}
                 label={t('anchor.useMyPosition')}
                 isDisabled={usableFix === null}
                 onPress={() => editor.moveAnchor(usableFix)}
@@ -80,9 +74,16 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
             </ControlPair>
           )}
           {!isOff && !isTestPinned && testButton}
+          {isTablet && (
+            <ReadinessList
+              checks={checks}
+              device={watch.device}
+              onTestAlarm={anchorWatch.startAlarmTest}
+            />
+          )}
         </View>
       </ScrollView>
-      <View style={[styles.actions, !isTestPinned && styles.spaced, isCompact && styles.separated]}>
+      <View style={[styles.actions, isCompact && styles.separated]}>
         {isOff && (
           <Button
             variant="primary"
@@ -107,8 +108,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
   controls: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
-  checks: { paddingVertical: SPACING.lg },
-  actions: { paddingHorizontal: SPACING.lg },
-  spaced: { paddingTop: SPACING.sm },
+  tabletControls: { gap: SPACING.lg, paddingBottom: SPACING.lg },
+  actions: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
   separated: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -18,6 +18,7 @@ export function GpxDialog({ onClose }: { onClose(): void }) {
   const pointCount = usePoints().length;
   const { isRunning, runTask } = useExclusiveTask();
   const [report, setReport] = useState<ExchangeReport | null>(null);
+  const hint = isRunning || report ? undefined : t('points.gpx.hint');
 
   function runExchange(exchangePoints: typeof importPoints): Promise<void> {
     return runTask(async () => {
@@ -34,7 +35,7 @@ export function GpxDialog({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <Dialog title={t('points.gpx.title')} message={t('points.gpx.hint')} onClose={closeWhenIdle}>
+    <Dialog title={t('points.gpx.title')} message={hint} onClose={closeWhenIdle}>
       {isRunning && <Notice tone="neutral" message={t('points.gpx.running')} />}
       {report && <Notice {...report} isAnnounced />}
       <Button

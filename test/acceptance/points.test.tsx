@@ -27,7 +27,9 @@ test('acceptance check 6: a long press creates a point on the map and in the lis
 
 test('acceptance check 7: an edited and then deleted point leaves the map and the list', async () => {
   const app = await launchAtOpenWater();
-  await act(() => app.runtime.pointStore.addPoints(createPoints(1, { name: 'Swim bay', ...OPEN_WATER })));
+  await act(() =>
+    app.runtime.pointStore.addPoints(createPoints(1, { name: 'Swim bay', ...OPEN_WATER })),
+  );
   expect(await screen.findByTestId('marker-other')).toBeOnTheScreen();
   await app.openDrawerScreen('Points');
 

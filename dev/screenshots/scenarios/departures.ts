@@ -62,6 +62,17 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'departures-no-boat-back',
+    async prepareScreen(app) {
+      await openDestinations(app);
+      await app.pressButton(/^Brunnen/);
+      await app.page
+        .getByText(app.t('departures.lastBoat.noneAfterArrival'))
+        .first()
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'departures-calls',
     async prepareScreen(app) {
       await openStation(app);

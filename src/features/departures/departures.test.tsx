@@ -191,6 +191,14 @@ describe('destination', () => {
     expect(screen.getByText('Last direct boat back from Brunnen')).toBeVisible();
     expect(screen.getByText('20:02')).toBeVisible();
   });
+
+  test('only a boat that arrives after the last boat back has a warning', async () => {
+    await pickBrunnen();
+
+    expect(queryBoat(/No direct boat back after you arrive/)).toHaveTextContent(
+      /Arrives Brunnen 21:07/,
+    );
+  });
 });
 
 describe('stations', () => {

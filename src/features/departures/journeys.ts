@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import type { Departure } from '../../../contracts/departures';
+import type { Departure, DeparturesResponse } from '../../../contracts/departures';
 import { foldAccents } from '../points/foldText';
 
 /** Luzern Bahnhofquai, where most visitors start and end their day. */
@@ -34,6 +34,22 @@ export function listJourneys(departures: Departure[], destinationKey: string | n
 
 export function findLastBoat(departures: Departure[], destinationKey: string): Departure | null {
   return listJourneys(departures, destinationKey).pop()?.departure ?? null;
+}
+
+/**
+ * True if no direct boat to `originKey` departs later than `arrivalTime`. False if the
+ * destination's `returnTimetable` does not cover the date, since boats may still run.
+ */
+export function isAfterLastBoatBack(
+  arrivalTime: string,
+  returnTimetable: DeparturesResponse,
+  originKey: string,
+): boolean {
+  const lastBoat = findLastBoat(returnTimetable.departures, originKey);
+  return (
+    returnTimetable.isDateInTimetable &&
+    (lastBoat === null || Date.parse(lastBoat.departureTime) <= Date.parse(arrivalTime))
+  );
 }
 
 export function getTravelMinutes({ departureTime }: Departure, arrivalTime: string): number {

@@ -19,13 +19,17 @@ export interface DayTimetableResult extends DayTimetable {
 }
 
 /** Always returns departures: the cache's or the pack's, until the backend has answered. */
-export function useDayTimetable(station: string, date: string): DayTimetableResult {
+export function useDayTimetable(
+  station: string,
+  date: string,
+  { isQueryEnabled = true } = {},
+): DayTimetableResult {
   const { services } = useRuntime();
   const { clock, appLifecycle } = services;
   const { timetable, utcOffsets } = usePack().content;
   const isOnline = useBackendStatus() === 'online';
   const isForeground = useStore(appLifecycle, (state) => state.isForeground);
-  const isEnabled = useIsFocused() && isForeground && isOnline;
+  const isEnabled = useIsFocused() && isForeground && isOnline && isQueryEnabled;
 
   const query = useQuery({
     ...createDeparturesQuery(services, { station, date }),

@@ -46,6 +46,7 @@ export const departures: typeof english = {
     ofDay: 'Letztes Schiff des Tages',
     back: 'Letztes direktes Schiff zurück ab {{name}}',
     noneBack: 'Kein direktes Schiff zurück ab {{name}}',
+    noneAfterArrival: 'Danach kein direktes Schiff zurück',
     outdated: 'Prüfe die Zeit am Steg',
   },
   source: {

@@ -44,6 +44,7 @@ export const departures = {
     ofDay: 'Last boat of the day',
     back: 'Last direct boat back from {{name}}',
     noneBack: 'No direct boat back from {{name}}',
+    noneAfterArrival: 'No direct boat back after you arrive',
     outdated: 'Check the time at the pier',
   },
   source: {

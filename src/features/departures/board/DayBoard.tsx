@@ -9,7 +9,12 @@ import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { SPACING } from '../../../ui/theme/metrics';
 import { getMinutesUntil, hasDeparted } from '../departureTimes';
-import { listJourneys, type StationReference } from '../journeys';
+import {
+  isAfterLastBoatBack,
+  type Journey,
+  listJourneys,
+  type StationReference,
+} from '../journeys';
 import type { DayTimetableResult } from '../useDayTimetable';
 import { CallsSheet } from './CallsSheet';
 import { DepartureRow } from './DepartureRow';
@@ -21,6 +26,8 @@ const MIN_HEIGHT_WITH_DEPARTED_BOAT = 700;
 
 interface DayBoardProps {
   timetable: DayTimetableResult;
+  /** The departures from `destination` on the same day, or null without a destination. */
+  returnTimetable: DayTimetableResult | null;
   originKey: string;
   nowMs: number;
   isToday: boolean;
@@ -32,7 +39,7 @@ interface DayBoardProps {
 
 /** One day's departures. Of the departed boats it shows the latest, and the others on request. */
 export function DayBoard(props: DayBoardProps) {
-  const { timetable, originKey, nowMs, isToday } = props;
+  const { timetable, returnTimetable, originKey, nowMs, isToday } = props;
   const { destination, onChangeDestination, onShowNextDay } = props;
   const { t } = useTranslation();
   const shownDepartedCount = useWindowDimensions().height < MIN_HEIGHT_WITH_DEPARTED_BOAT ? 0 : 1;
@@ -50,6 +57,15 @@ export function DayBoard(props: DayBoardProps) {
     destination && journeys.length === 0
       ? t('departures.noBoatsTo', { name: destination.stationName })
       : t('departures.noMoreBoats');
+
+  function hasReturnWarning({ arrivalTime }: Journey): boolean {
+    return (
+      arrivalTime !== null &&
+      returnTimetable !== null &&
+      isAfterLastBoatBack(arrivalTime, returnTimetable, originKey)
+    );
+  }
+
   return (
     <>
       <View style={styles.filters}>
@@ -75,6 +91,7 @@ export function DayBoard(props: DayBoardProps) {
             destination={destination}
             minutesUntil={isToday ? getMinutesUntil(journey.departure, nowMs) : null}
             isNext={journey === nextJourney}
+            hasReturnWarning={hasReturnWarning(journey)}
             onPress={() => setOpenDeparture(journey.departure)}
           />
         ))}

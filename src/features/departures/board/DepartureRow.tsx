@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
 import { AppText } from '../../../ui/AppText';
+import { Icon } from '../../../ui/Icon';
 import { PRESSED_STYLE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
@@ -21,6 +23,7 @@ interface DepartureRowProps {
   /** Null on any day but today. */
   minutesUntil: number | null;
   isNext: boolean;
+  hasReturnWarning: boolean;
   onPress(): void;
 }
 
@@ -53,7 +56,7 @@ function Countdown({ minutesUntil, isNext }: Pick<DepartureRowProps, 'minutesUnt
 }
 
 export function DepartureRow(props: DepartureRowProps) {
-  const { journey, destination, minutesUntil, isNext, onPress } = props;
+  const { journey, destination, minutesUntil, isNext, hasReturnWarning, onPress } = props;
   const { departure, arrivalTime } = journey;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -89,6 +92,14 @@ export function DepartureRow(props: DepartureRowProps) {
               duration: formatDuration(getTravelMinutes(departure, arrivalTime), t),
             })}
           </AppText>
+        )}
+        {hasReturnWarning && (
+          <View style={styles.warning}>
+            <Icon glyph={TriangleAlert} color="warningText" size={16} />
+            <AppText variant="label" color="warningText">
+              {t('departures.lastBoat.noneAfterArrival')}
+            </AppText>
+          </View>
         )}
       </View>
     </Pressable>
@@ -126,6 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   pill: {
     paddingHorizontal: SPACING.sm + 2,
     paddingVertical: 3,

@@ -8,7 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { SPACING } from '../../../ui/theme/metrics';
 import { formatLakeClockTime, hasDeparted } from '../departureTimes';
 import { findLastBoat, LUCERNE_STATION_KEY, type StationReference } from '../journeys';
-import { useDayTimetable } from '../useDayTimetable';
+import type { DayTimetableResult } from '../useDayTimetable';
 
 interface LastBoatLineProps {
   label: string;
@@ -68,14 +68,19 @@ export function LastBoat({ originKey, departures, nowMs }: LastBoatProps) {
 interface LastBoatBackProps {
   originKey: string;
   destination: StationReference;
-  date: string;
+  returnTimetable: DayTimetableResult;
   nowMs: number;
 }
 
-export function LastBoatBack({ originKey, destination, date, nowMs }: LastBoatBackProps) {
+export function LastBoatBack({
+  originKey,
+  destination,
+  returnTimetable,
+  nowMs,
+}: LastBoatBackProps) {
   const { t } = useTranslation();
-  const { stationKey, stationName: name } = destination;
-  const { departures, isDateInTimetable, freshness } = useDayTimetable(stationKey, date);
+  const name = destination.stationName;
+  const { departures, isDateInTimetable, freshness } = returnTimetable;
   if (!isDateInTimetable) {
     const isChecking = freshness === 'checking';
     return (

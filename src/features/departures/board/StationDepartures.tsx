@@ -57,9 +57,17 @@ export function StationDepartures(props: StationDeparturesProps) {
   const originKey = station.transitStopKey;
   const timetable = useDayTimetable(originKey, date);
   const { departures } = timetable;
+  const returnTimetable = useDayTimetable(destination?.stationKey ?? originKey, date, {
+    isQueryEnabled: destination !== null,
+  });
 
   const lastBoat = destination ? (
-    <LastBoatBack originKey={originKey} destination={destination} date={date} nowMs={nowMs} />
+    <LastBoatBack
+      originKey={originKey}
+      destination={destination}
+      returnTimetable={returnTimetable}
+      nowMs={nowMs}
+    />
   ) : (
     <LastBoat originKey={originKey} departures={departures} nowMs={nowMs} />
   );
@@ -85,6 +93,7 @@ export function StationDepartures(props: StationDeparturesProps) {
         <DayBoard
           key={date}
           timetable={timetable}
+          returnTimetable={destination && returnTimetable}
           originKey={originKey}
           nowMs={nowMs}
           isToday={date === today}

@@ -42,6 +42,8 @@ export function PosterLayout(props: PosterLayoutProps) {
   const posterHeight =
     POSTER_HEIGHT[isTablet ? 'tablet' : isLandscapePhone ? 'landscapePhone' : 'phone'];
   const barHeight = presentation === 'screen' ? insets.top + POSTER_BAR_HEIGHT : 0;
+  // In the Dark theme the status bar is opaque and would cover the top of the poster.
+  const posterTop = presentation === 'screen' && themeName === 'dark' ? insets.top : 0;
   const barThreshold = poster === null ? 0 : posterHeight - barHeight;
   const isFooterPinned = footer !== undefined && !isLandscapePhone && !isLargeText;
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
@@ -57,7 +59,7 @@ export function PosterLayout(props: PosterLayoutProps) {
         contentContainerStyle={{ paddingBottom: SPACING.xl + (isFooterPinned ? 0 : bottomPadding) }}
       >
         {poster ? (
-          <Poster {...poster} style={{ height: posterHeight }} />
+          <Poster {...poster} style={{ height: posterHeight - posterTop, marginTop: posterTop }} />
         ) : (
           <View style={{ height: barHeight }} />
         )}

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useLayout } from '../../ui/useLayout';
 import { formatPhoneNumber } from './formatPhoneNumber';
 
 const CONFIRMATION_DURATION_MS = 3_000;
@@ -22,6 +23,7 @@ interface CopyablePhoneNumberProps {
 export function CopyablePhoneNumber({ phoneNumber, reason }: CopyablePhoneNumberProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const { clock, externalApps } = useRuntime().services;
   const [isCopied, setIsCopied] = useState(false);
   const formattedNumber = formatPhoneNumber(phoneNumber);
@@ -42,7 +44,7 @@ export function CopyablePhoneNumber({ phoneNumber, reason }: CopyablePhoneNumber
 
   return (
     <View style={styles.panel}>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.fullWidth]}>
         <AppText variant={phoneNumber.startsWith('+') ? 'readoutSmall' : 'readoutMedium'}>
           {formattedNumber}
         </AppText>
@@ -73,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surfaceVariant,
   },
-  text: { flexGrow: 100, flexShrink: 1, flexBasis: 180 },
+  text: { flexGrow: 100, flexShrink: 1, flexBasis: 160 },
+  fullWidth: { flexBasis: '100%' },
   button: { flexGrow: 1 },
 }));

@@ -6,6 +6,7 @@ import type { Landmark } from '../../../contracts/landmark';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { PRESSED_STYLE, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/useTheme';
 import { PackPicture } from '../content-pack/PackPicture';
 
 export function LandmarkTile({
@@ -17,6 +18,7 @@ export function LandmarkTile({
 }) {
   const language = useLanguage();
   const navigation = useNavigation();
+  const isNight = useTheme().themeName === 'night';
   const widthStyle = { width: `${100 / columnCount}%` } as const;
   return (
     <Pressable
@@ -24,7 +26,11 @@ export function LandmarkTile({
       onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })}
       style={({ pressed }) => [styles.tile, widthStyle, pressed && PRESSED_STYLE]}
     >
-      <PackPicture path={landmark.thumbnailPath} nightIcon={LandmarkIcon} style={styles.picture} />
+      <PackPicture
+        path={landmark.thumbnailPath}
+        nightIcon={LandmarkIcon}
+        style={[styles.picture, isNight ? styles.iconSize : styles.imageSize]}
+      />
       <AppText variant="bodyStrong" style={styles.text}>
         {landmark.name[language]}
       </AppText>
@@ -40,6 +46,8 @@ export const TILE_PADDING = 6;
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: TILE_PADDING, paddingVertical: SPACING.sm },
-  picture: { aspectRatio: 3 / 2, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
+  picture: { marginBottom: SPACING.sm, borderRadius: RADIUS.card },
+  imageSize: { aspectRatio: 3 / 2 },
+  iconSize: { width: 56, height: 56 },
   text: { flexShrink: 0 },
 });

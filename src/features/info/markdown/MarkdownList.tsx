@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useLayout } from '../../../ui/useLayout';
 
 interface MarkdownListProps {
   list: Tokens.List;
@@ -13,13 +14,14 @@ interface MarkdownListProps {
 
 export function MarkdownList({ list, renderBlocks }: MarkdownListProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const firstNumber = list.start === '' ? 1 : list.start;
   return (
     <View role="list" style={styles.list}>
       {list.items.map((item, index) => (
         <View key={index} role="listitem" style={styles.item}>
           {list.ordered ? (
-            <View style={styles.number}>
+            <View style={[styles.number, isLargeText && styles.largeNumber]}>
               <AppText variant="label" color="onPrimary" hasTabularDigits>
                 {firstNumber + index}
               </AppText>
@@ -48,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 13,
     backgroundColor: colors.primary,
   },
+  largeNumber: { minWidth: 40, minHeight: 40, borderRadius: 20 },
   bullet: { paddingLeft: SPACING.xs },
   content: { flex: 1, gap: SPACING.sm },
 }));

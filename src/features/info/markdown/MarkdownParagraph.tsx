@@ -6,6 +6,7 @@ import { packPathSchema } from '../../../../contracts/common';
 import { AppText } from '../../../ui/AppText';
 import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/useTheme';
+import { useLayout } from '../../../ui/useLayout';
 import { PackPicture } from '../../content-pack/PackPicture';
 import { InlineText } from './InlineText';
 import { LinkRow } from './LinkRow';
@@ -13,9 +14,10 @@ import { getPlainText, narrowTokens } from './tokens';
 
 function Figure({ image }: { image: Tokens.Image }) {
   const { themeName } = useTheme();
+  const { isLandscapePhone } = useLayout();
   const isInPack = packPathSchema.safeParse(image.href).success;
   return (
-    <View style={styles.figure}>
+    <View style={[styles.figure, isLandscapePhone && styles.landscapeFigure]}>
       {isInPack && themeName !== 'night' && (
         <PackPicture path={image.href} style={styles.picture} />
       )}
@@ -52,5 +54,6 @@ export function MarkdownParagraph({ tokens }: { tokens: Token[] }) {
 
 const styles = StyleSheet.create({
   figure: { gap: SPACING.sm },
+  landscapeFigure: { maxWidth: 400 },
   picture: { aspectRatio: 3 / 2, borderRadius: RADIUS.card },
 });

@@ -2,7 +2,7 @@ import type { LatLon } from '../../contracts/common';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 /** The length of one degree of latitude. */
-const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+export const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

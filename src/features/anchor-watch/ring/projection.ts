@@ -1,7 +1,6 @@
 import type { LatLon } from '../../../../contracts/common';
 import { calculateDestination, toDegrees, toRadians } from '../../../geo/sphere';
 
-const METRES_PER_DEGREE = 111_195;
 const MIN_RANGE_MARGIN = 1.14;
 const ACCURACY_STEP_M = 5;
 const MAX_RANGE_FACTOR = 3;

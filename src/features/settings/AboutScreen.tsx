@@ -15,12 +15,17 @@ import licences from './licences.json';
 
 const PRIVACY_TOPICS = ['position', 'network', 'crashes', 'google'] as const;
 
+/** Inserts a zero-width space after each slash, so that URLs and package names wrap there. */
+function insertBreakOpportunities(text: string): string {
+  return text.replace(/\/(?=\w)/g, '/\u200b');
+}
+
 function Entry({ title, text }: { title: string; text: string }) {
   return (
     <View>
-      <AppText variant="bodyStrong">{title}</AppText>
+      <AppText variant="bodyStrong">{insertBreakOpportunities(title)}</AppText>
       <AppText variant="caption" color="textSecondary">
-        {text}
+        {insertBreakOpportunities(text)}
       </AppText>
     </View>
   );
@@ -79,6 +84,6 @@ export default function AboutScreen() {
 }
 
 const styles = StyleSheet.create({
-  poster: { height: 160 },
+  poster: { width: '100%', aspectRatio: 9 / 4 },
   introduction: { gap: SPACING.xs, padding: SPACING.lg },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
@@ -15,7 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollColumn } from '../../ui/ScrollColumn';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { SPACING } from '../../ui/theme/metrics';
+import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
 import { LakeDataSection } from '../content-pack/LakeDataSection';
 import { DeletePointsButton } from '../points/DeletePointsButton';
 import { ThemeChoice } from './ThemeChoice';
@@ -99,12 +99,14 @@ export default function SettingsScreen() {
   return (
     <Screen title={t('shell.drawer.Settings')} navigationButton="menu">
       {hasSaveFailed && (
-        <Notice
-          tone="warning"
-          message={t('settings.saveFailed')}
-          isAnnounced
-          style={styles.notice}
-        />
+        <View style={styles.noticeRow}>
+          <Notice
+            tone="warning"
+            message={t('settings.saveFailed')}
+            isAnnounced
+            style={styles.notice}
+          />
+        </View>
       )}
       <ScrollColumn>
         <UnitSection />
@@ -133,5 +135,6 @@ export default function SettingsScreen() {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+  noticeRow: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  notice: { width: '100%', maxWidth: MAX_READING_WIDTH },
 });

@@ -19,16 +19,20 @@ import type { PointEditor } from './usePointEditor';
 
 function ExistingPointActions({ point, onDelete }: { point: UserPoint; onDelete(): void }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <GoToButton destination={point} />
-      <Button
-        variant="destructiveText"
-        icon={Trash}
-        label={t('points.editor.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
+      <View style={styles.actions}>
+        <GoToButton destination={point} style={styles.action} />
+        <Button
+          variant="destructiveText"
+          icon={Trash}
+          label={t('points.editor.delete')}
+          onPress={() => setIsConfirming(true)}
+          style={styles.action}
+        />
+      </View>
       {isConfirming && (
         <ConfirmDialog
           title={t('points.editor.deleteTitle', { name: point.name })}
@@ -89,6 +93,8 @@ export function PointEditorForm({ editor, existingPoint, hasSaveButton }: PointE
 
 const useStyles = createThemedStyles((colors) => ({
   fields: { gap: SPACING.lg, padding: SPACING.lg },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,

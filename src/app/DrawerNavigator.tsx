@@ -1,8 +1,10 @@
 import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import MapScreen from '../features/map/MapScreen';
+import { TOUCH_TARGET } from '../ui/theme/metrics';
 import { useLayout } from '../ui/useLayout';
 import { DrawerContent } from './DrawerContent';
 import { renderLazyScreen } from './renderLazyScreen';
@@ -26,6 +28,8 @@ function renderDrawerContent(props: DrawerContentComponentProps) {
 export function DrawerNavigator() {
   const { t } = useTranslation();
   const { hasPermanentDrawer } = useLayout();
+  // A tap on the overlay closes the drawer, so the overlay stays one touch target wide.
+  const maxWidth = useWindowDimensions().width - TOUCH_TARGET;
   return (
     <Drawer.Navigator
       drawerContent={renderDrawerContent}
@@ -33,7 +37,7 @@ export function DrawerNavigator() {
       screenOptions={{
         headerShown: false,
         drawerType: hasPermanentDrawer ? 'permanent' : 'front',
-        drawerStyle: { width: hasPermanentDrawer ? 280 : 304 },
+        drawerStyle: { width: hasPermanentDrawer ? 280 : Math.min(304, maxWidth) },
         overlayAccessibilityLabel: t('common.close'),
       }}
     >

@@ -1,5 +1,5 @@
 import type { LatLon } from '../../../../contracts/common';
-import { calculateDestination, toDegrees, toRadians } from '../../../geo/sphere';
+import { calculateDestination, METRES_PER_DEGREE, toDegrees, toRadians } from '../../../geo/sphere';
 
 const MIN_RANGE_MARGIN = 1.14;
 const ACCURACY_STEP_M = 5;

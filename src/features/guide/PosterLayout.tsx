@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../ui/AppText';
-import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
+import { MAX_READING_WIDTH, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
 import { Poster, type PosterProps } from './Poster';
@@ -45,6 +45,7 @@ export function PosterLayout(props: PosterLayoutProps) {
   // In the Dark theme the status bar is opaque and would cover the top of the poster.
   const posterTop = presentation === 'screen' && themeName === 'dark' ? insets.top : 0;
   const barThreshold = poster === null ? 0 : posterHeight - barHeight;
+  const isTitleBesideBackButton = presentation === 'screen' && isLandscapePhone && poster === null;
   const isFooterPinned = footer !== undefined && !isLandscapePhone && !isLargeText;
   const bottomPadding = Math.max(insets.bottom, SPACING.md);
 
@@ -61,11 +62,11 @@ export function PosterLayout(props: PosterLayoutProps) {
         {poster ? (
           <Poster {...poster} style={{ height: posterHeight - posterTop, marginTop: posterTop }} />
         ) : (
-          <View style={{ height: barHeight }} />
+          <View style={{ height: isTitleBesideBackButton ? insets.top : barHeight }} />
         )}
         <View style={[styles.column, styles.content, { paddingHorizontal: screenMargin }]}>
-          <View style={styles.titleRow}>
-            <View style={styles.titleText}>
+          <View style={[styles.titleRow, isTitleBesideBackButton && styles.besideBackButton]}>
+            <View style={[styles.titleText, isLargeText && styles.fullWidth]}>
               <AppText role="heading" variant={isLargeText ? 'title' : 'display'}>
                 {title}
               </AppText>
@@ -92,5 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.xl, paddingTop: SPACING.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   titleText: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACING.xs },
+  besideBackButton: { paddingLeft: TOUCH_TARGET + SPACING.sm },
+  fullWidth: { flexBasis: '100%' },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -8,6 +8,7 @@ import type { Departure } from '../../../../contracts/departures';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { SPACING } from '../../../ui/theme/metrics';
+import { useLayout } from '../../../ui/useLayout';
 import { getMinutesUntil, hasDeparted } from '../departureTimes';
 import {
   isAfterLastBoatBack,
@@ -43,6 +44,7 @@ export function DayBoard(props: DayBoardProps) {
   const { destination, onChangeDestination, onShowNextDay } = props;
   const { t } = useTranslation();
   const shownDepartedCount = useWindowDimensions().height < MIN_HEIGHT_WITH_DEPARTED_BOAT ? 0 : 1;
+  const { isLargeText } = useLayout();
   const [isEarlierShown, setIsEarlierShown] = useState(false);
   const [openDeparture, setOpenDeparture] = useState<Departure | null>(null);
   if (timetable.departures.length === 0) {
@@ -80,6 +82,7 @@ export function DayBoard(props: DayBoardProps) {
             icon={History}
             label={t('departures.earlier')}
             onPress={() => setIsEarlierShown(true)}
+            style={isLargeText && styles.growingButton}
           />
         )}
       </View>
@@ -116,4 +119,5 @@ export function DayBoard(props: DayBoardProps) {
 
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  growingButton: { flexGrow: 1 },
 });

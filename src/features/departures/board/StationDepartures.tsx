@@ -43,6 +43,7 @@ export function StationDepartures(props: StationDeparturesProps) {
   const { station, initialDestination, presentation } = props;
   const { t } = useTranslation();
   const hasPoster = useHasPoster();
+  const { isLandscapePhone } = useLayout();
   const showOnMap = useShowOnMap();
   const subtitle = usePlaceSubtitle(t('departures.station'), station);
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
@@ -71,6 +72,7 @@ export function StationDepartures(props: StationDeparturesProps) {
   ) : (
     <LastBoat originKey={originKey} departures={departures} nowMs={nowMs} />
   );
+  const footer = departures.length > 0 ? lastBoat : undefined;
   return (
     <PosterLayout
       presentation={presentation}
@@ -85,7 +87,8 @@ export function StationDepartures(props: StationDeparturesProps) {
           onPress={() => showOnMap(station)}
         />
       }
-      footer={departures.length > 0 ? lastBoat : undefined}
+      // In landscape, a footer above the board would push the next boat off the screen.
+      footer={isLandscapePhone ? undefined : footer}
     >
       <View style={styles.board}>
         <DateChips dates={dates} selectedDate={date} onSelect={setPickedDate} />
@@ -102,6 +105,7 @@ export function StationDepartures(props: StationDeparturesProps) {
           onShowNextDay={nextDate === undefined ? undefined : () => setPickedDate(nextDate)}
         />
       </View>
+      {isLandscapePhone && footer}
       <GoToButton destination={{ name: station.name, lat: station.lat, lon: station.lon }} />
     </PosterLayout>
   );

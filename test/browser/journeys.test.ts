@@ -64,6 +64,7 @@ test('a motor boater refuels, saves a point, and is woken by a dragging anchor',
   await app.simulateLeg({ from: ANCHORAGE, durationS: 3 });
   await app.pressButton('Anchor');
   await app.pressButton('Arm');
+  await app.pressButton('Continue');
   await waitForText(app, /^Armed since/);
   await app.simulateLeg({ from: ANCHORAGE, durationS: 120 });
   expect(await isAlarmSounding(app)).toBe(false);

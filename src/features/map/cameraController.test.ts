@@ -102,3 +102,18 @@ test('a gesture on a shown course keeps following off', () => {
   controller.handleVesselChange(calculateDestination(VESSEL, 90, 500));
   expect(controller.getState().followMode).toBe('off');
 });
+
+test('a zoom while following keeps the vessel as its center', () => {
+  const { camera, controller } = setUpController();
+  controller.handleVesselChange(VESSEL);
+  controller.changeZoom(-1);
+  expect(camera.moveTo).toHaveBeenLastCalledWith({ center: VESSEL, zoom: 12 }, { durationMs: 400 });
+});
+
+test('a zoom after a gesture does not return to the vessel', () => {
+  const { camera, controller } = setUpController();
+  controller.handleVesselChange(VESSEL);
+  controller.handleGestureStart();
+  controller.changeZoom(1);
+  expect(camera.moveTo).toHaveBeenLastCalledWith({ zoom: 11 }, { durationMs: 400 });
+});

@@ -61,11 +61,14 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
   let requestedZoom: number | null = null;
   /** Null unless the camera still shows what `showCourse` requested. */
   let courseStart: LatLon | null = null;
+  /** Null unless following. A zoom repeats it, because it interrupts the move to the vessel. */
+  let followedCenter: LatLon | null = null;
 
   const getZoom = () => requestedZoom ?? store.getState().region?.zoom ?? ZOOM_LIMITS.min;
 
   function setFollowMode(followMode: CameraState['followMode']): void {
     courseStart = null;
+    followedCenter = null;
     store.setState({ followMode });
   }
 
@@ -90,7 +93,8 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
 
   function followVessel({ lat, lon }: LatLon): void {
     setFollowMode('on');
-    moveTo({ center: { lat, lon }, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
+    followedCenter = { lat, lon };
+    moveTo({ center: followedCenter, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
   }
 
   const showLake = () => fitBounds(lakeBounds, 'waiting');
@@ -139,7 +143,8 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
       } else if (followMode === 'waiting') {
         followVessel(position);
       } else {
-        const target = { center: { lat: position.lat, lon: position.lon }, zoom: getZoom() };
+        followedCenter = { lat: position.lat, lon: position.lon };
+        const target = { center: followedCenter, zoom: getZoom() };
         runMove(
           (map, durationMs) => map.moveTo(target, { durationMs, isLinear: true }),
           FOLLOW_DURATION_MS,
@@ -150,7 +155,9 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
       setFollowMode('off');
       moveTo(target);
     },
-    changeZoom: (zoomDelta) =>
-      moveTo({ zoom: Math.min(ZOOM_LIMITS.max, Math.max(ZOOM_LIMITS.min, getZoom() + zoomDelta)) }),
+    changeZoom(zoomDelta) {
+      const zoom = Math.min(ZOOM_LIMITS.max, Math.max(ZOOM_LIMITS.min, getZoom() + zoomDelta));
+      moveTo(followedCenter === null ? { zoom } : { center: followedCenter, zoom });
+    },
   };
 }

@@ -4,6 +4,9 @@ import { createTestDevice } from '../../../test/support/createTestDevice';
 import { launchApp } from '../../../test/support/launchApp';
 import { bundlePack, createPack, publishPack } from '../../../test/support/packPublishing';
 import { readTestPack } from '../../../test/support/readTestPack';
+import { suspendListBatching } from '../../../test/support/suspendListBatching';
+
+beforeAll(suspendListBatching);
 
 const VALIDITY = /covers 1 Jul 2026 to 5 Jul 2026/;
 const BOAT_TO_WEGGIS = {

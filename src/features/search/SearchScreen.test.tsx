@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp } from '../../../test/support/launchApp';
 import { readTestPack } from '../../../test/support/readTestPack';
+import { suspendListBatching } from '../../../test/support/suspendListBatching';
 import { isInBounds } from '../../geo/bounds';
+
+beforeAll(suspendListBatching);
 
 const content = readTestPack();
 const [port] = content.ports;

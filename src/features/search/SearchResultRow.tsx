@@ -74,7 +74,7 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       <View style={styles.main}>
         <ListRow
           title={target.name}
@@ -99,5 +99,6 @@ export function SearchResultRow({ target, position }: SearchResultRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  largeTextRow: { paddingRight: SPACING.xs },
   main: { flex: 1 },
 });

@@ -46,7 +46,7 @@ test('a write succeeds after a failed write', async () => {
 
 describe('a release with another format version', () => {
   const addTen = ({ count }) => ({ count: count + 10 });
-  const double = ({ count }) => ({ count: count * 2 });
+  const doubleCount = ({ count }) => ({ count: count * 2 });
 
   async function reopenRecord(migrations) {
     await database.close();
@@ -57,7 +57,7 @@ describe('a release with another format version', () => {
   test('applies every migration in order', async () => {
     await record.write({ count: 1 });
 
-    const newRecord = await reopenRecord([addTen, double]);
+    const newRecord = await reopenRecord([addTen, doubleCount]);
 
     expect(await newRecord.read()).toEqual({ status: 'found', value: { count: 22 } });
   });
@@ -65,7 +65,7 @@ describe('a release with another format version', () => {
   test('skips the migrations that precede the stored version', async () => {
     await (await reopenRecord([addTen])).write({ count: 1 });
 
-    const newRecord = await reopenRecord([addTen, double]);
+    const newRecord = await reopenRecord([addTen, doubleCount]);
 
     expect(await newRecord.read()).toEqual({ status: 'found', value: { count: 2 } });
   });

@@ -28,7 +28,7 @@ export function Sheet({ title, onClose, maxHeight = '88%', children }: SheetProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasSidePanel } = useLayout();
-  const { offset, panHandlers } = useSheetMotion(onClose);
+  const { offset, dragHandlers } = useSheetMotion(onClose);
   const frameStyle = hasSidePanel
     ? [
         styles.sidePanel,
@@ -40,7 +40,7 @@ export function Sheet({ title, onClose, maxHeight = '88%', children }: SheetProp
   return (
     <ModalLayer onClose={onClose} style={styles.layer}>
       <Animated.View aria-label={title} style={[styles.sheet, frameStyle]}>
-        <View {...(hasSidePanel ? {} : panHandlers)} style={styles.header}>
+        <View {...(hasSidePanel ? {} : dragHandlers)} style={styles.header}>
           {!hasSidePanel && <View style={styles.handle} />}
           <AppText role="heading" variant="title" style={styles.title}>
             {title}

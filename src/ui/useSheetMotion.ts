@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useState } from 'react';
-import { Animated, Easing, PanResponder } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Animated, Easing, type GestureResponderEvent, type ViewProps } from 'react-native';
 
 import { useReducedMotion } from './useReducedMotion';
 
 const ENTRY_OFFSET = 160;
 const DURATION_MS = 220;
-const DRAG_START_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 80;
 
 function animateToRest(offset: Animated.Value, durationMs: number): void {
@@ -23,17 +22,20 @@ export function useSheetMotion(onClose: () => void) {
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useEffect(() => animateToRest(offset, durationMs), [offset, durationMs]);
 
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > DRAG_START_DISTANCE,
-        onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(0, dy)),
-        onPanResponderRelease: (_event, { dy }) =>
-          dy > DRAG_CLOSE_DISTANCE ? onClose() : animateToRest(offset, durationMs),
-        onPanResponderTerminate: () => animateToRest(offset, durationMs),
-      }),
-    [offset, durationMs, onClose],
-  );
-  return { offset, panHandlers };
+  // A `PanResponder` would lose the dragged distance whenever a new `onClose` recreated it.
+  const touchStartY = useRef(0);
+  const getDragDistance = ({ nativeEvent }: GestureResponderEvent) =>
+    Math.max(0, nativeEvent.pageY - touchStartY.current);
+
+  const dragHandlers: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant({ nativeEvent }) {
+      touchStartY.current = nativeEvent.pageY;
+    },
+    onResponderMove: (event) => offset.setValue(getDragDistance(event)),
+    onResponderRelease: (event) =>
+      getDragDistance(event) > DRAG_CLOSE_DISTANCE ? onClose() : animateToRest(offset, durationMs),
+    onResponderTerminate: () => animateToRest(offset, durationMs),
+  };
+  return { offset, dragHandlers };
 }

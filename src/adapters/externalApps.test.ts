@@ -30,9 +30,10 @@ test.each([
   expect(await externalApps.canPlaceCalls()).toBe(expected);
 });
 
-test('canPlaceCalls is false when the query rejects', async () => {
+test('canPlaceCalls rejects when the query does, so that the call button stays', async () => {
   jest.spyOn(Linking, 'canOpenURL').mockRejectedValue(new Error('Unable to open URL'));
-  expect(await externalApps.canPlaceCalls()).toBe(false);
+
+  await expect(externalApps.canPlaceCalls()).rejects.toThrow('Unable to open URL');
 });
 
 test('placeCall opens the dialler', async () => {

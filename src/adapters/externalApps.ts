@@ -20,11 +20,7 @@ async function hasTelephony(): Promise<boolean> {
 }
 
 async function canPlaceCalls(): Promise<boolean> {
-  try {
-    return (await hasTelephony()) && (await Linking.canOpenURL('tel:112'));
-  } catch {
-    return false;
-  }
+  return (await hasTelephony()) && (await Linking.canOpenURL('tel:112'));
 }
 
 async function openUrl(url: string): Promise<boolean> {

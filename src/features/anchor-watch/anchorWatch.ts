@@ -3,6 +3,7 @@ import { connectAlarmOutput } from './watch/alarmOutput';
 import { requestWatchPermissions } from './watch/arming';
 import { createBackgroundWork } from './watch/backgroundWork';
 import { refreshDeviceStatus } from './watch/deviceMonitor';
+import { startFixTracker } from './watch/fixTracker';
 import { openSavedState } from './watch/savedState';
 import type { WatchDependencies } from './watch/WatchContext';
 import { createWatchController, type WatchController } from './watch/watchController';
@@ -22,9 +23,7 @@ export async function openAnchorWatch(dependencies: WatchDependencies): Promise<
   const context = { ...dependencies, view };
   const savedState = await openSavedState(context);
   // Registered first, so that the view holds a fix before the rule receives it.
-  const removeFixListener = dependencies.locationFeed.addListener((fix) =>
-    view.setState(fix.isUsable ? { latestFix: fix, usableFix: fix } : { latestFix: fix }),
-  );
+  const stopFixTracker = startFixTracker(context);
   const disconnectAlarmOutput = connectAlarmOutput(context);
   const backgroundWork = createBackgroundWork(context);
   const controller = createWatchController({ ...context, backgroundWork, savedState });
@@ -46,7 +45,7 @@ export async function openAnchorWatch(dependencies: WatchDependencies): Promise<
       controller.dispose();
       savedState.dispose();
       disconnectAlarmOutput();
-      removeFixListener();
+      stopFixTracker();
     },
   };
 }

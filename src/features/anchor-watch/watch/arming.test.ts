@@ -60,6 +60,21 @@ test.each([
   expect(await watch.armWatch(RING)).toBe(expectedFailure);
 });
 
+test.each([
+  [9_000, null],
+  [11_000, 'noFix'],
+])(
+  'after %i ms of device sleep, which stops the monotonic clock, arming resolves to %s',
+  async (sleepDurationMs, expectedFailure) => {
+    const { device, watch } = await startWithFix();
+    device.appLifecycle.setState({ isForeground: false });
+    device.clock.setWallTime(device.clock.getWallTimeMs() + sleepDurationMs);
+    device.appLifecycle.setState({ isForeground: true });
+
+    expect(await watch.armWatch(RING)).toBe(expectedFailure);
+  },
+);
+
 test('an old cached first fix cannot arm the watch', async () => {
   const { device, watch } = await startWatchRuntime();
   const timestampMs = device.clock.getWallTimeMs() - 600_000;

@@ -38,6 +38,17 @@ test.each([
   expect(app.runtime.pointStore.getState().points).toEqual([]);
 });
 
+test('a refused save scrolls to the label of the first invalid field', async () => {
+  const app = await openEditor({ Name: 'Bay', Coordinates: 'behind the church' });
+  const field = screen.getByLabelText('Coordinates');
+  await fireEvent(field.parent.parent, 'layout', { nativeEvent: { layout: { y: 420 } } });
+
+  await app.pressButton('Save');
+
+  await screen.findByText(/^Write them like/);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 412 });
+});
+
 test('a name of 60 emoji and a note of 2,000 characters are saved whole', async () => {
   const app = await openEditor({ Name: '🦆'.repeat(60), Note: 'n'.repeat(2_000) });
 

@@ -65,7 +65,11 @@ export default function PointEditorScreen({ route: { params } }: StackScreenProp
         ) : (
           <>
             {/* Clipping the map keeps its zoom, and avoids creating a native map again. */}
-            <View aria-hidden={isKeyboardVisible} style={isKeyboardVisible && styles.collapsed}>
+            <View
+              collapsable={false}
+              aria-hidden={isKeyboardVisible}
+              style={isKeyboardVisible && styles.collapsed}
+            >
               <View style={{ height: mapHeight }}>{map}</View>
             </View>
             {form}

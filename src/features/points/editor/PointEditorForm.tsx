@@ -61,7 +61,8 @@ export function PointEditorForm({ editor, existingPoint, hasSaveButton }: PointE
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useKeyboardVisible() ? 0 : insets.bottom;
-  const { scrollViewRef, scrollToFocusedField, handleFieldFocus } = useFocusedFieldScroll();
+  const { scrollViewRef, scrollToField, scrollToFocusedField, handleFieldFocus } =
+    useFocusedFieldScroll();
   const hasFooter = hasSaveButton || editor.failure !== null;
   return (
     <>
@@ -71,7 +72,11 @@ export function PointEditorForm({ editor, existingPoint, hasSaveButton }: PointE
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.fields, { paddingBottom: bottomInset + SPACING.lg }]}
       >
-        <PointFields control={editor.form.control} onFieldFocus={handleFieldFocus} />
+        <PointFields
+          control={editor.form.control}
+          onFieldFocus={handleFieldFocus}
+          onFieldError={scrollToField}
+        />
         {existingPoint && (
           <ExistingPointActions
             point={existingPoint}

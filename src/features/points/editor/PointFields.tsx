@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { type ComponentRef, useImperativeHandle, useRef, useState } from 'react';
 import { Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type TextInputProps, View } from 'react-native';
+import { type TextInput, type TextInputProps, View } from 'react-native';
 
 import { ChoiceChips } from '../../../ui/ChoiceChips';
 import { Section } from '../../../ui/Section';
@@ -14,6 +14,8 @@ interface PointFieldsProps {
   control: PointEditor['form']['control'];
   /** `fieldTop` is the field's offset in the parent view. */
   onFieldFocus(fieldTop: number): void;
+  /** Called for the first invalid field of a refused save. */
+  onFieldError(fieldTop: number): void;
 }
 
 interface FormTextFieldProps extends PointFieldsProps, TextInputProps {
@@ -21,15 +23,24 @@ interface FormTextFieldProps extends PointFieldsProps, TextInputProps {
   hint?: string;
 }
 
-function FormTextField({ control, onFieldFocus, name, ...inputProps }: FormTextFieldProps) {
+function FormTextField(props: FormTextFieldProps) {
+  const { control, onFieldFocus, onFieldError, name, ...inputProps } = props;
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const [fieldTop, setFieldTop] = useState(0);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // The form calls `focus` on an invalid field. If it has the focus already, no event follows.
+  useImperativeHandle(ref, () => ({
+    focus() {
+      inputRef.current?.focus();
+      onFieldError(fieldTop);
+    },
+  }));
   return (
     <View onLayout={({ nativeEvent }) => setFieldTop(nativeEvent.layout.y)}>
       <TextField
-        ref={ref}
+        ref={inputRef}
         label={t(`points.editor.${name}`)}
         value={value}
         onChangeText={onChange}

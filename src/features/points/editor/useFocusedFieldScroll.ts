@@ -11,9 +11,13 @@ export function useFocusedFieldScroll() {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const focusedFieldTop = useRef(0);
 
+  function scrollToField(fieldTop: number): void {
+    scrollViewRef.current?.scrollTo({ y: fieldTop - SPACING.sm });
+  }
+
   function scrollToFocusedField(): void {
     if (Keyboard.isVisible()) {
-      scrollViewRef.current?.scrollTo({ y: focusedFieldTop.current - SPACING.sm });
+      scrollToField(focusedFieldTop.current);
     }
   }
 
@@ -22,5 +26,5 @@ export function useFocusedFieldScroll() {
     scrollToFocusedField();
   }
 
-  return { scrollViewRef, scrollToFocusedField, handleFieldFocus };
+  return { scrollViewRef, scrollToField, scrollToFocusedField, handleFieldFocus };
 }

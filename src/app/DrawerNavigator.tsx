@@ -7,7 +7,7 @@ import MapScreen from '../features/map/MapScreen';
 import { TOUCH_TARGET } from '../ui/theme/metrics';
 import { useLayout } from '../ui/useLayout';
 import { DrawerContent } from './DrawerContent';
-import { renderLazyScreen } from './renderLazyScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { DrawerRoutes } from './routes';
 
 const Points = lazy(() => import('../features/points/PointsScreen'));
@@ -33,7 +33,7 @@ export function DrawerNavigator() {
   return (
     <Drawer.Navigator
       drawerContent={renderDrawerContent}
-      screenLayout={renderLazyScreen}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         drawerType: hasPermanentDrawer ? 'permanent' : 'front',

@@ -10,7 +10,7 @@ import { lazy, useMemo } from 'react';
 
 import { useTheme } from '../ui/theme/useTheme';
 import { DrawerNavigator } from './DrawerNavigator';
-import { renderLazyScreen } from './renderLazyScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { StackRoutes } from './routes';
 
 const PointEditor = lazy(() => import('../features/points/PointEditorScreen'));
@@ -39,7 +39,7 @@ function useNavigationTheme(): Theme {
 export function RootNavigator({ navigationRef }: { navigationRef: NavigationRef }) {
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderLazyScreen}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={DrawerNavigator} />
         <Stack.Screen name="PointEditor" component={PointEditor} />
         <Stack.Screen name="PortDetail" component={PortDetail} />

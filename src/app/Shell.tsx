@@ -24,10 +24,12 @@ export function Shell({ navigationRef }: { navigationRef: NavigationRef }) {
   const [theme] = useSetting('theme');
   const [hasSeenIntroduction] = useSetting('hasSeenIntroduction');
   const isAlarmShown = useStore(anchorWatch, ({ state }) => state === 'alarm');
+  const hasReport = useStore(anchorWatch, ({ report }) => report !== null);
   return (
     <ThemeProvider theme={theme}>
-      <View aria-hidden={isAlarmShown} style={styles.screens}>
-        <AreModalsSuppressedContext value={isAlarmShown}>
+      {/* If the view were flattened, `aria-hidden` would reparent every native screen. */}
+      <View collapsable={false} aria-hidden={isAlarmShown} style={styles.screens}>
+        <AreModalsSuppressedContext value={isAlarmShown || hasReport}>
           <ErrorBoundary
             fallbackRender={renderRecoveryScreen}
             onError={() => services.crashReporter.reportError('render_failed')}

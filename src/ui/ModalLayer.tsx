@@ -10,7 +10,10 @@ import {
 
 import { useReducedMotion } from './useReducedMotion';
 
-/** A native modal would cover the anchor alarm, so every modal hides while this is true. */
+/**
+ * Every modal below hides while this is true. A native modal covers the anchor alarm and later
+ * screens, and iOS presents only one at a time.
+ */
 export const AreModalsSuppressedContext = createContext(false);
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'] as const;

@@ -179,6 +179,29 @@ describe('the overlay', () => {
     expect(app.getWatch().state).toBe('armed');
   });
 
+  test('a sheet that was open before the alarm does not cover the emergency screen', async () => {
+    const app = await openArmedScreen();
+    await app.pressButton('Adjust');
+    await app.advanceTime(60_000);
+
+    await fireEvent.press(within(screen.getByLabelText('GPS lost')).getByText('SOS'));
+
+    await screen.findByRole('button', { name: /112/ });
+    expect(screen.queryByText('Anchor position', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('a report hides an open sheet, because iOS presents one modal at a time', async () => {
+    const app = await openArmedScreen();
+    await app.openDrawerScreen('Map');
+    await app.pressButton('Layers');
+    app.device.databaseStorage.isDiskFull = true;
+
+    await act(() => app.runtime.anchorWatch.stopWatch());
+
+    expect(screen.getByText('Stopped, but not saved')).toBeOnTheScreen();
+    expect(screen.queryByText('Zones', { includeHiddenElements: true })).toBeNull();
+  });
+
   test("the alarm consumes Android's back button", async () => {
     const app = await openArmedScreen();
     jest.replaceProperty(Platform, 'OS', 'android');

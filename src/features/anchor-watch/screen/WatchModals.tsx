@@ -24,9 +24,6 @@ export function WatchModals({ watch, checks, editor, arming, sheet, setSheet }: 
     arming.cancelArming();
   }
 
-  if (watch.report !== null) {
-    return null;
-  }
   if (watch.isTestingAlarm) {
     const endTest = () => arming.endAlarmTest(false);
     return (

@@ -3,8 +3,6 @@ import { crc32 } from 'node:zlib';
 
 import { type Entry, openPromise, type ZipFile } from 'yauzl';
 
-import { FeedError } from './FeedError';
-
 /** Receives the share of the archive's uncompressed bytes read so far, from 0 to 1. */
 export type ProgressListener = (fileName: string, fraction: number) => void;
 
@@ -27,7 +25,7 @@ export class FeedArchive {
       }
       return new FeedArchive(zipFile, entries, onProgress);
     } catch (error) {
-      throw new FeedError(`Cannot read ${path} as a zip file: ${(error as Error).message}`);
+      throw new Error(`Cannot read ${path} as a zip file: ${(error as Error).message}`);
     }
   }
 
@@ -39,7 +37,7 @@ export class FeedArchive {
   async *readText(fileName: string): AsyncGenerator<string> {
     const [entry, ...duplicates] = this.findEntries(fileName);
     if (entry === undefined || duplicates.length > 0) {
-      throw new FeedError(`The feed has ${entry ? 'more than one' : 'no'} ${fileName}`);
+      throw new Error(`The feed has ${entry ? 'more than one' : 'no'} ${fileName}`);
     }
     const totalBytes = this.entries.reduce((sum, each) => sum + each.uncompressedSize, 0);
     const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -54,10 +52,10 @@ export class FeedArchive {
       }
       yield decoder.decode();
     } catch (error) {
-      throw new FeedError(`Cannot read ${fileName}: ${(error as Error).message}`);
+      throw new Error(`Cannot read ${fileName}: ${(error as Error).message}`);
     }
     if (checksum !== entry.crc32) {
-      throw new FeedError(`${fileName} is corrupt: its CRC-32 differs from the zip's record`);
+      throw new Error(`${fileName} is corrupt: its CRC-32 differs from the zip's record`);
     }
   }
 

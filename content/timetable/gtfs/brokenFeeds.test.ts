@@ -20,6 +20,12 @@ test.each<[string, FeedFiles]>([
   ['The feed has no stop_times.txt', { 'stop_times.txt': null }],
   ['The feed has more than one trips.txt', { 'old/trips.txt': FEED_FILES['trips.txt'] }],
   ['stops.txt is empty', { 'stops.txt': '' }],
+  ['calendar_dates.txt is empty', { 'calendar_dates.txt': '' }],
+  [
+    'frequencies.txt has CR line ends',
+    { 'frequencies.txt': `${FREQUENCIES_HEADER},exact_times\rboat,8:00:00,9:00:00,1800,1` },
+  ],
+  ['row 3: stop_name is ""', editFile('stops.txt', 'Weggis', '')],
   ['stops.txt has no column didok', editFile('stops.txt', 'didok', 'stop_code')],
   ['routes.txt has no column route_id', editFile('routes.txt', ',', ';')],
   ['The feed has no boats: routes.txt', editFile('routes.txt', '1000', '700')],
@@ -27,6 +33,10 @@ test.each<[string, FeedFiles]>([
   ['no boats that run between', editFile('calendar.txt', '1,1,1,1,1,1,1', '0,0,0,0,0,0,0')],
   ['Neither calendar.txt nor calendar_dates.txt has "daily"', { 'calendar.txt': null }],
   ['end_date is "20261312"', editFile('calendar.txt', '20261212', '20261312')],
+  [
+    'end_date is "20251213". Expected a date on or after start_date',
+    editFile('calendar.txt', '20261212', '20251213'),
+  ],
   ['expected 1 to 3660 days', editFile('calendar.txt', '20261212', '99991231')],
   ['row 3: arrival_time is "9.50"', editFile('stop_times.txt', '09:50:00', '9.50')],
   ['row 8 has 3 fields; expected 5', editFile('stop_times.txt', '0,vitznau,2', '')],
@@ -42,6 +52,10 @@ test.each<[string, FeedFiles]>([
     { 'stop_times.txt': `${STOP_TIMES_HEADER}\nboat,09:12:00,09:12:00,lucerne,1` },
   ],
   ['headway_secs is "0"', { 'frequencies.txt': `${FREQUENCIES_HEADER}\nboat,8:00:00,9:00:00,0` }],
+  [
+    'end_time is "1:00:00". Expected a time after start_time',
+    { 'frequencies.txt': `${FREQUENCIES_HEADER}\nboat,22:00:00,1:00:00,1800` },
+  ],
   [
     'runs past 48:00:00',
     { 'frequencies.txt': `${FREQUENCIES_HEADER}\nboat,8:00:00,999999999:00:00,60` },

@@ -2,8 +2,6 @@ import { Readable } from 'node:stream';
 
 import Papa from 'papaparse';
 
-import { FeedError } from './FeedError';
-
 /** After an unclosed quote, the parser would otherwise buffer the rest of the file. */
 const MAX_ROW_LENGTH = 1_000_000;
 
@@ -24,14 +22,14 @@ export function parseCsv(
     // An error beyond `rows` concerns a row that is cut by the chunk's end and is parsed again.
     const [error] = errors.filter(({ row = 0 }) => row < rows.length);
     if (error !== undefined) {
-      throw new FeedError(`${fileName} row ${rowCount + (error.row ?? 0) + 1}: ${error.message}`);
+      throw new Error(`${fileName} row ${rowCount + (error.row ?? 0) + 1}: ${error.message}`);
     }
     for (const fields of rows) {
       rowCount += 1;
       onRow(fields, rowCount);
     }
     if (receivedLength - meta.cursor > MAX_ROW_LENGTH) {
-      throw new FeedError(
+      throw new Error(
         `${fileName} row ${rowCount + 1} exceeds ${MAX_ROW_LENGTH} characters; check its quotes`,
       );
     }

@@ -1,6 +1,5 @@
 import { addCalendarDays } from '../../../contracts/lakeTime';
 import type { FeedArchive } from './FeedArchive';
-import { FeedError } from './FeedError';
 import { readTable } from './readTable';
 import { CALENDAR, CALENDAR_DATES, FEED_INFO, type Row } from './tables';
 
@@ -27,7 +26,7 @@ interface Calendar {
 function listDates(firstDate: string, lastDate: string): string[] {
   const dayCount = (Date.parse(lastDate) - Date.parse(firstDate)) / 86_400_000 + 1;
   if (dayCount < 1 || dayCount > MAX_DAY_COUNT) {
-    throw new FeedError(
+    throw new Error(
       `The feed is valid from ${firstDate} to ${lastDate}; expected 1 to ${MAX_DAY_COUNT} days`,
     );
   }
@@ -64,7 +63,7 @@ export async function readCalendar(
     const week = weeks.find((row) => row.service_id === serviceId);
     const serviceExceptions = exceptions.filter((row) => row.service_id === serviceId);
     if (week === undefined && serviceExceptions.length === 0) {
-      throw new FeedError(`Neither calendar.txt nor calendar_dates.txt has "${serviceId}"`);
+      throw new Error(`Neither calendar.txt nor calendar_dates.txt has "${serviceId}"`);
     }
     return { serviceId, week, serviceExceptions };
   });
@@ -83,7 +82,7 @@ export async function readCalendar(
     ]),
   );
   if (![...daysByServiceId.values()].some((days) => days.includes('1'))) {
-    throw new FeedError(`The feed has no boats that run between ${firstDate} and ${lastDate}`);
+    throw new Error(`The feed has no boats that run between ${firstDate} and ${lastDate}`);
   }
   return { firstDate, lastDate, daysByServiceId };
 }

@@ -35,7 +35,7 @@ function groupIntoPatterns(trips: LakeTrip[], getServiceIndex: (trip: LakeTrip) 
   return [...patterns.values()];
 }
 
-/** Streams a GTFS zip and returns the lake's boats. Throws `FeedError` for an unusable feed. */
+/** Streams a GTFS zip and returns the lake's boats. An error names the file and the cause. */
 export async function readGtfsTimetable(
   gtfsPath: string,
   onProgress?: ProgressListener,

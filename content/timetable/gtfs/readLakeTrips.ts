@@ -1,6 +1,5 @@
 import { findStation } from '../stations';
 import type { FeedArchive } from './FeedArchive';
-import { FeedError } from './FeedError';
 import { readTable } from './readTable';
 import { FREQUENCIES, ROUTES, type Row, STOP_TIMES, STOPS, TRIPS } from './tables';
 
@@ -21,7 +20,7 @@ function isBoatRoute({ route_type: type }: Row<typeof ROUTES>): boolean {
 async function readBoatTrips(archive: FeedArchive): Promise<Map<string, LakeTrip>> {
   const routes = (await readTable(archive, ROUTES)).filter(isBoatRoute);
   if (routes.length === 0) {
-    throw new FeedError('The feed has no boats: routes.txt has no route_type 4, 10xx or 1200');
+    throw new Error('The feed has no boats: routes.txt has no route_type 4, 10xx or 1200');
   }
   const lines = new Map(
     routes.map((route) => [route.route_id, route.route_short_name || route.route_long_name]),
@@ -29,7 +28,7 @@ async function readBoatTrips(archive: FeedArchive): Promise<Map<string, LakeTrip
   const trips = new Map<string, LakeTrip>();
   for (const trip of await readTable(archive, TRIPS, { column: 'route_id', values: lines })) {
     if (trips.has(trip.trip_id)) {
-      throw new FeedError(`trips.txt repeats trip_id "${trip.trip_id}"`);
+      throw new Error(`trips.txt repeats trip_id "${trip.trip_id}"`);
     }
     const line = lines.get(trip.route_id) ?? '';
     trips.set(trip.trip_id, { ...trip, line, stopTimes: [], frequencies: [] });
@@ -47,7 +46,7 @@ async function addStopTimes(archive: FeedArchive, trips: Map<string, LakeTrip>):
   for (const stopTime of stopTimes) {
     const stop = stops.get(stopTime.stop_id);
     if (stop === undefined) {
-      throw new FeedError(`stops.txt lacks stop_id "${stopTime.stop_id}" of stop_times.txt`);
+      throw new Error(`stops.txt lacks stop_id "${stopTime.stop_id}" of stop_times.txt`);
     }
     trips.get(stopTime.trip_id)?.stopTimes.push({ ...stopTime, stop });
   }
@@ -65,14 +64,14 @@ export async function readLakeTrips(archive: FeedArchive): Promise<LakeTrip[]> {
     stopTimes.some(({ stop }) => findStation(stop.didok) !== undefined),
   );
   if (lakeTrips.length === 0) {
-    throw new FeedError('The feed has no boats that call at a station of Lake Lucerne');
+    throw new Error('The feed has no boats that call at a station of Lake Lucerne');
   }
 
   // A spreadsheet cuts stop_times.txt off at its row limit, which leaves a well-formed file.
   const lakeRouteIds = new Set(lakeTrips.map((trip) => trip.route_id));
   for (const trip of trips.values()) {
     if (lakeRouteIds.has(trip.route_id) && trip.stopTimes.length === 0) {
-      throw new FeedError(`stop_times.txt has no row for trip_id "${trip.trip_id}"`);
+      throw new Error(`stop_times.txt has no row for trip_id "${trip.trip_id}"`);
     }
   }
   return lakeTrips;

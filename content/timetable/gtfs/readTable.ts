@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 
 import type { FeedArchive } from './FeedArchive';
-import { FeedError } from './FeedError';
 import { parseCsv } from './parseCsv';
 
 export interface Table<Schema extends z.ZodObject> {
@@ -18,10 +17,13 @@ interface RowFilter<Schema extends z.ZodObject> {
 }
 
 function checkHeader({ fileName, rowSchema }: Table<z.ZodObject>, header: string[]): void {
+  if (header.some((column) => column.includes('\r'))) {
+    throw new Error(`${fileName} has CR line ends; expected LF or CRLF`);
+  }
   for (const [column, schema] of Object.entries<z.ZodType>(rowSchema.shape)) {
     if (!header.includes(column) && !schema.safeParse(undefined).success) {
       const headerText = JSON.stringify(header.join().slice(0, 120));
-      throw new FeedError(
+      throw new Error(
         `${fileName} has no column ${column}. Expected comma-separated GTFS names; found ${headerText}`,
       );
     }
@@ -38,7 +40,7 @@ function parseRow<Schema extends z.ZodObject>(
     const [issue] = result.error.issues;
     const column = String(issue?.path[0]);
     const value = JSON.stringify(record[column]);
-    throw new FeedError(`${fileName} row ${rowNumber}: ${column} is ${value}. ${issue?.message}`);
+    throw new Error(`${fileName} row ${rowNumber}: ${column} is ${value}. ${issue?.message}`);
   }
   // V8 keeps a whole chunk alive for as long as a substring of it lives. The copy releases it.
   return structuredClone(result.data);
@@ -66,7 +68,7 @@ export async function readTable<Schema extends z.ZodObject>(
       checkHeader(table, header);
       filterIndex = filter ? header.indexOf(filter.column) : -1;
     } else if (fields.length !== header.length) {
-      throw new FeedError(
+      throw new Error(
         `${fileName} row ${rowNumber} has ${fields.length} fields; expected ${header.length}`,
       );
     } else if (filter?.values.has(fields[filterIndex]?.trim() ?? '') ?? true) {
@@ -74,8 +76,8 @@ export async function readTable<Schema extends z.ZodObject>(
       rows.push(parseRow(table, Object.fromEntries(entries), rowNumber));
     }
   });
-  if (header.length === 0 && !isOptional) {
-    throw new FeedError(`${fileName} is empty`);
+  if (header.length === 0) {
+    throw new Error(`${fileName} is empty`);
   }
   return rows;
 }

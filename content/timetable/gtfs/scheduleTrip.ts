@@ -1,6 +1,5 @@
 import { MAX_SERVICE_TIME_S } from '../../../contracts/serviceDay';
 import type { Call } from '../../../contracts/timetable';
-import { FeedError } from './FeedError';
 import type { LakeTrip, StopTime } from './readLakeTrips';
 
 /** The only `pickup_type` and `drop_off_type` that rules a call out. 2 and 3 mean on request. */
@@ -29,10 +28,10 @@ function checkTimes(trip: LakeTrip, timesS: number[]): void {
   const subject = `stop_times.txt: trip_id "${trip.trip_id}"`;
   const sequences = trip.stopTimes.map((stopTime) => stopTime.stop_sequence);
   if (new Set(sequences).size < sequences.length) {
-    throw new FeedError(`${subject} repeats a stop_sequence`);
+    throw new Error(`${subject} repeats a stop_sequence`);
   }
   if (timesS.some((timeS, index) => timeS < (timesS[index - 1] ?? 0))) {
-    throw new FeedError(`${subject} has decreasing times; write those after midnight as 24:00:00+`);
+    throw new Error(`${subject} has decreasing times; write those after midnight as 24:00:00+`);
   }
 }
 
@@ -55,7 +54,7 @@ export function scheduleTrip(trip: LakeTrip): TripSchedule {
   const timedCalls = listTimedCalls(trip);
   const [firstCall, lastCall] = [timedCalls[0], timedCalls.at(-1)];
   if (firstCall === undefined || lastCall === undefined || firstCall === lastCall) {
-    throw new FeedError(`stop_times.txt: trip_id "${trip.trip_id}" has fewer than 2 timed calls`);
+    throw new Error(`stop_times.txt: trip_id "${trip.trip_id}" has fewer than 2 timed calls`);
   }
   checkTimes(
     trip,
@@ -65,7 +64,7 @@ export function scheduleTrip(trip: LakeTrip): TripSchedule {
   const startTimesS = listStartTimes(trip, firstCall.departureS);
   const durationS = lastCall.arrivalS - firstCall.departureS;
   if (startTimesS.some((startS) => startS + durationS > MAX_SERVICE_TIME_S)) {
-    throw new FeedError(`trip_id "${trip.trip_id}" runs past ${MAX_SERVICE_TIME_S / 3_600}:00:00`);
+    throw new Error(`trip_id "${trip.trip_id}" runs past ${MAX_SERVICE_TIME_S / 3_600}:00:00`);
   }
 
   const calls = timedCalls.map((call): Call => {

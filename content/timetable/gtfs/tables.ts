@@ -65,7 +65,7 @@ export const STOPS = {
   fileName: 'stops.txt',
   rowSchema: z.object({
     stop_id: idSchema,
-    stop_name: z.string(),
+    stop_name: z.string().min(1, 'Expected a name'),
     didok: z.string().regex(/^\d*$/, 'Expected a station number'),
     platform_code: optionalTextSchema,
   }),
@@ -74,29 +74,39 @@ export const STOPS = {
 export const FREQUENCIES = {
   fileName: 'frequencies.txt',
   isOptional: true,
-  rowSchema: z.object({
-    trip_id: idSchema,
-    start_time: timeSchema,
-    end_time: timeSchema,
-    headway_secs: integerSchema.pipe(z.number().min(60, 'Expected at least 60')),
-  }),
+  rowSchema: z
+    .object({
+      trip_id: idSchema,
+      start_time: timeSchema,
+      end_time: timeSchema,
+      headway_secs: integerSchema.pipe(z.number().min(60, 'Expected at least 60')),
+    })
+    .refine((row) => row.start_time < row.end_time, {
+      path: ['end_time'],
+      error: 'Expected a time after start_time; write those after midnight as 24:00:00+',
+    }),
 };
 
 export const CALENDAR = {
   fileName: 'calendar.txt',
   isOptional: true,
-  rowSchema: z.object({
-    service_id: idSchema,
-    monday: flagSchema,
-    tuesday: flagSchema,
-    wednesday: flagSchema,
-    thursday: flagSchema,
-    friday: flagSchema,
-    saturday: flagSchema,
-    sunday: flagSchema,
-    start_date: dateSchema,
-    end_date: dateSchema,
-  }),
+  rowSchema: z
+    .object({
+      service_id: idSchema,
+      monday: flagSchema,
+      tuesday: flagSchema,
+      wednesday: flagSchema,
+      thursday: flagSchema,
+      friday: flagSchema,
+      saturday: flagSchema,
+      sunday: flagSchema,
+      start_date: dateSchema,
+      end_date: dateSchema,
+    })
+    .refine((row) => row.start_date <= row.end_date, {
+      path: ['end_date'],
+      error: 'Expected a date on or after start_date',
+    }),
 };
 
 export const CALENDAR_DATES = {

@@ -11,11 +11,17 @@ test('an empty variable counts as unset', () => {
   expect(readServerConfig({ DATABASE_URL, PORT: '' }).PORT).toBe(3_000);
 });
 
+test('TRUSTED_PROXIES is a comma-separated list', () => {
+  const config = readServerConfig({ DATABASE_URL, TRUSTED_PROXIES: 'loopback, 10.0.0.0/8,::1' });
+  expect(config.TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8', '::1']);
+});
+
 test.each([
   ['PORT', 'http'],
   ['PORT', '65536'],
   ['RATE_LIMIT_PER_MINUTE', '0'],
   ['HYDROLOGY_URL', 'localhost'],
+  ['TRUSTED_PROXIES', 'loopback,localhost'],
   ['DATABASE_URL', 'mysql://localhost/lake'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readServerConfig({ DATABASE_URL, [name]: value })).toThrow(`${name} is invalid`);

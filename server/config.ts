@@ -8,6 +8,11 @@ const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_HINT).regex(/^postgres(ql)?:\/\//, DATABASE_URL_HINT),
 });
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'Expected IP addresses, CIDR ranges, loopback, linklocal or uniquelocal, separated by commas',
+);
+
 const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3_000),
@@ -17,7 +22,11 @@ const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
     .transform((directory) => resolve(directory)),
   HYDROLOGY_URL: z.url({ protocol: /^https?$/ }).optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(proxySchema))
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type ServerConfig = z.infer<typeof serverEnvironmentSchema>;

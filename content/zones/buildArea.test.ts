@@ -37,10 +37,10 @@ test('a line that stops short of the shore still cuts off a basin', () => {
   expect(measureAreaHa({ kind: 'basin', lines, contains: toPoint(50, 50) })).toBeCloseTo(100, 1);
 });
 
-test('a basin whose position is on land is refused', () => {
+test('a basin whose position is on land is refused with its latitude and longitude', () => {
   const lines = [[toPoint(0, 500), toPoint(2_000, 500)]];
   expect(() => measureAreaHa({ kind: 'basin', lines, contains: toPoint(-50, 50) })).toThrow(
-    'not on the water',
+    /lat: 46\.98\d*, lon: 8\.4\d* }, which is not on the water/,
   );
 });
 

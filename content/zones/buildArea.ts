@@ -1,6 +1,6 @@
 import { area, type Path64, type Point64, pointInPolygon, PointInPolygonResult } from 'clipper2-ts';
 
-import { calculateLength, interpolatePoint, UNITS_PER_METRE } from '../lake/plane';
+import { calculateLength, interpolatePoint, toCoordinate, UNITS_PER_METRE } from '../lake/plane';
 import {
   bufferPaths,
   createRegion,
@@ -43,7 +43,8 @@ function cutBasin(water: Region, lines: Line[], position: Point64): Region {
     ([shell = []]) => pointInPolygon(position, shell) === PointInPolygonResult.IsInside,
   );
   if (basin === undefined) {
-    throw new Error(`contains is ${JSON.stringify(position)}, which is not on the water`);
+    const [lon, lat] = toCoordinate(position);
+    throw new Error(`contains is { lat: ${lat}, lon: ${lon} }, which is not on the water`);
   }
   return basin;
 }

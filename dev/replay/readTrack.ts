@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { parse } from 'csv-parse/sync';
+import { type InfoRecord, parse } from 'csv-parse/sync';
 
 import type { RawFix } from '../../src/services/LocationSource';
 
@@ -21,7 +21,10 @@ function parseHeader(header: string[]): string[] {
   return names;
 }
 
-function parseRow(row: Record<Column, string>, lineNumber: number): RawFix {
+function parseRow(row: Record<Column, string>, { lines: lineNumber, error }: InfoRecord): RawFix {
+  if (error) {
+    throw new Error(`Line ${lineNumber}: expected one field per column, with decimal points`);
+  }
   function parseCell(column: Column, defaultValue?: number): number {
     const text = row[column];
     if (text === '' && defaultValue !== undefined) {
@@ -59,7 +62,9 @@ export function readTrack(trackPath: string): RawFix[] {
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     columns: parseHeader,
-    on_record: (row, { lines }) => parseRow(row, lines),
+    // Passes a wrong field count, which decimal commas cause, to `parseRow` as `error`.
+    relax_column_count: true,
+    on_record: parseRow,
   });
   if (fixes.length === 0) {
     throw new Error('The track has no data rows');

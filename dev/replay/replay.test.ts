@@ -46,6 +46,7 @@ describe('readTrack', () => {
 
   test.each([
     [`${HEADER}\n${START_MS},"46,98",8.5,,,`, 'Line 2: lat is "46,98"'],
+    [`${HEADER.replaceAll(',', ';')}\n${START_MS};46,98;8,5;;;`, 'decimal points'],
     [`${HEADER}\n${START_MS},,8.5,,,`, 'Line 2: lat is ""'],
     [`${HEADER}\n1783000000,46.98,8.5,,,`, 'Line 2: timestamp_ms is "1783000000"'],
     ['time,lat,lon\n1,2,3', 'The header is "time,lat,lon"'],

@@ -1,4 +1,7 @@
+const { devDependencies } = require('./package.json');
+
 const TESTS = '\\.test\\.tsx?$';
+const DEV_PACKAGES = Object.keys(devDependencies);
 
 /** Native modules that screens draw with. Every other native module needs an adapter. */
 const UI_LIBRARIES = [
@@ -19,19 +22,22 @@ module.exports = {
       name: 'app-imports-no-tooling',
       severity: 'error',
       from: { path: '^(src/|index\\.js)', pathNot: TESTS },
-      to: { path: '^(dev|test|server|content|scripts|benchmarks)/' },
+      to: { path: '^(dev|test|server|cli|content|scripts|benchmarks)/' },
     },
     {
-      name: 'contracts-stand-alone',
+      name: 'contracts-import-no-other-directory',
       severity: 'error',
       from: { path: '^contracts/', pathNot: TESTS },
-      to: { path: '^(src|dev|test|server|content|scripts|benchmarks)/' },
+      to: { path: '^(src|dev|test|server|cli|content|scripts|benchmarks)/' },
     },
     {
-      name: 'server-imports-no-tooling',
+      name: 'server-runs-without-dev-dependencies',
       severity: 'error',
-      from: { path: '^server/', pathNot: [TESTS, 'jest\\.config'] },
-      to: { path: '^(dev|test|benchmarks)/' },
+      from: { path: '^server/commands/', pathNot: TESTS },
+      to: {
+        path: ['^(src|dev|test|scripts|benchmarks)/', `node_modules/(${DEV_PACKAGES.join('|')})/`],
+        reachable: true,
+      },
     },
     {
       name: 'device-libraries-only-in-adapters',

@@ -2,7 +2,7 @@
 
 import { mkdirSync, rmSync } from 'node:fs';
 
-import { runCommand } from '../content/commands/runCommand';
+import { runCommand } from '../cli/runCommand';
 import { checkAndroidProject } from './native/checkAndroidProject';
 import { checkBundle } from './native/checkBundle';
 import { checkIosProject } from './native/checkIosProject';

@@ -1,3 +1,7 @@
 const { nodeProject } = require('../test/support/jestPresets');
 
-module.exports = { ...nodeProject, displayName: 'scripts', roots: ['<rootDir>/scripts'] };
+module.exports = {
+  ...nodeProject,
+  displayName: 'scripts',
+  roots: ['<rootDir>/cli', '<rootDir>/scripts'],
+};

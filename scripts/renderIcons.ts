@@ -5,7 +5,7 @@ import { dirname } from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
-import { runCommand } from '../content/commands/runCommand';
+import { runCommand } from '../cli/runCommand';
 
 const ANDROID_DIRECTORY = 'android/app/src/main/res/mipmap-xxxhdpi';
 const IOS_DIRECTORY = 'ios/LakeLucerne/Images.xcassets';

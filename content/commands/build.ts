@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '../../cli/runCommand';
 import {
   getCachePath,
   hashInputs,
@@ -9,7 +10,6 @@ import {
   recordBuild,
 } from '../pack/buildCache';
 import { findSources, getExplicitSourceDirectory } from '../pack/sources';
-import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const { values } = parseArgs({

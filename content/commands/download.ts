@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
 
+import { createProgressPrinter } from '../../cli/createProgressPrinter';
+import { runCommand } from '../../cli/runCommand';
 import { toLakeTime } from '../../contracts/lakeTime';
 import { buildUtcOffsets } from '../lake/buildUtcOffsets';
-import { createProgressPrinter } from '../pack/download/createProgressPrinter';
 import { downloadSources } from '../pack/download/downloadSources';
 import { OFFICIAL_SOURCE_URLS } from '../pack/download/sourceUrls';
 import { DEFAULT_SOURCE_DIRECTORY, getExplicitSourceDirectory } from '../pack/sources';
-import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const { values } = parseArgs({ options: { sources: { type: 'string' } } });

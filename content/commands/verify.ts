@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 
+import { runCommand } from '../../cli/runCommand';
 import { verifyRelease } from '../pack/verifyRelease';
-import { runCommand } from './runCommand';
 
 runCommand(() => {
   const { values } = parseArgs({ options: { pack: { type: 'string', default: 'build/pack' } } });

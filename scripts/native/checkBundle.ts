@@ -4,7 +4,8 @@ import { join, relative } from 'node:path';
 import { runReactNative, runTool } from './runTool';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
-const TOOLING_PATTERN = /^(benchmarks|content|dev|scripts|server|test)[/\\]|^src.*\.test\.tsx?$/;
+const TOOLING_PATTERN =
+  /^(benchmarks|cli|content|dev|scripts|server|test)[/\\]|^src.*\.test\.tsx?$/;
 
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',

@@ -1,5 +1,5 @@
-import { runCommand } from '../../content/commands/runCommand';
-import { createProgressPrinter } from '../../content/pack/download/createProgressPrinter';
+import { createProgressPrinter } from '../../cli/createProgressPrinter';
+import { runCommand } from '../../cli/runCommand';
 import { readGtfsTimetable } from '../../content/timetable/gtfs/readGtfsTimetable';
 import { readDatabaseUrl } from '../config';
 import { Database } from '../database/Database';

@@ -1,4 +1,4 @@
-import { runCommand } from '../../content/commands/runCommand';
+import { runCommand } from '../../cli/runCommand';
 import { runHydrologyPoller } from '../conditions/hydrologyPoller';
 import { readServerConfig, type ServerConfig } from '../config';
 import { createServer } from '../createServer';

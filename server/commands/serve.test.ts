@@ -109,7 +109,8 @@ describe('the rate limit', () => {
 
 test('a request is logged as JSON without the client address', async () => {
   await startServer();
-  const [[line]] = await Promise.all([server.waitForLog(/.*"req":.*/), fetchStatus('/health')]);
+  await fetchStatus('/health');
+  const [line] = await server.waitForLog(/.*"req":.*/);
   expect(JSON.parse(line).req).toEqual({ method: 'GET', url: '/health' });
 });
 
@@ -118,9 +119,8 @@ test('SIGTERM lets a download finish, then exits with code 0', async () => {
   writeFileSync(join(packDirectory, 'pack-1.zip'), Buffer.alloc(sizeBytes));
   await startServer();
   const response = await fetch(`${server.url}/pack-1.zip`);
-  const shutdown = server.waitForLog(/Shutting down/);
   const exitCode = server.terminate();
-  await shutdown;
+  await server.waitForLog(/Shutting down/);
   expect((await response.arrayBuffer()).byteLength).toBe(sizeBytes);
   expect(await exitCode).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
@@ -9,20 +9,17 @@ export async function startServerProcess(scriptPath: string, environment: Enviro
   const child = spawnCommand(scriptPath, [], { PORT: '0', ...environment });
   const exit = once(child, 'exit');
   const stderr = text(child.stderr);
-  const logLines = createInterface({ input: child.stdout });
+  const logLines = on(createInterface({ input: child.stdout }), 'line', { close: ['close'] });
 
-  /** Resolves with the next log line's match, and rejects if the server exits first. */
-  function waitForLog(pattern: RegExp): Promise<RegExpExecArray> {
-    return new Promise((resolve, reject) => {
-      logLines.on('line', function handleLine(line) {
-        const match = pattern.exec(line);
-        if (match !== null) {
-          logLines.off('line', handleLine);
-          resolve(match);
-        }
-      });
-      void stderr.then((message) => reject(new Error(`The server exited: ${message}`)));
-    });
+  /** Reads on from the previous match, so a line that was logged meanwhile is not missed. */
+  async function waitForLog(pattern: RegExp): Promise<RegExpExecArray> {
+    for (let next = await logLines.next(); !next.done; next = await logLines.next()) {
+      const match = pattern.exec(next.value[0]);
+      if (match !== null) {
+        return match;
+      }
+    }
+    throw new Error(`The server exited: ${await stderr}`);
   }
 
   const [url] = await waitForLog(/(?<=listening at )http:[^"]+/);

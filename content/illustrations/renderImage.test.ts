@@ -1,10 +1,9 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { join } from 'node:path';
 
 import sharp from 'sharp';
 
 import { POSTER_PATHS } from '../../contracts/posters';
+import { createTemporaryDirectory } from '../../test/support/createTemporaryDirectory';
 import { buildPosters } from './buildPosters';
 import { drawLakePoster } from './posters/lake';
 import { renderPhoto, renderScene, renderSignal } from './renderImage';
@@ -35,18 +34,13 @@ test('the pack gets a file for every poster path', async () => {
 });
 
 describe('a portrait photo with EXIF data', () => {
-  let directory: string;
-  let photoPath: string;
+  const photoPath = join(createTemporaryDirectory(), 'portrait.jpg');
 
   beforeAll(async () => {
-    directory = await mkdtemp(path.join(tmpdir(), 'photo-'));
-    photoPath = path.join(directory, 'portrait.jpg');
     await sharp({ create: { width: 300, height: 400, channels: 3, background: 'teal' } })
       .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '47/1 3/1 0/1' } })
       .toFile(photoPath);
   });
-
-  afterAll(() => rm(directory, { recursive: true }));
 
   test('is cropped to the sizes of a scene', async () => {
     const { full, thumbnail } = await renderPhoto(photoPath);

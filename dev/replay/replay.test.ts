@@ -1,7 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { createTemporaryDirectory } from '../../test/support/createTemporaryDirectory';
 import { parseReplayFlags } from './parseReplayFlags';
 import { readTrack } from './readTrack';
 import { replayTrack } from './replayTrack';
@@ -10,12 +10,10 @@ const HEADER = 'timestamp_ms,lat,lon,speed_mps,heading_deg,accuracy_m';
 const START_MS = 1_783_000_000_000;
 const RING = { center: { lat: 46.98, lon: 8.5 }, radiusM: 30 };
 
-const directory = mkdtempSync(join(tmpdir(), 'track-'));
-afterAll(() => rmSync(directory, { recursive: true }));
-
 function parseTrack(text) {
-  writeFileSync(join(directory, 'track.csv'), text);
-  return readTrack(join(directory, 'track.csv'));
+  const trackPath = join(createTemporaryDirectory(), 'track.csv');
+  writeFileSync(trackPath, text);
+  return readTrack(trackPath);
 }
 
 function createFix(timeS, lat = 46.98) {

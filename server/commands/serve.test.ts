@@ -1,6 +1,4 @@
 import { writeFileSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { createTestDatabase } from '../../test/support/backend/createTestDatabase';
@@ -9,6 +7,7 @@ import { type Environment, runToCompletion } from '../../test/support/backend/sp
 import { startServerProcess } from '../../test/support/backend/startServerProcess';
 import { startTcpProxy } from '../../test/support/backend/startTcpProxy';
 import { IMPORT_SCRIPT, SERVE_SCRIPT } from '../../test/support/backend/startTestBackend';
+import { createTemporaryDirectory } from '../../test/support/createTemporaryDirectory';
 
 const DEPARTURES_PATH = `/api/departures?station=${LUCERNE}&date=2026-07-15`;
 
@@ -20,14 +19,13 @@ let packDirectory: string;
 beforeEach(async () => {
   database = await createTestDatabase();
   proxy = await startTcpProxy(database.url);
-  packDirectory = await mkdtemp(join(tmpdir(), 'lake-pack-'));
+  packDirectory = createTemporaryDirectory();
 });
 
 afterEach(async () => {
   await server?.terminate();
   await proxy.close();
   await database.drop();
-  await rm(packDirectory, { recursive: true });
 });
 
 async function startServer(environment: Environment = {}): Promise<void> {

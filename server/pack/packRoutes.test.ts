@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { get } from 'node:http';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { startTestBackend } from '../../test/support/backend/startTestBackend';
+import { createTemporaryDirectory } from '../../test/support/createTemporaryDirectory';
 
-const rootDirectory = mkdtempSync(join(tmpdir(), 'lake-pack-'));
+const rootDirectory = createTemporaryDirectory();
 const packDirectory = join(rootDirectory, 'pack');
 let backend: Awaited<ReturnType<typeof startTestBackend>>;
 
@@ -19,10 +19,7 @@ beforeAll(async () => {
   backend = await startTestBackend({ PACK_DIRECTORY: packDirectory });
 });
 
-afterAll(async () => {
-  await backend.stop();
-  rmSync(rootDirectory, { recursive: true });
-});
+afterAll(() => backend.stop());
 
 test('pack.json is revalidated on every use', async () => {
   const { headers } = await fetch(`${backend.url}/pack.json`);

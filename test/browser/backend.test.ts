@@ -1,6 +1,4 @@
 import { copyFileSync, writeFileSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { Client } from 'pg';
@@ -8,6 +6,7 @@ import { Client } from 'pg';
 import { readManifest } from '../../content/pack/readPack';
 import { writeGtfsFeed } from '../support/backend/gtfsFeed';
 import { startTestBackend } from '../support/backend/startTestBackend';
+import { createTemporaryDirectory } from '../support/createTemporaryDirectory';
 import { TEST_PACK_DIRECTORY } from '../support/testPackDirectory';
 import { setUpBrowser } from './setUpBrowser';
 
@@ -16,7 +15,7 @@ const NEW_VERSION = 29990102030405;
 const START_TIME = '2026-07-06T06:30:00Z';
 
 const openApp = setUpBrowser();
-let packDirectory;
+const packDirectory = createTemporaryDirectory();
 let backend;
 
 function openAppWithBackend() {
@@ -44,17 +43,13 @@ async function insertMeasurements() {
 }
 
 beforeAll(async () => {
-  packDirectory = await mkdtemp(join(tmpdir(), 'published-pack-'));
   publishNewPack();
   backend = await startTestBackend({ PACK_DIRECTORY: packDirectory });
   await backend.importFeed(writeGtfsFeed());
   await insertMeasurements();
 });
 
-afterAll(async () => {
-  await backend?.stop();
-  await rm(packDirectory, { recursive: true });
-});
+afterAll(() => backend?.stop());
 
 test('the departures come from the imported feed', async () => {
   const app = await openAppWithBackend();

@@ -1,17 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
-import Papa from 'papaparse';
 
 import type { DeparturesResponse } from '../../contracts/departures';
 import { runToCompletion } from '../support/backend/spawnCommand';
 import { startTestBackend } from '../support/backend/startTestBackend';
-import { getReferencePath, REFERENCE_PACK_DIRECTORY } from './referenceData';
+import { getReferencePath, readReferenceRows, REFERENCE_PACK_DIRECTORY } from './referenceData';
 
-const { data: rows } = Papa.parse<Record<string, string>>(
-  readFileSync(getReferencePath('timetable', 'expected_departures.csv'), 'utf8'),
-  { header: true, skipEmptyLines: true },
-);
+const rows = readReferenceRows('timetable', 'expected_departures.csv');
 const queries = rows.map((row) => ({ station: row.didok, date: row.service_date }));
 
 let backend: Awaited<ReturnType<typeof startTestBackend>>;

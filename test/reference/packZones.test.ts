@@ -1,21 +1,15 @@
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'csv-parse/sync';
-
 import { readPack } from '../../content/pack/readPack';
 import { SPORTS } from '../../contracts/zone';
 import { ROUTES } from '../../dev/simulator/routes';
 import { containsPosition, findPositionsOutside, findZonesWithTurf } from '../support/packGeometry';
 import { readTestPack } from '../support/readTestPack';
-import { getReferencePath, REFERENCE_PACK_DIRECTORY } from './referenceData';
+import { readReferenceRows, REFERENCE_PACK_DIRECTORY } from './referenceData';
 
 const { lake, ports, stations, zones } = readPack(REFERENCE_PACK_DIRECTORY).content;
-const rows = parse(readFileSync(getReferencePath('expected_zones.csv')), { columns: true }).map(
-  (row) => {
-    const position = { lat: Number(row.lat), lon: Number(row.lon) };
-    return { ...row, position, foundZones: findZonesWithTurf(zones, position) };
-  },
-);
+const rows = readReferenceRows('expected_zones.csv').map((row) => {
+  const position = { lat: Number(row.lat), lon: Number(row.lon) };
+  return { ...row, position, foundZones: findZonesWithTurf(zones, position) };
+});
 
 test('all 400 reference points lie on the water', () => {
   expect(rows.filter((row) => containsPosition(lake.shoreline, row.position))).toHaveLength(400);

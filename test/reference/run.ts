@@ -10,7 +10,7 @@ if (dataDirectory === undefined || !existsSync(join(dataDirectory, 'sources'))) 
   process.exit(2);
 }
 
-function runCommand(command, commandArguments) {
+function runOrExit(command, commandArguments) {
   const { status } = spawnSync(command, commandArguments, {
     stdio: 'inherit',
     env: { ...process.env, REFERENCE_DATA_DIRECTORY: resolve(dataDirectory) },
@@ -26,5 +26,5 @@ const buildFlags = [
   '--output',
   REFERENCE_PACK_DIRECTORY,
 ];
-runCommand('npm', ['run', 'content:build', '--', ...buildFlags]);
-runCommand('npx', ['jest', '--config', 'test/reference/jest.config.js', ...jestArguments]);
+runOrExit('npm', ['run', 'content:build', '--', ...buildFlags]);
+runOrExit('npx', ['jest', '--config', 'test/reference/jest.config.js', ...jestArguments]);

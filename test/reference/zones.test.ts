@@ -1,21 +1,15 @@
-import { readFileSync } from 'node:fs';
-
-import { parse } from 'csv-parse/sync';
-
 import { readPack } from '../../content/pack/readPack';
 import { SPORTS } from '../../contracts/zone';
 import { getLakeIndex, locatePosition } from '../../src/features/zones/lakeIndex';
 import { findStrictestSpeedZone } from '../../src/features/zones/rules';
 import { describeSeededCourses } from '../support/seededCourses';
-import { getReferencePath, REFERENCE_PACK_DIRECTORY } from './referenceData';
+import { readReferenceRows, REFERENCE_PACK_DIRECTORY } from './referenceData';
 
 const { content } = readPack(REFERENCE_PACK_DIRECTORY);
-const rows = parse(readFileSync(getReferencePath('expected_zones.csv')), { columns: true }).map(
-  (row) => ({
-    ...row,
-    location: locatePosition(getLakeIndex(content), { lat: Number(row.lat), lon: Number(row.lon) }),
-  }),
-);
+const rows = readReferenceRows('expected_zones.csv').map((row) => ({
+  ...row,
+  location: locatePosition(getLakeIndex(content), { lat: Number(row.lat), lon: Number(row.lon) }),
+}));
 
 describe("the app's lookup of the reference positions", () => {
   test('finds all 400 on the water', () => {

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 
 const directories = [];
 
-afterEach(() => directories.splice(0).forEach((path) => rmSync(path, { recursive: true })));
+afterAll(() => directories.forEach((path) => rmSync(path, { recursive: true })));
 
-/** Returns an empty directory that is removed after the test. */
+/** Returns an empty directory that is removed after the test file. */
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'lake-lucerne-'));
   directories.push(directory);

@@ -1,8 +1,9 @@
-import { createHash } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { strToU8, zipSync } from 'fflate';
+
+import { createTemporaryDirectory } from '../createTemporaryDirectory';
 
 export const LUCERNE = '8508492';
 export const WEGGIS = '8508463';
@@ -50,15 +51,9 @@ export function zipFeed(overrides: FeedFiles = {}): Uint8Array {
   return zipSync(Object.fromEntries(entries), { level: 0, mtime: '2026-01-01' });
 }
 
-/** Writes `bytes` below the ignored `build/` directory and returns the path. */
+/** Returns the path of a temporary file with `bytes`. */
 export function writeFeedBytes(bytes: Uint8Array): string {
-  const directory = resolve(
-    __dirname,
-    '../../../build/test-feeds',
-    process.env.JEST_WORKER_ID ?? '',
-  );
-  mkdirSync(directory, { recursive: true });
-  const feedPath = join(directory, `${createHash('sha256').update(bytes).digest('hex')}.zip`);
+  const feedPath = join(createTemporaryDirectory(), 'feed.zip');
   writeFileSync(feedPath, bytes);
   return feedPath;
 }

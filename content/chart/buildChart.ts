@@ -3,7 +3,6 @@ import type { MultiPolygon } from '../../contracts/geometry';
 import type { Lake } from '../../contracts/lake';
 import type { Zone } from '../../contracts/zone';
 import { toMultiPolygon } from '../lake/region';
-import type { PackPart } from '../pack/PackPart';
 import { createContours } from './contours';
 import { createFeature, encodeFeatures } from './features';
 import { buildGlyphs } from './glyphs';
@@ -38,7 +37,7 @@ async function buildBackdrops(lake: Lake, terrain: Terrain | null) {
   return { bounds, files: Object.fromEntries(await Promise.all(entries)) };
 }
 
-export async function buildChart(input: ChartInput): Promise<PackPart<'chart'>> {
+export async function buildChart(input: ChartInput) {
   const { lake, neighbouringLakes, zones, stationNames, waterBeyond, terrainPath } = input;
   const terrain = terrainPath === null ? null : await readTerrain(terrainPath);
   const openWater = calculateOpenWater(waterBeyond.outerZone, zones);

@@ -6,7 +6,7 @@ import { range } from 'fontnik';
 
 import { CHART_PATHS } from '../../contracts/chart';
 import { CHART_FONTS } from '../../src/features/chart/style/layerParts';
-import type { PackPart } from '../pack/PackPart';
+import type { PackFiles } from '../pack/PackFiles';
 
 const FONT_DIRECTORY = join(__dirname, '../../assets/fonts');
 const RANGE_SIZE = 256;
@@ -30,7 +30,7 @@ async function renderFont(fontName: string, rangeIndexes: Iterable<number>) {
  * MapLibre Native draws none of a source's symbols while a glyph range is missing. The upright font
  * shows the names of users' points, so it gets every range. The italic one shows only `labelText`.
  */
-export async function buildGlyphs(labelText: string): Promise<PackPart['files']> {
+export async function buildGlyphs(labelText: string): Promise<PackFiles> {
   const labelRanges = labelText
     .split('')
     .map((unit) => Math.floor(unit.charCodeAt(0) / RANGE_SIZE));

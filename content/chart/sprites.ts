@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 import { CHART_PATHS } from '../../contracts/chart';
 import { THEME_NAMES, type ThemeName } from '../../src/ui/theme/colors';
-import type { PackPart } from '../pack/PackPart';
+import type { PackFiles } from '../pack/PackFiles';
 import { drawSymbols, type SpriteSymbol } from './symbols';
 
 const DENSITIES = [
@@ -46,7 +46,7 @@ function renderSheet(symbols: PlacedSymbol[], pixelRatio: number): Promise<Uint8
   return sharp(Buffer.from(sheet)).png().toBuffer();
 }
 
-async function addSprite(files: PackPart['files'], themeName: ThemeName): Promise<void> {
+async function addSprite(files: PackFiles, themeName: ThemeName): Promise<void> {
   const symbols = placeInRow(drawSymbols(themeName));
   for (const { suffix, pixelRatio } of DENSITIES) {
     const path = CHART_PATHS.getSprite(themeName) + suffix;
@@ -56,9 +56,8 @@ async function addSprite(files: PackPart['files'], themeName: ThemeName): Promis
   }
 }
 
-/** The themes are added one after another, so that the order of the files is reproducible. */
-export async function buildSprites(): Promise<PackPart['files']> {
-  const files: PackPart['files'] = {};
+export async function buildSprites(): Promise<PackFiles> {
+  const files: PackFiles = {};
   for (const themeName of THEME_NAMES) {
     await addSprite(files, themeName);
   }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Bounds } from '../../contracts/common';
 import type { PhotoCredit } from '../../contracts/photoCredit';
 import { renderPhoto, renderScene } from '../illustrations/renderImage';
-import type { PackPart } from '../pack/PackPart';
+import type { PackFiles } from '../pack/PackFiles';
 import { readGuideContext } from './fieldSchemas';
 import { readArticles } from './readArticles';
 import { readContacts } from './readContacts';
@@ -17,7 +17,7 @@ export const GUIDE_DIRECTORY = join(__dirname, 'data');
 type Picture = string | (PhotoCredit & { file: string });
 
 /** Renders the picture in both sizes, and adds them to `files`. */
-async function renderPicture(picture: Picture, pathStem: string, files: PackPart['files']) {
+async function renderPicture(picture: Picture, pathStem: string, files: PackFiles) {
   const isScene = typeof picture === 'string';
   const image = await (isScene ? renderScene(picture) : renderPhoto(picture.file));
   const imagePath = `${pathStem}.${image.extension}`;
@@ -29,10 +29,7 @@ async function renderPicture(picture: Picture, pathStem: string, files: PackPart
 }
 
 /** Rejects with an error that names the file and field if any content is invalid. */
-export async function buildGuide(
-  lakeArea: Bounds,
-  directory = GUIDE_DIRECTORY,
-): Promise<PackPart<'ports' | 'landmarks' | 'articles' | 'contacts'>> {
+export async function buildGuide(lakeArea: Bounds, directory = GUIDE_DIRECTORY) {
   // Everything is validated before the first image is rendered, so that an error shows at once.
   const context = readGuideContext(directory, lakeArea);
   const portEntries = readPorts(context);
@@ -40,7 +37,7 @@ export async function buildGuide(
   const articleEntries = readArticles(context);
   const contacts = readContacts(context);
 
-  const files: PackPart['files'] = {};
+  const files: PackFiles = {};
   const ports = await Promise.all(
     portEntries.map(async ({ picture, ...port }) => {
       const { imagePath, ...rest } = await renderPicture(picture, `images/ports/${port.id}`, files);
@@ -54,11 +51,5 @@ export async function buildGuide(
     })),
   );
   const articles = await Promise.all(articleEntries.map((entry) => renderArticle(entry, files)));
-
-  // Images finish in any order. Sorted paths keep the pack identical from build to build.
-  const sortedFiles = Object.entries(files).toSorted(([a], [b]) => (a < b ? -1 : 1));
-  return {
-    content: { ports, landmarks, articles, contacts },
-    files: Object.fromEntries(sortedFiles),
-  };
+  return { content: { ports, landmarks, articles, contacts }, files };
 }

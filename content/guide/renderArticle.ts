@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import type { Article, Signal } from '../../contracts/article';
 import { renderPoster, renderSignal } from '../illustrations/renderImage';
-import type { PackPart } from '../pack/PackPart';
+import type { PackFiles } from '../pack/PackFiles';
 import type { ArticleEntry } from './readArticles';
 
 type SignalEntry = ArticleEntry['signalGroups'][number]['signals'][number];
@@ -22,7 +22,7 @@ function tintForNight(png: Uint8Array): Promise<Uint8Array> {
 
 async function renderSignalEntry(
   { picture, ...signal }: SignalEntry,
-  files: PackPart['files'],
+  files: PackFiles,
 ): Promise<Signal> {
   const imagePath = `images/signals/${picture.id}.png`;
   const nightImagePath = `images/signals/${picture.id}-night.png`;
@@ -35,7 +35,7 @@ async function renderSignalEntry(
 /** Renders the article's images and signals, and adds them to `files`. */
 export async function renderArticle(
   { svgByImagePath, ...article }: ArticleEntry,
-  files: PackPart['files'],
+  files: PackFiles,
 ): Promise<Article> {
   for (const [imagePath, svg] of Object.entries(svgByImagePath)) {
     files[imagePath] = await renderPoster(svg);

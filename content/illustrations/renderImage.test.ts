@@ -28,7 +28,7 @@ test('a signal renders as a square PNG', async () => {
 });
 
 test('the pack gets a file for every poster path', async () => {
-  const { files } = await buildPosters();
+  const files = await buildPosters();
 
   expect(Object.keys(files)).toEqual(Object.values(POSTER_PATHS));
 });

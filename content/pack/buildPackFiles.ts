@@ -10,15 +10,17 @@ import { buildLake } from '../lake/buildLake';
 import { buildUtcOffsets } from '../lake/buildUtcOffsets';
 import { readOfficialLakes, readSampleLakes } from '../lake/readLakes';
 import { toMultiPolygon } from '../lake/region';
-import { buildTimetable } from '../timetable/buildTimetable';
+import { readGtfsTimetable } from '../timetable/gtfs/readGtfsTimetable';
+import { createSampleTimetable } from '../timetable/sampleTimetable';
+import { STATIONS } from '../timetable/stations';
 import { buildZones } from '../zones/buildZones';
-import type { PackPart } from './PackPart';
+import type { PackFiles } from './PackFiles';
 import type { SourcePaths } from './sources';
 
 /** The sample's shoreline is coarse, so its zones reach farther out. */
 const SAMPLE_MARGIN_M = 50;
 
-function serializeContent(content: PackContent): PackPart['files'] {
+function serializeContent(content: PackContent): PackFiles {
   const result = packContentSchema.safeParse(content);
   if (!result.success) {
     throw new Error(`The pack content is invalid:\n${z.prettifyError(result.error)}`);
@@ -32,22 +34,22 @@ function serializeContent(content: PackContent): PackPart['files'] {
 }
 
 /** Returns every file of the pack by its path. Null `sources` select the sample pack. */
-export async function buildPackFiles(sources: SourcePaths | null): Promise<PackPart['files']> {
+export async function buildPackFiles(sources: SourcePaths | null): Promise<PackFiles> {
   const isSample = sources === null;
   const lakes = isSample ? await readSampleLakes() : readOfficialLakes(sources.lakes);
-  const timetable = await buildTimetable(sources?.gtfs ?? null);
-  const lake = buildLake(lakes.water, isSample, timetable.content.timetable);
+  const timetable = isSample ? createSampleTimetable() : await readGtfsTimetable(sources.gtfs);
+  const lake = buildLake(lakes.water, isSample, timetable);
   const { zones, waterBeyond } = buildZones({
     water: lakes.water,
     marginM: isSample ? SAMPLE_MARGIN_M : 0,
   });
 
-  const [chart, guide, posters] = await Promise.all([
+  const [chart, guide, posterFiles] = await Promise.all([
     buildChart({
       lake,
       neighbouringLakes: toMultiPolygon(lakes.neighbouringWater),
       zones,
-      stationNames: timetable.content.stations.map(({ name }) => name),
+      stationNames: STATIONS.map(({ name }) => name),
       waterBeyond,
       terrainPath: sources?.terrain ?? null,
     }),
@@ -61,7 +63,8 @@ export async function buildPackFiles(sources: SourcePaths | null): Promise<PackP
     utcOffsets: buildUtcOffsets(),
     ...chart.content,
     ...guide.content,
-    ...timetable.content,
+    stations: STATIONS,
+    timetable,
   });
-  return { ...contentFiles, ...chart.files, ...guide.files, ...timetable.files, ...posters.files };
+  return { ...contentFiles, ...chart.files, ...guide.files, ...posterFiles };
 }

@@ -6,7 +6,7 @@ import { type Zippable, zipSync } from 'fflate';
 
 import { packPathSchema } from '../../contracts/common';
 import { PACK_FORMAT_VERSION, PACK_LIMITS, type PackManifest } from '../../contracts/packManifest';
-import type { PackPart } from './PackPart';
+import type { PackFiles } from './PackFiles';
 import { readManifest } from './readPack';
 import { writeFileAtomically } from './writeFileAtomically';
 
@@ -21,7 +21,7 @@ function checkLimit(name: keyof typeof PACK_LIMITS, value: number): void {
   }
 }
 
-function createZip(files: PackPart['files']): Uint8Array {
+function createZip(files: PackFiles): Uint8Array {
   const entries = Object.entries(files).sort(([first], [second]) => (first < second ? -1 : 1));
   checkLimit('entryCount', entries.length);
   checkLimit(
@@ -60,11 +60,7 @@ function hasContent(path: string, bytes: Uint8Array): boolean {
 }
 
 /** Publishes `files` as a new version, unless the pack in `outputDirectory` has the same content. */
-export function writePack(
-  files: PackPart['files'],
-  outputDirectory: string,
-  nowMs: number,
-): PackManifest {
+export function writePack(files: PackFiles, outputDirectory: string, nowMs: number): PackManifest {
   const zip = createZip(files);
   const manifestPath = join(outputDirectory, 'pack.json');
   const previous = existsSync(manifestPath) ? readManifest(outputDirectory) : undefined;

@@ -2,7 +2,7 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { readOfficialLakes } from '../../lake/readLakes';
-import { buildTimetable } from '../../timetable/buildTimetable';
+import { readGtfsTimetable } from '../../timetable/gtfs/readGtfsTimetable';
 import { getSourcePaths, type SourcePaths } from '../sources';
 import { downloadFile } from './downloadFile';
 import { downloadTerrain } from './downloadTerrain';
@@ -17,15 +17,15 @@ interface DownloadOptions {
 }
 
 async function checkTimetable(path: string, today: string): Promise<void> {
-  const { firstDate, lastDate } = (await buildTimetable(path)).content.timetable;
-  if (firstDate === null || lastDate === null || today < firstDate || today > lastDate) {
+  const { firstDate, lastDate } = await readGtfsTimetable(path);
+  if (today < firstDate || today > lastDate) {
     throw new Error(
       `The timetable covers ${firstDate} to ${lastDate}, expected it to cover ${today}`,
     );
   }
 }
 
-async function downloadAndCheck(paths: SourcePaths, options: DownloadOptions): Promise<void> {
+async function stageSources(paths: SourcePaths, options: DownloadOptions): Promise<void> {
   const { urls, today, onProgress } = options;
 
   await downloadFile(urls.lakes, paths.lakes, (status) => onProgress('Shoreline', status));
@@ -47,7 +47,7 @@ export async function downloadSources(options: DownloadOptions): Promise<void> {
   mkdirSync(stagingDirectory, { recursive: true });
   try {
     const stagedPaths = getSourcePaths(stagingDirectory);
-    await downloadAndCheck(stagedPaths, options);
+    await stageSources(stagedPaths, options);
     const finalPaths = getSourcePaths(options.sourceDirectory);
     for (const source of ['lakes', 'terrain', 'gtfs'] as const) {
       renameSync(stagedPaths[source], finalPaths[source]);

@@ -1,4 +1,5 @@
 import { listDepartures } from '../../../contracts/listDepartures';
+import { timetableSchema } from '../../../contracts/timetable';
 import {
   CALENDAR_HEADER,
   FEED_FILES,
@@ -113,6 +114,11 @@ test.each([
 test('calendar_dates.txt alone defines a service', async () => {
   const dates = 'service_id,date,exception_type\ndaily,20260715,1';
   expect(await readTimes({ 'calendar.txt': null, 'calendar_dates.txt': dates })).toEqual(['09:12']);
+});
+
+test('the timetable ends on its last service date', async () => {
+  const timetable = await readGtfsTimetable(writeGtfsFeed());
+  expect(timetableSchema.parse(timetable).lastDate).toBe('2026-12-12');
 });
 
 test('feed_info.txt sets the validity', async () => {

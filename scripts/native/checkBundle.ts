@@ -7,14 +7,15 @@ const MAX_BYTECODE_BYTES = 7_000_000;
 const TOOLING_PATTERN =
   /^(benchmarks|cli|content|dev|scripts|server|test)[/\\]|^src.*\.test\.tsx?$/;
 
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
+const HERMESC_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
+
+/** The package has no compiler for any other system, such as Linux on Arm. */
+const HERMESC_PATHS: Record<string, string> = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
 };
-const HERMESC_PATH = join(
-  'node_modules/hermes-compiler/hermesc',
-  HERMESC_PATHS[process.platform] ?? 'linux64-bin/hermesc',
-);
 
 /** Metro writes an index map, with one section for each module. */
 interface IndexMap {
@@ -29,11 +30,28 @@ function listToolingSources(sourceMapPath: string): string[] {
     .filter((path) => TOOLING_PATTERN.test(path));
 }
 
+function checkBytecode(bundlePath: string): string[] {
+  const system = `${process.platform}-${process.arch}`;
+  const hermescPath = HERMESC_PATHS[system];
+  if (hermescPath === undefined) {
+    console.log(`SKIP Bytecode of ${bundlePath}: Hermes has no compiler for ${system}`);
+    return [];
+  }
+  const bytecodePath = `${bundlePath}.hbc`;
+  const flags = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
+  runTool(join(HERMESC_DIRECTORY, hermescPath), [...flags, bundlePath]);
+
+  const { size } = statSync(bytecodePath);
+  console.log(`${bytecodePath} has ${(size / 1e6).toFixed(2)} MB.`);
+  return size > MAX_BYTECODE_BYTES
+    ? [`The bytecode has ${size} bytes, above the limit ${MAX_BYTECODE_BYTES}`]
+    : [];
+}
+
 /** Builds the production bundle and its bytecode with the options of a release build. */
 export function checkBundle(platform: 'android' | 'ios', outputDirectory: string): string[] {
   const bundlePath = join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
 
   runReactNative(
     'bundle',
@@ -44,22 +62,8 @@ export function checkBundle(platform: 'android' | 'ios', outputDirectory: string
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   );
-  runTool(HERMESC_PATH, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    '-output-source-map',
-    '-out',
-    bytecodePath,
-    bundlePath,
-  ]);
-
-  const { size } = statSync(bytecodePath);
-  console.log(`${bytecodePath} has ${(size / 1e6).toFixed(2)} MB.`);
   return [
     ...listToolingSources(sourceMapPath).map((path) => `The bundle contains ${path}`),
-    ...(size > MAX_BYTECODE_BYTES
-      ? [`The bytecode has ${size} bytes, above the limit ${MAX_BYTECODE_BYTES}`]
-      : []),
+    ...checkBytecode(bundlePath),
   ];
 }

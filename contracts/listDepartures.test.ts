@@ -108,7 +108,7 @@ test.each([
   const timetable = createTimetable(date, createPattern([time]));
   const dates = [...new Set([date, expected.slice(0, 10)])];
   expect(listTimes([timetable], expected.slice(0, 10))).toEqual([expected]);
-  expect(dates.flatMap((each) => listTimes([timetable], each))).toHaveLength(1);
+  expect(dates.flatMap((queryDate) => listTimes([timetable], queryDate))).toHaveLength(1);
 });
 
 test('a day without service is in the timetable and has no departures', () => {

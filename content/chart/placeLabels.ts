@@ -45,13 +45,13 @@ const WATER_PROBE_DISTANCE_M = 1_200;
 
 /** Returns the `text-anchor` with which a town's name extends away from the water. */
 function selectInlandAnchor(town: LatLon, shoreline: MultiPolygon): string {
-  const waterVotes = ANCHORS.map((_, index) => {
+  const waterProbeCounts = ANCHORS.map((_, index) => {
     const probes = [-45, -22, 0, 22, 45].map((offsetDeg) =>
       calculateDestination(town, index * 45 + offsetDeg, WATER_PROBE_DISTANCE_M),
     );
     return probes.filter((probe) => booleanPointInPolygon(toCoordinate(probe), shoreline)).length;
   });
-  return ANCHORS[waterVotes.indexOf(Math.max(...waterVotes))]!;
+  return ANCHORS[waterProbeCounts.indexOf(Math.max(...waterProbeCounts))]!;
 }
 
 export function createPlaceLabels(

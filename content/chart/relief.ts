@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { THEME_COLORS } from '../../src/ui/theme/colors';
-import { calculateEdgeFade, CELL_SIZE_M, smoothStep, type Terrain } from './terrain';
+import { calculateEdgeFade, CELL_SIZE_M, calculateSmoothStep, type Terrain } from './terrain';
 
 export const BACKDROP_THEME_NAMES = ['day', 'dark'] as const;
 export type BackdropThemeName = (typeof BACKDROP_THEME_NAMES)[number];
@@ -56,8 +56,8 @@ export function renderRelief(terrain: Terrain, themeName: BackdropThemeName): Pr
       const slopeTint = illumination < 0 ? shadow : light;
       const strength = illumination < 0 ? -SHADOW_STRENGTH : LIGHT_STRENGTH;
       const slopeFraction = Math.min(illumination * strength, 1);
-      const forestFraction = smoothStep(430, 800, elevationsM[index]!);
-      const rockFraction = smoothStep(1_300, 2_100, elevationsM[index]!);
+      const forestFraction = calculateSmoothStep(430, 800, elevationsM[index]!);
+      const rockFraction = calculateSmoothStep(1_300, 2_100, elevationsM[index]!);
       const fade = calculateEdgeFade(terrain, x, y);
       for (let channel = 0; channel < 3; channel++) {
         const lowland = interpolateValue(land[channel]!, forest[channel]!, forestFraction);

@@ -11,9 +11,9 @@ const DENSITIES = [
   { suffix: '@2x', pixelRatio: 2 },
 ];
 
-type PlacedSymbol = SpriteSymbol & { x: number };
+type PositionedSymbol = SpriteSymbol & { x: number };
 
-function placeInRow(symbols: SpriteSymbol[]): PlacedSymbol[] {
+function layOutSymbols(symbols: SpriteSymbol[]): PositionedSymbol[] {
   let nextX = 0;
   return symbols.map((symbol) => {
     const x = nextX;
@@ -22,7 +22,7 @@ function placeInRow(symbols: SpriteSymbol[]): PlacedSymbol[] {
   });
 }
 
-function createIndexEntry({ x, width, height, textRange }: PlacedSymbol, pixelRatio: number) {
+function createIndexEntry({ x, width, height, textRange }: PositionedSymbol, pixelRatio: number) {
   const range = textRange?.map((length) => length * pixelRatio);
   return {
     x: x * pixelRatio,
@@ -34,7 +34,7 @@ function createIndexEntry({ x, width, height, textRange }: PlacedSymbol, pixelRa
   };
 }
 
-function renderSheet(symbols: PlacedSymbol[], pixelRatio: number): Promise<Uint8Array> {
+function renderSheet(symbols: PositionedSymbol[], pixelRatio: number): Promise<Uint8Array> {
   const sheetWidth = Math.max(...symbols.map(({ x, width }) => x + width));
   const sheetHeight = Math.max(...symbols.map(({ height }) => height));
   // A nested `svg` element clips its content, which the patterns rely on.
@@ -47,7 +47,7 @@ function renderSheet(symbols: PlacedSymbol[], pixelRatio: number): Promise<Uint8
 }
 
 async function addSprite(files: PackFiles, themeName: ThemeName): Promise<void> {
-  const symbols = placeInRow(drawSymbols(themeName));
+  const symbols = layOutSymbols(drawSymbols(themeName));
   for (const { suffix, pixelRatio } of DENSITIES) {
     const path = CHART_PATHS.getSprite(themeName) + suffix;
     const index = symbols.map((symbol) => [symbol.name, createIndexEntry(symbol, pixelRatio)]);

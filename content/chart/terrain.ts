@@ -48,7 +48,7 @@ export function calculateTerrainBounds({ width, height }: Terrain): Bounds {
 }
 
 /** Returns 0 up to `from`, 1 from `to`, and an S-curve between them. */
-export function smoothStep(from: number, to: number, value: number): number {
+export function calculateSmoothStep(from: number, to: number, value: number): number {
   const fraction = Math.min(Math.max((value - from) / (to - from), 0), 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
@@ -56,7 +56,7 @@ export function smoothStep(from: number, to: number, value: number): number {
 /** Returns 0 on the edge of the terrain, rising to 1 inside, so that no rectangle shows. */
 export function calculateEdgeFade({ width, height }: Terrain, x: number, y: number): number {
   return (
-    smoothStep(0, FADE_WIDTH_PX, Math.min(x, width - 1 - x)) *
-    smoothStep(0, FADE_WIDTH_PX, Math.min(y, height - 1 - y))
+    calculateSmoothStep(0, FADE_WIDTH_PX, Math.min(x, width - 1 - x)) *
+    calculateSmoothStep(0, FADE_WIDTH_PX, Math.min(y, height - 1 - y))
   );
 }

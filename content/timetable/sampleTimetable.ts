@@ -49,7 +49,7 @@ const SAMPLE_LINES: SampleLine[] = [
 ];
 
 /** Covered without a trip, like half the stations in winter. */
-const IDLE_STATION_IDS = ['kuessnacht-am-rigi', 'meggenhorn', 'tellsplatte'];
+const UNSERVED_STATION_IDS = ['kuessnacht-am-rigi', 'meggenhorn', 'tellsplatte'];
 const START_MINUTE = 12;
 
 function getStation(stationId: string) {
@@ -81,7 +81,7 @@ function createPattern({ line, hours }: SampleLine, stops: [string, number][]): 
 
 export function createSampleTimetable(): Timetable {
   const servedIds = SAMPLE_LINES.flatMap(({ minutesByStation }) => Object.keys(minutesByStation));
-  const stations = [...servedIds, ...IDLE_STATION_IDS].map(getStation);
+  const stations = [...servedIds, ...UNSERVED_STATION_IDS].map(getStation);
   return {
     firstDate: null,
     lastDate: null,

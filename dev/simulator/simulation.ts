@@ -60,7 +60,7 @@ function readDevice({ anchor, clock, locationPermissions, warningFeedback }: Sta
   };
 }
 
-/** The world around the app. It outlives the device, which each restart of the app replaces. */
+/** Holds the simulated boat and device state across app restarts, which replace the stand-ins. */
 export function createSimulation(startTimeMs: number) {
   const store = createStore(() => createInitialState(startTimeMs));
   let device: StandIns | null = null;

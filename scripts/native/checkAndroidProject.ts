@@ -36,7 +36,10 @@ const parser = new XMLParser({
 function selectElements(parent: Element, path: string): Element[] {
   return path
     .split('/')
-    .reduce((parents, tag) => parents.flatMap((it) => (it[tag] ?? []) as Element[]), [parent]);
+    .reduce(
+      (parents, tag) => parents.flatMap((element) => (element[tag] ?? []) as Element[]),
+      [parent],
+    );
 }
 
 function checkManifest(manifestXml: string): string[] {

@@ -3,11 +3,11 @@ import { join } from 'node:path';
 
 import { parse as parsePlist } from 'plist';
 
+import { LANGUAGES } from '../../contracts/common';
 import { listMissing } from './listMissing';
 import { readXcodeProject } from './readXcodeProject';
 import { listUsedFonts, listUsedSounds } from './usedAssets';
 
-const LANGUAGES = ['en', 'de'];
 const LOCALIZED_KEYS = [
   'CFBundleDisplayName',
   'NSLocationAlwaysAndWhenInUseUsageDescription',

@@ -14,8 +14,8 @@ let directory: string;
 beforeEach(() => {
   directory = createTemporaryDirectory();
   for (const name of ['android', 'assets', 'ios']) {
-    const filter = (path: string) => !BUILD_OUTPUT_PATTERN.test(path);
-    cpSync(name, join(directory, name), { recursive: true, filter });
+    const isSource = (path: string) => !BUILD_OUTPUT_PATTERN.test(path);
+    cpSync(name, join(directory, name), { recursive: true, filter: isSource });
   }
 });
 

@@ -20,7 +20,7 @@ interface PollerOptions {
   signal: AbortSignal;
 }
 
-/** Never rejects. Each series has its own request, so one that fails does not cost the other. */
+/** Never rejects. Each series has its own request, so a failure affects only that series. */
 export async function pollHydrology({ hydrologyUrl, database, logger, signal }: PollerOptions) {
   for (const series of POLLED_SERIES) {
     try {

@@ -25,7 +25,9 @@ afterEach(async () => {
 
 test('concurrent first imports of one year leave one timetable', async () => {
   const otherDatabase = new Database(testDatabase.url);
-  await Promise.all([database, otherDatabase].map((each) => saveTimetable(each, YEAR_2026)));
+  await Promise.all(
+    [database, otherDatabase].map((connection) => saveTimetable(connection, YEAR_2026)),
+  );
   await otherDatabase.close();
   expect(await database.query('SELECT id FROM timetables')).toHaveLength(1);
 });

@@ -84,22 +84,25 @@ test.each([
   ['before a save commits', { pointCount: 1, keyword: 'COMMIT', occurrence: 1 }, 1],
   ['right after a save', { pointCount: 1, keyword: 'never matches', occurrence: 1 }, 2],
   ['in the middle of an import', { pointCount: 4_000, keyword: 'INSERT', occurrence: 3_500 }, 1],
-])('a process killed %s leaves a whole database', async (_moment, killPoint, expectedCount) => {
-  const device = await createDeviceWithPoint();
-  const { dataDirectory, databaseStorage } = device;
-  const options = { dataDirectory, databaseName: databaseStorage.databaseName, ...killPoint };
+])(
+  'a process killed %s leaves a consistent database',
+  async (_moment, killPoint, expectedCount) => {
+    const device = await createDeviceWithPoint();
+    const { dataDirectory, databaseStorage } = device;
+    const options = { dataDirectory, databaseName: databaseStorage.databaseName, ...killPoint };
 
-  const child = spawnSync(process.execPath, [
-    '--import=tsx',
-    join(__dirname, 'killDuringWrite.ts'),
-    JSON.stringify(options),
-  ]);
+    const child = spawnSync(process.execPath, [
+      '--import=tsx',
+      join(__dirname, 'killDuringWrite.ts'),
+      JSON.stringify(options),
+    ]);
 
-  expect(child.signal).toBe('SIGKILL');
-  const points = await readPointsAfterRestart(device);
-  expect(points).toHaveLength(expectedCount);
-  expect(points[0]).toMatchObject(DRAFT);
-});
+    expect(child.signal).toBe('SIGKILL');
+    const points = await readPointsAfterRestart(device);
+    expect(points).toHaveLength(expectedCount);
+    expect(points[0]).toMatchObject(DRAFT);
+  },
+);
 
 test('an import that fills the disk stores none of its points', async () => {
   const device = await createDeviceWithPoint();
@@ -118,7 +121,7 @@ describe.each([
   ['header', (bytes) => bytes.fill('x', 0, 100)],
   ['last page', (bytes) => bytes.fill('x', bytes.length - 4_096)],
   ['second half', (bytes) => bytes.subarray(0, bytes.length / 2)],
-])('a database that lost its %s', (_part, damageBytes) => {
+])('a database with a corrupt or missing %s', (_part, damageBytes) => {
   async function launchWithDamagedFile() {
     const device = await createDeviceWithPoint();
     const intactBytes = readFileSync(device.databasePath);

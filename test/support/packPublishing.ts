@@ -16,11 +16,15 @@ export function createPack(version, { files = {}, ...manifestChanges } = {}) {
   const entries = Object.entries({ ...sampleFiles, 'version.txt': String(version), ...files })
     .filter(([, text]) => text !== null)
     .map(([path, text]) => [path, strToU8(text)]);
-  return describeZip(version, zipSync(Object.fromEntries(entries), { level: 0 }), manifestChanges);
+  return createPackFromZip(
+    version,
+    zipSync(Object.fromEntries(entries), { level: 0 }),
+    manifestChanges,
+  );
 }
 
 /** Returns `bytes` with a manifest that matches them. */
-export function describeZip(version, bytes, manifestChanges = {}) {
+export function createPackFromZip(version, bytes, manifestChanges = {}) {
   const manifest = {
     version,
     formatVersion: PACK_FORMAT_VERSION,

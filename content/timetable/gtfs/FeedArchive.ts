@@ -39,7 +39,10 @@ export class FeedArchive {
     if (entry === undefined || duplicates.length > 0) {
       throw new Error(`The feed has ${entry ? 'more than one' : 'no'} ${fileName}`);
     }
-    const totalBytes = this.entries.reduce((sum, each) => sum + each.uncompressedSize, 0);
+    const totalBytes = this.entries.reduce(
+      (sum, { uncompressedSize }) => sum + uncompressedSize,
+      0,
+    );
     const decoder = new TextDecoder('utf-8', { fatal: true });
     let checksum = 0;
     try {

@@ -24,7 +24,7 @@ async function readTimes(...args: Parameters<typeof readDepartures>): Promise<st
   return (await readDepartures(...args)).map(({ departureTime }) => departureTime.slice(11, 16));
 }
 
-function withCallTypes(pickupType: string, dropOffType: string): FeedFiles {
+function createFeedWithCallTypes(pickupType: string, dropOffType: string): FeedFiles {
   return {
     'stop_times.txt': `${STOP_TIMES_HEADER},pickup_type,drop_off_type
 boat,09:12:00,09:12:00,lucerne,1,,
@@ -77,14 +77,14 @@ test.each([
   ['1', []],
   ['3', ['09:53']],
 ])('pickup_type %s gives the departures %j', async (pickupType, expected) => {
-  expect(await readTimes(withCallTypes(pickupType, '0'), WEGGIS)).toEqual(expected);
+  expect(await readTimes(createFeedWithCallTypes(pickupType, '0'), WEGGIS)).toEqual(expected);
 });
 
 test.each([
   ['1', [VITZNAU]],
   ['3', [WEGGIS, VITZNAU]],
 ])('drop_off_type %s gives the following calls %j', async (dropOffType, expected) => {
-  const [{ followingCalls }] = await readDepartures(withCallTypes('0', dropOffType));
+  const [{ followingCalls }] = await readDepartures(createFeedWithCallTypes('0', dropOffType));
   expect(followingCalls.map((call) => call.stationKey)).toEqual(expected);
 });
 

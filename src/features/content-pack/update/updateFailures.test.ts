@@ -4,7 +4,7 @@ import { PACK_LIMITS } from '../../../../contracts/packManifest';
 import {
   createPack,
   createUpdateDevice,
-  describeZip,
+  createPackFromZip,
 } from '../../../../test/support/packPublishing';
 import { startTestRuntime } from '../../../../test/support/startTestRuntime';
 import { getVersion, startUpdater } from '../../../../test/support/startUpdater';
@@ -25,7 +25,7 @@ const INSTALLATION_STEPS = [
 function createZipBomb() {
   const bytes = Buffer.from(createPack(4).bytes);
   bytes.writeUInt32LE(400_000_000, bytes.lastIndexOf('PK\x01\x02') + 24);
-  return describeZip(4, new Uint8Array(bytes));
+  return createPackFromZip(4, new Uint8Array(bytes));
 }
 
 function createManyFiles() {
@@ -78,7 +78,7 @@ test.each([
   ['an entry path with ".."', 'damaged', () => createPack(4, { files: { '../3/a.json': '' } })],
   ['an absolute entry path', 'damaged', () => createPack(4, { files: { '/a.json': '' } })],
   ['an entry path with "\\"', 'damaged', () => createPack(4, { files: { 'a\\..\\b': '' } })],
-  ['a file that is no zip', 'damaged', () => describeZip(4, PORTAL_PAGE)],
+  ['a file that is no zip', 'damaged', () => createPackFromZip(4, PORTAL_PAGE)],
   ['a missing entry', 'damaged', () => createPack(4, { files: { 'ports.json': null } })],
   ['invalid JSON', 'damaged', () => createPack(4, { files: { 'ports.json': '[' } })],
   ['a schema violation', 'damaged', () => createPack(4, { files: { 'ports.json': '[{}]' } })],

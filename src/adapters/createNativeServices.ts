@@ -11,7 +11,8 @@ import { fileSystem } from './files/fileSystem';
 import { createLocationSource } from './geolocation';
 import { ChartMap } from './map/ChartMap';
 import { GoogleMap } from './map/GoogleMap';
-import { createNetworkServices } from './network/createNetworkServices';
+import { backgroundDownloader } from './network/backgroundDownloader';
+import { createHttpBackend } from './network/createHttpBackend';
 import { createLocationPermissions } from './permissions/locationPermissions';
 import { createScreenWakeLock } from './screenWakeLock';
 import { createDatabaseStorage } from './sqlite/createDatabaseStorage';
@@ -37,7 +38,7 @@ export function createNativeServices(): Services {
     locationSource: createLocationSource(),
     // Google's SDK crashes when a map is mounted without a key.
     mapViews: { ChartMap, GoogleMap: hasGoogleMapsKey ? GoogleMap : null },
-    network: createNetworkServices(backendUrl),
+    network: { backend: backendUrl ? createHttpBackend(backendUrl, backgroundDownloader) : null },
     screenWakeLock: createScreenWakeLock(appLifecycle),
     systemPreferences: createSystemPreferences(appLifecycle),
     warningFeedback: createWarningFeedback(crashReporter),

@@ -1,8 +1,7 @@
-import { Pressable } from 'react-native';
-
 import { AppText } from '../ui/AppText';
 import { Icon, type IconGlyph } from '../ui/Icon';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../ui/theme/metrics';
+import { SelectableRow } from '../ui/SelectableRow';
+import { RADIUS, SPACING } from '../ui/theme/metrics';
 import { createThemedStyles } from '../ui/theme/useTheme';
 
 interface DrawerRowProps {
@@ -16,12 +15,7 @@ interface DrawerRowProps {
 export function DrawerRow({ icon, label, badge, isSelected, onPress }: DrawerRowProps) {
   const styles = useStyles();
   return (
-    <Pressable
-      role="menuitem"
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
-    >
+    <SelectableRow role="menuitem" isSelected={isSelected} onPress={onPress} style={styles.row}>
       <Icon glyph={icon} color={isSelected ? 'primary' : 'textSecondary'} />
       <AppText
         variant="bodyStrong"
@@ -35,21 +29,12 @@ export function DrawerRow({ icon, label, badge, isSelected, onPress }: DrawerRow
           {badge}
         </AppText>
       ) : null}
-    </Pressable>
+    </SelectableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginHorizontal: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    borderRadius: RADIUS.card,
-  },
-  highlighted: { backgroundColor: colors.surfaceVariant },
+  row: { marginHorizontal: SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
   label: { flex: 1 },
   badge: {
     paddingHorizontal: SPACING.sm,

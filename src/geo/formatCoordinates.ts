@@ -22,3 +22,8 @@ export function formatLv95({ lat, lon }: LatLon): string {
     .map((metres) => metres.toFixed(0).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE))
     .join(' / ');
 }
+
+/** Formats whole degrees with three digits, as in `090°`. */
+export function formatBearing(bearingDeg: number): string {
+  return `${String(bearingDeg).padStart(3, '0')}°`;
+}

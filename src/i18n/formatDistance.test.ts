@@ -10,3 +10,10 @@ test.each([
 ])('%d m reads "%s"', (distanceM, expectedText) => {
   expect(formatDistance(distanceM)).toBe(expectedText);
 });
+
+test.each([
+  [94.4, '94 m'],
+  [104.4, '100 m'],
+])('with exactBelowM 100, %d m reads "%s"', (distanceM, expectedText) => {
+  expect(formatDistance(distanceM, { exactBelowM: 100 })).toBe(expectedText);
+});

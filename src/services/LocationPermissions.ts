@@ -11,5 +11,6 @@ export interface LocationPermissions {
   requestForeground(): Promise<LocationPermissionStatus>;
   /** Requires foreground access. */
   requestBackground(): Promise<LocationPermissionStatus>;
+  /** Never rejects. */
   openSettings(): Promise<void>;
 }

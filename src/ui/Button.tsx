@@ -26,12 +26,10 @@ const VARIANTS = {
 
 const DISABLED_COLORS: ButtonColors = { content: 'textSecondary', fill: 'surfaceVariant' };
 
-export type ButtonVariant = keyof typeof VARIANTS;
-
 interface ButtonProps {
   label: string;
   onPress(): void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANTS;
   icon?: IconGlyph;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers. */

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SelectableRow } from './SelectableRow';
 import { SPACING } from './theme/metrics';
-import { createThemedStyles } from './theme/useTheme';
 
 interface ListRowProps {
   title: string;
@@ -29,14 +29,8 @@ export function ListRow({
   isSelected = false,
   onPress,
 }: ListRowProps) {
-  const styles = useStyles();
   return (
-    <Pressable
-      role="button"
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={({ pressed }) => [styles.row, (pressed || isSelected) && styles.highlighted]}
-    >
+    <SelectableRow role="button" isSelected={isSelected} onPress={onPress} style={styles.row}>
       {leading}
       <View style={styles.text}>
         <AppText variant="headline">{title}</AppText>
@@ -48,19 +42,11 @@ export function ListRow({
         {children}
       </View>
       {trailing}
-    </Pressable>
+    </SelectableRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  highlighted: { backgroundColor: colors.surfaceVariant },
+const styles = StyleSheet.create({
+  row: { minHeight: 68, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   text: { flex: 1, gap: 2 },
-}));
+});

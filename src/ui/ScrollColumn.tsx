@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_READING_WIDTH, SPACING } from './theme/metrics';
+import { READING_COLUMN_STYLE, SPACING } from './theme/metrics';
 import { useLayout } from './useLayout';
 
 /** A screen's scrolling content: a centred column that stays clear of the home bar. */
@@ -23,12 +23,5 @@ export function ScrollColumn({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_READING_WIDTH + 2 * SPACING.xl,
-    alignSelf: 'center',
-    gap: SPACING.xl,
-    paddingTop: SPACING.sm,
-  },
+  column: { ...READING_COLUMN_STYLE, flexGrow: 1, gap: SPACING.xl, paddingTop: SPACING.sm },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from './AppText';
-import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from './theme/metrics';
+import { PressableRow } from './PressableRow';
+import { SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/useTheme';
 
 interface SwitchRowProps {
@@ -20,11 +21,11 @@ interface SwitchRowProps {
 export function SwitchRow({ label, description, leading, isOn, onChange }: SwitchRowProps) {
   const styles = useStyles();
   return (
-    <Pressable
+    <PressableRow
       role="switch"
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+      style={styles.row}
     >
       {leading}
       <View style={styles.text}>
@@ -38,18 +39,12 @@ export function SwitchRow({ label, description, leading, isOn, onChange }: Switc
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={isOn ? styles.thumbOn : styles.thumbOff} />
       </View>
-    </Pressable>
+    </PressableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
+  row: { paddingVertical: SPACING.xs },
   text: { flex: 1 },
   track: {
     width: 52,

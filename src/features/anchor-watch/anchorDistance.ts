@@ -1,10 +1,8 @@
 import { type DistanceParts, getDistanceParts } from '../../i18n/formatDistance';
 
-/** At anchor every metre counts, so distances below 1 km are not rounded to 10 m. */
+/** The radius can be as small as 10 m, so distances below 1 km are rounded to 1 m. */
 export function getAnchorDistanceParts(distanceM: number | null): DistanceParts {
-  if (distanceM === null) {
-    return { value: '–', unit: 'm' };
-  }
-  const roundedM = Math.round(distanceM);
-  return roundedM < 1_000 ? { value: String(roundedM), unit: 'm' } : getDistanceParts(distanceM);
+  return distanceM === null
+    ? { value: '–', unit: 'm' }
+    : getDistanceParts(distanceM, { exactBelowM: 1_000 });
 }

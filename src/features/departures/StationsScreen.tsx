@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { foldText } from '../../i18n/foldText';
 import { Screen } from '../../ui/Screen';
 import { TwoPane } from '../../ui/TwoPane';
 import { useLayout } from '../../ui/useLayout';
@@ -10,7 +11,6 @@ import { usePack } from '../content-pack/usePack';
 import { angliciseName } from '../guide/angliciseName';
 import { sortByDistance } from '../guide/sortByDistance';
 import { useCoarsePosition } from '../guide/useCoarsePosition';
-import { foldText } from '../points/foldText';
 import { StationDepartures } from './board/StationDepartures';
 import { StationList } from './stations/StationList';
 

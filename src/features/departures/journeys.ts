@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Departure, DeparturesResponse } from '../../../contracts/departures';
-import { foldAccents } from '../points/foldText';
+import { foldAccents } from '../../i18n/foldText';
 
 /** Luzern Bahnhofquai, where most visitors start and end their day. */
 export const LUCERNE_STATION_KEY = '8508492';

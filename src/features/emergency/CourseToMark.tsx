@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
 import { useRuntime } from '../../app/useRuntime';
+import { formatBearing } from '../../geo/formatCoordinates';
 import { formatDistance } from '../../i18n/formatDistance';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
@@ -30,16 +31,14 @@ export function CourseToMark({ mark, color, isCompact = false }: CourseToMarkPro
     return <AppText color={color}>{t('emergency.position.waiting')}</AppText>;
   }
   const { distanceM, bearingDeg } = calculateCourse(fix, mark, null);
-  const bearing = `${String(bearingDeg).padStart(3, '0')}°`;
+  const bearing = formatBearing(bearingDeg);
   return (
     <View accessible style={styles.course}>
       <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
         <Icon glyph={ArrowUp} color={color} size={32} />
       </View>
       <AppText variant="readoutMedium" color={color}>
-        {distanceM < METRE_PRECISION_LIMIT_M
-          ? `${Math.round(distanceM)} m`
-          : formatDistance(distanceM)}
+        {formatDistance(distanceM, { exactBelowM: METRE_PRECISION_LIMIT_M })}
       </AppText>
       <AppText variant="headline" color={color} hasTabularDigits>
         {isCompact ? bearing : `${bearing} ${formatDirection(bearingDeg, t)}`}

@@ -2,8 +2,8 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useFocusedWallTime } from '../../app/useFocusedWallTime';
 import { useRuntime } from '../../app/useRuntime';
-import { useTime } from '../../app/useTime';
 import { DATE_LOCALES } from '../../i18n/formatDate';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
@@ -16,10 +16,11 @@ import { PositionDetails } from './PositionDetails';
 function FixAge({ fix, isStale }: { fix: Fix; isStale: boolean }) {
   const { t } = useTranslation();
   const locale = DATE_LOCALES[useLanguage()];
-  const { monotonicTimeMs, wallTimeMs } = useTime(1_000);
+  const { clock } = useRuntime().services;
+  const wallTimeMs = useFocusedWallTime(1_000);
   // The monotonic clock can stop while the phone sleeps, so a stale fix takes the larger age.
   const ageMs = Math.max(
-    monotonicTimeMs - fix.receivedAtMs,
+    clock.getMonotonicTimeMs() - fix.receivedAtMs,
     isStale ? wallTimeMs - fix.timestampMs : 0,
   );
   const text = t('emergency.position.fixAge', {

@@ -4,6 +4,7 @@ import type { LatLon } from '../../../contracts/common';
 import type { PlaceName } from '../../../contracts/lake';
 import type { PackContent } from '../../../contracts/packContent';
 import { calculateLakeArea, isInBounds } from '../../geo/bounds';
+import { findNearest } from '../../geo/findNearest';
 import { calculateBearingDeg, calculateDistanceM } from '../../geo/sphere';
 import { formatDistance } from '../../i18n/formatDistance';
 import { getLakeIndex, locatePosition } from '../zones/lakeIndex';
@@ -16,28 +17,23 @@ export function formatDirection(bearingDeg: number, t: TFunction): string {
   return t(`emergency.directions.${compassPoint}`);
 }
 
-function sortByDistance(places: readonly PlaceName[], position: LatLon): PlaceName[] {
-  return [...places].sort(
-    (first, second) => calculateDistanceM(position, first) - calculateDistanceM(position, second),
-  );
-}
-
 /** The nearest basin label can lie behind a headland, so one in line of sight is preferred. */
-function findBasin(content: PackContent, position: LatLon): PlaceName | undefined {
+function findBasin(content: PackContent, position: LatLon): PlaceName | null {
   const index = getLakeIndex(content);
   if (locatePosition(index, position).surface === 'land') {
-    return undefined;
+    return null;
   }
-  const basins = sortByDistance(content.lake.basins, position);
-  return (
-    basins.find((basin) => index.water.findCrossings(position, basin).length === 0) ?? basins[0]
+  const { basins } = content.lake;
+  const visibleBasins = basins.filter(
+    (basin) => index.water.findCrossings(position, basin).length === 0,
   );
+  return findNearest(position, visibleBasins) ?? findNearest(position, basins);
 }
 
-/** Returns words such as "400 m north-east of Isleten, Urnersee", or null away from the lake. */
+/** Returns text such as "400 m north-east of Isleten, Urnersee", or null away from the lake. */
 export function describePosition(content: PackContent, position: LatLon, t: TFunction) {
-  const [place] = sortByDistance([...content.stations, ...content.lake.towns], position);
-  if (place === undefined || !isInBounds(position, calculateLakeArea(content.lake.bounds))) {
+  const place = findNearest(position, [...content.stations, ...content.lake.towns]);
+  if (place === null || !isInBounds(position, calculateLakeArea(content.lake.bounds))) {
     return null;
   }
   const distanceM = calculateDistanceM(place, position);

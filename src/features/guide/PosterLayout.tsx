@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../ui/AppText';
-import { MAX_READING_WIDTH, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { READING_COLUMN_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
 import { Poster, type PosterProps } from './Poster';
@@ -33,11 +33,10 @@ export function PosterLayout(props: PosterLayoutProps) {
   const { title, subtitle, titleAction, presentation, footer, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet, hasSidePanel, isLargeText, screenMargin } = useLayout();
+  const { isTablet, isLandscapePhone, isLargeText, screenMargin } = useLayout();
   const { themeName } = useTheme();
   const [isScrolledUnderBar, setIsScrolledUnderBar] = useState(false);
 
-  const isLandscapePhone = hasSidePanel && !isTablet;
   const poster = themeName === 'night' ? null : props.poster;
   const posterHeight =
     POSTER_HEIGHT[isTablet ? 'tablet' : isLandscapePhone ? 'landscapePhone' : 'phone'];
@@ -64,7 +63,7 @@ export function PosterLayout(props: PosterLayoutProps) {
         ) : (
           <View style={{ height: isTitleBesideBackButton ? insets.top : barHeight }} />
         )}
-        <View style={[styles.column, styles.content, { paddingHorizontal: screenMargin }]}>
+        <View style={[READING_COLUMN_STYLE, styles.content, { paddingHorizontal: screenMargin }]}>
           <View style={[styles.titleRow, isTitleBesideBackButton && styles.besideBackButton]}>
             <View style={[styles.titleText, isLargeText && styles.fullWidth]}>
               <AppText role="heading" variant={isLargeText ? 'title' : 'display'}>
@@ -80,7 +79,7 @@ export function PosterLayout(props: PosterLayoutProps) {
       </ScrollView>
       {isFooterPinned && (
         <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
-          <View style={[styles.column, { paddingHorizontal: screenMargin }]}>{footer}</View>
+          <View style={[READING_COLUMN_STYLE, { paddingHorizontal: screenMargin }]}>{footer}</View>
         </View>
       )}
     </View>
@@ -89,7 +88,6 @@ export function PosterLayout(props: PosterLayoutProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, backgroundColor: colors.surface },
-  column: { width: '100%', maxWidth: MAX_READING_WIDTH + 2 * SPACING.xl, alignSelf: 'center' },
   content: { gap: SPACING.xl, paddingTop: SPACING.lg },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   titleText: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACING.xs },

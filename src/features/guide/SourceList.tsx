@@ -1,13 +1,14 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Source } from '../../../contracts/source';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
+import { PressableRow } from '../../ui/PressableRow';
 import { Section } from '../../ui/Section';
-import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { ROW_STYLE, SPACING } from '../../ui/theme/metrics';
 import { formatSourceDate } from './formatSourceDate';
 import { useOpenWebsite } from './useOpenWebsite';
 
@@ -33,19 +34,14 @@ export function SourceList({ sources }: { sources: readonly Source[] }) {
   function renderSource(source: Source, index: number) {
     const { url } = source;
     return url === null ? (
-      <View key={index} style={styles.row}>
+      <View key={index} style={[ROW_STYLE, styles.row]}>
         <SourceText source={source} />
       </View>
     ) : (
-      <Pressable
-        key={index}
-        role="link"
-        onPress={() => openWebsite(url)}
-        style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
-      >
+      <PressableRow key={index} role="link" onPress={() => openWebsite(url)} style={styles.row}>
         <SourceText source={source} />
         <Icon glyph={ExternalLink} color="primary" size={18} />
-      </Pressable>
+      </PressableRow>
     );
   }
 
@@ -58,12 +54,6 @@ export function SourceList({ sources }: { sources: readonly Source[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xs,
-  },
+  row: { paddingVertical: SPACING.xs },
   text: { flex: 1 },
 });

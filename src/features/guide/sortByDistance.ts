@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../contracts/common';
 import { calculateDistanceM } from '../../geo/sphere';
-import { foldAccents } from '../points/foldText';
+import { foldAccents } from '../../i18n/foldText';
 
 export interface WithDistance<Place> {
   place: Place;

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import type { LatLon } from '../../../contracts/common';
 import { useRuntime } from '../../app/useRuntime';
 import { calculateDistanceM } from '../../geo/sphere';
-import type { PositionState } from '../position/positionTracker';
+import type { PositionState } from '../position/positionRules';
 
 const MIN_MOVEMENT_M = 100;
 /** A tablet without GPS is too imprecise to navigate by, but precise enough to sort a list. */

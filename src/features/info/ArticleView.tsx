@@ -7,7 +7,7 @@ import type { Article, ArticleLink } from '../../../contracts/article';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
-import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
+import { READING_COLUMN_STYLE, SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
 import { SourceList } from '../guide/SourceList';
@@ -67,7 +67,7 @@ export function ArticleView({ article, onOpenArticle }: ArticleViewProps) {
         </View>
       }
       contentContainerStyle={[
-        styles.column,
+        READING_COLUMN_STYLE,
         {
           paddingHorizontal: screenMargin,
           paddingTop: hasSidePanel ? SPACING.lg : SPACING.sm,
@@ -79,7 +79,6 @@ export function ArticleView({ article, onOpenArticle }: ArticleViewProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: MAX_READING_WIDTH + 2 * SPACING.xl, alignSelf: 'center' },
   header: { gap: SPACING.lg },
   footer: { gap: SPACING.sm, marginTop: SPACING.xxl },
 });

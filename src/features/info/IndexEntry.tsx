@@ -1,10 +1,10 @@
-import { Pressable } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Article } from '../../../contracts/article';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
-import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
-import { createThemedStyles } from '../../ui/theme/useTheme';
+import { SelectableRow } from '../../ui/SelectableRow';
+import { SPACING } from '../../ui/theme/metrics';
 
 interface IndexEntryProps {
   article: Article;
@@ -14,14 +14,13 @@ interface IndexEntryProps {
 
 /** An article under its expanded section in the side panel. */
 export function IndexEntry({ article, isSelected, onOpen }: IndexEntryProps) {
-  const styles = useStyles();
   const language = useLanguage();
   return (
-    <Pressable
+    <SelectableRow
       role="button"
-      aria-selected={isSelected}
+      isSelected={isSelected}
       onPress={() => onOpen(article.id)}
-      style={({ pressed }) => [styles.entry, (pressed || isSelected) && styles.highlighted]}
+      style={styles.entry}
     >
       <AppText
         variant={isSelected ? 'bodyStrong' : 'body'}
@@ -29,17 +28,10 @@ export function IndexEntry({ article, isSelected, onOpen }: IndexEntryProps) {
       >
         {article.title[language]}
       </AppText>
-    </Pressable>
+    </SelectableRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  entry: {
-    minHeight: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingLeft: SPACING.xxl,
-    paddingRight: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  highlighted: { backgroundColor: colors.surfaceVariant },
-}));
+const styles = StyleSheet.create({
+  entry: { paddingLeft: SPACING.xxl, paddingRight: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -6,9 +6,9 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { RowCard } from '../../ui/RowCard';
 import { Section } from '../../ui/Section';
 import { usePack } from '../content-pack/usePack';
-import { RowCard } from '../guide/RowCard';
 import { indexLibrary, searchLibrary } from './searchLibrary';
 
 /** A query of one or two letters matches nearly everything. */

@@ -9,9 +9,9 @@ import type { Article } from '../../../contracts/article';
 import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/RowCard';
 import { SPACING } from '../../ui/theme/metrics';
 import { useReducedMotion } from '../../ui/useReducedMotion';
-import { RowCard } from '../guide/RowCard';
 import { SignalRow } from './SignalRow';
 
 export function SignalGroup({ group }: { group: Article['signalGroups'][number] }) {

@@ -1,7 +1,7 @@
 import type { Article } from '../../../contracts/article';
 import type { Language } from '../../../contracts/common';
 import type { Contact } from '../../../contracts/contact';
-import { foldText } from '../points/foldText';
+import { foldText, splitQuery } from '../../i18n/foldText';
 import { listPassages, parseMarkdown } from './markdown/tokens';
 
 interface LibraryResult {
@@ -71,7 +71,7 @@ function matchEntry({ articleId, title, foldedTitle, passages }: LibraryEntry, w
  * word, because German joins them: "Weste" must find "Rettungsweste".
  */
 export function searchLibrary(entries: LibraryEntry[], query: string): LibraryResult[] {
-  const words = [...new Set(foldText(query).split(/\s+/).filter(Boolean))];
+  const words = splitQuery(query);
   if (words.length === 0) {
     return [];
   }

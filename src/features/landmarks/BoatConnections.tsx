@@ -9,10 +9,10 @@ import { calculateDistanceM } from '../../geo/sphere';
 import { formatDistance } from '../../i18n/formatDistance';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
+import { RowCard } from '../../ui/RowCard';
 import { Section } from '../../ui/Section';
 import { usePack } from '../content-pack/usePack';
 import { LUCERNE_STATION_KEY } from '../departures/journeys';
-import { RowCard } from '../guide/RowCard';
 
 /** Further away, the nearest station is often not the one from which the landmark is reached. */
 const MAX_STATION_DISTANCE_M = 800;

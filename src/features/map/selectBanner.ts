@@ -1,5 +1,5 @@
 import type { LocationAccess } from '../../services/LocationPermissions';
-import type { PositionState } from '../position/positionTracker';
+import type { PositionState } from '../position/positionRules';
 
 interface BannerConditions {
   zoneAlertKind: 'speeding' | 'closed_area' | 'advance_warning' | null;

@@ -1,4 +1,4 @@
-import { foldAccents, foldText, foldUmlautSpellings } from './foldText';
+import { foldAccents, foldUmlautSpellings, splitQuery } from '../../i18n/foldText';
 import type { UserPoint } from './userPoint';
 
 const searchTexts = new WeakMap<UserPoint, string>();
@@ -22,11 +22,8 @@ export function prepareSearch(points: readonly UserPoint[]): void {
 
 /** Returns the points whose name or note contains every word of `query`, in their given order. */
 export function filterPoints(points: readonly UserPoint[], query: string): readonly UserPoint[] {
-  return foldText(query)
-    .split(/\s+/)
-    .filter((word) => word !== '')
-    .reduce(
-      (matches, word) => matches.filter((point) => getSearchText(point).includes(word)),
-      points,
-    );
+  return splitQuery(query).reduce(
+    (matches, word) => matches.filter((point) => getSearchText(point).includes(word)),
+    points,
+  );
 }

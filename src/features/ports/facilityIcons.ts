@@ -8,8 +8,8 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import WavesArrowUp from 'lucide-react-native/icons/waves-arrow-up';
 
 import type { Facility } from '../../../contracts/port';
+import { createGlyph } from '../../ui/createGlyph';
 import type { IconGlyph } from '../../ui/Icon';
-import { CraneIcon } from './CraneIcon';
 
 export const FACILITY_ICONS: Record<Facility, IconGlyph> = {
   fuel: Fuel,
@@ -18,7 +18,7 @@ export const FACILITY_ICONS: Record<Facility, IconGlyph> = {
   toilet: Toilet,
   shower: ShowerHead,
   pump_out: WavesArrowUp,
-  crane: CraneIcon,
+  crane: createGlyph('M3 21h8M7 21V3l14 4H3l4-4M18 7v6a2.5 2.5 0 1 1-2.5 2.5'),
   slipway: TriangleRight,
   restaurant: Utensils,
 };

@@ -13,8 +13,6 @@ import {
   type TrackingState,
 } from './positionRules';
 
-export type { PositionState };
-
 export interface PositionTracker extends ReadableStore<PositionState> {
   dispose(): void;
 }

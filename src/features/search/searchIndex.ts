@@ -1,8 +1,8 @@
 import MiniSearch, { type SearchResult } from 'minisearch';
 
+import { foldText } from '../../i18n/foldText';
 import { toPointPlace } from '../map/places';
 import { filterPoints } from '../points/filterPoints';
-import { foldText } from '../points/foldText';
 import type { UserPoint } from '../points/userPoint';
 import type { SearchEntry, SearchTarget } from './searchEntries';
 

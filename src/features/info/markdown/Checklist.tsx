@@ -3,12 +3,13 @@ import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import type { Tokens } from 'marked';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
-import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../../ui/theme/metrics';
-import { RowCard } from '../../guide/RowCard';
+import { PressableRow } from '../../../ui/PressableRow';
+import { RowCard } from '../../../ui/RowCard';
+import { SPACING } from '../../../ui/theme/metrics';
 import { InlineText } from './InlineText';
 
 /** The ticks last until the article closes, because each change of waters needs a fresh list. */
@@ -26,12 +27,12 @@ export function Checklist({ items }: { items: Tokens.ListItem[] }) {
   return (
     <RowCard>
       {items.map((item, index) => (
-        <Pressable
+        <PressableRow
           key={index}
           role="checkbox"
           aria-checked={checkedFlags[index]}
           onPress={() => toggleItem(index)}
-          style={({ pressed }) => [styles.item, pressed && PRESSED_STYLE]}
+          style={styles.item}
         >
           <Icon
             glyph={checkedFlags[index] ? SquareCheck : Square}
@@ -41,7 +42,7 @@ export function Checklist({ items }: { items: Tokens.ListItem[] }) {
           <AppText color={checkedFlags[index] ? 'textSecondary' : 'textPrimary'}>
             <InlineText tokens={item.tokens} />
           </AppText>
-        </Pressable>
+        </PressableRow>
       ))}
       <AppText
         variant="label"
@@ -56,13 +57,6 @@ export function Checklist({ items }: { items: Tokens.ListItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  item: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  item: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   progress: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

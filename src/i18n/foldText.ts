@@ -19,3 +19,8 @@ export function foldUmlautSpellings(text: string): string {
 export function foldText(text: string): string {
   return foldUmlautSpellings(foldAccents(text));
 }
+
+/** Returns the distinct folded words of a search query. */
+export function splitQuery(query: string): string[] {
+  return [...new Set(foldText(query).split(/\s+/))].filter((word) => word !== '');
+}

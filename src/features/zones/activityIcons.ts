@@ -1,28 +1,10 @@
-import type { LucideProps } from 'lucide-react-native';
 import Kayak from 'lucide-react-native/icons/kayak';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import Ship from 'lucide-react-native/icons/ship';
-import { forwardRef } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
+import { createGlyph } from '../../ui/createGlyph';
 import type { IconGlyph } from '../../ui/Icon';
 import type { Activity } from '../settings/settings';
-
-/** Draws `pathData` on Lucide's 24 × 24 grid, for the craft that Lucide lacks. */
-function createGlyph(pathData: string): IconGlyph {
-  return forwardRef(({ color, size, strokeWidth }: LucideProps, _ref) => (
-    <Svg width={size} height={size} viewBox="0 0 24 24">
-      <Path
-        d={pathData}
-        fill="none"
-        stroke={color}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
-  ));
-}
 
 export const ACTIVITY_ICONS: Record<Activity, IconGlyph> = {
   motor: createGlyph(

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 
-import { Card } from '../../ui/Card';
-import { Divider } from '../../ui/Divider';
+import { Card } from './Card';
+import { Divider } from './Divider';
 
 /** A card of rows with dividers between them. */
 export function RowCard({ children }: { children: ReactNode }) {

@@ -9,8 +9,8 @@ export const DATE_LOCALES = { en: enGB, de } as const;
 
 const DATE_PATTERNS = {
   weekday: { en: 'EEE', de: 'EEEEEE' },
-  dayMonth: { en: 'd MMM', de: 'd. MMM' },
-  dayMonthYear: { en: 'd MMM yyyy', de: 'd. MMM yyyy' },
+  dayMonth: { en: 'd\u00a0MMM', de: 'd.\u00a0MMM' },
+  dayMonthYear: { en: 'd\u00a0MMM yyyy', de: 'd.\u00a0MMM yyyy' },
 } as const;
 
 /** Formats an ISO date as written, or an ISO timestamp in the device's time zone. */

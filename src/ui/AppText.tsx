@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { keepUnitsTogether } from '../i18n/keepUnitsTogether';
 import type { ColorName } from './theme/colors';
 import { FONTS, getMaxFontScale, type TextVariant, TYPOGRAPHY } from './theme/typography';
 import { useTheme } from './theme/useTheme';
@@ -16,6 +17,7 @@ export function AppText({
   color = 'textPrimary',
   hasTabularDigits = false,
   style,
+  children,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
@@ -32,7 +34,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? keepUnitsTogether(children) : children}
+    </Text>
   );
 }
 

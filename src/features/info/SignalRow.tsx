@@ -6,7 +6,6 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
 import { useLayout } from '../../ui/useLayout';
-import { keepUnitsTogether } from '../guide/keepUnitsTogether';
 import { FlashingShade } from './FlashingShade';
 import { SignalPicture } from './SignalPicture';
 
@@ -30,7 +29,7 @@ export function SignalRow({ signal, isFlashing }: { signal: Signal; isFlashing: 
             {t('info.flashRate', { flashesPerMinute })}
           </AppText>
         )}
-        <AppText color="textSecondary">{keepUnitsTogether(signal.meaning[language])}</AppText>
+        <AppText color="textSecondary">{signal.meaning[language]}</AppText>
         {code !== null && (
           <AppText variant="caption" color="textSecondary">
             {code}

@@ -11,7 +11,6 @@ import { useLayout } from '../../ui/useLayout';
 import { usePack } from '../content-pack/usePack';
 import { DetailFrame } from '../guide/DetailFrame';
 import { formatPictureCaption } from '../guide/formatPictureCaption';
-import { keepUnitsTogether } from '../guide/keepUnitsTogether';
 import { MapActions } from '../guide/MapActions';
 import { MiniMap } from '../guide/MiniMap';
 import { Poster } from '../guide/Poster';
@@ -50,7 +49,7 @@ function LandmarkDetail({ landmark }: { landmark: Landmark }) {
         subtitle={subtitle}
         footer={<MapActions destination={place} />}
       >
-        <AppText>{keepUnitsTogether(landmark.description[language])}</AppText>
+        <AppText>{landmark.description[language]}</AppText>
         <BoatConnections landmark={landmark} />
         <SourceList sources={landmark.sources} />
       </PosterLayout>

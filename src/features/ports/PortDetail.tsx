@@ -14,7 +14,6 @@ import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { formatPictureCaption } from '../guide/formatPictureCaption';
-import { keepUnitsTogether } from '../guide/keepUnitsTogether';
 import { MapActions } from '../guide/MapActions';
 import { PosterLayout } from '../guide/PosterLayout';
 import { SourceList } from '../guide/SourceList';
@@ -54,7 +53,7 @@ export function PortDetail({
       )}
       {port.note !== null && (
         <Section title={t('ports.note')}>
-          <AppText>{keepUnitsTogether(port.note[language])}</AppText>
+          <AppText>{port.note[language]}</AppText>
         </Section>
       )}
       <PortContact port={port} />

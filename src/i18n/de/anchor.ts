@@ -63,7 +63,7 @@ export const anchor: typeof english = {
     outOfRange: 'Gib eine Zahl von {{min}} bis {{max}} ein',
   },
   move: {
-    title: 'Anker um {{distance}}\u00a0m verschieben?',
+    title: 'Anker um {{distance}} m verschieben?',
     message: 'Die Wache bleibt aktiv und misst ab der neuen Position.',
     confirm: 'Anker verschieben',
   },

@@ -61,7 +61,7 @@ export const anchor = {
     outOfRange: 'Enter a number from {{min}} to {{max}}',
   },
   move: {
-    title: 'Move the anchor by {{distance}}\u00a0m?',
+    title: 'Move the anchor by {{distance}} m?',
     message: 'The watch stays armed and measures from the new position.',
     confirm: 'Move anchor',
   },

@@ -3,9 +3,9 @@ import { Fragment, useContext } from 'react';
 import { Text } from 'react-native';
 
 import { parseArticleLink } from '../../../../contracts/article';
+import { keepUnitsTogether } from '../../../i18n/keepUnitsTogether';
 import { FONTS } from '../../../ui/theme/typography';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
-import { keepUnitsTogether } from '../../guide/keepUnitsTogether';
 import { OpenLinkContext } from './OpenLinkContext';
 import { narrowTokens } from './tokens';
 

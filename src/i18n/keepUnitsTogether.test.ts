@@ -1,6 +1,6 @@
 import { keepUnitsTogether } from './keepUnitsTogether';
 
-test.each(['300 m', '10 km/h', '15 m²', '5 °C', 'CHF 50'])('joins %s', (text) => {
+test.each(['300 m', '10 km/h', '15 m²', '5 °C', '4 min', 'CHF 50'])('joins %s', (text) => {
   expect(keepUnitsTogether(text)).toBe(text.replace(' ', '\u00a0'));
 });
 

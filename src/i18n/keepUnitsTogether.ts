@@ -1,4 +1,4 @@
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|kn|kW|cm|N|t|mg)(?![a-zäöü])|[°‰%])/g;
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:m|km|kn|kW|cm|N|t|mg|s|min|h|MB)(?![a-zäöü])|[°‰%])/g;
 
 /** Joins each number to its unit with a no-break space, so that "300 m" never spans two lines. */
 export function keepUnitsTogether(text: string): string {

@@ -3,6 +3,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import type { TFunction } from 'i18next';
 
 import type { Departure } from '../../../contracts/departures';
+import { formatDuration } from '../../i18n/formatDuration';
 
 export const COUNTDOWN_INTERVAL_MS = 15_000;
 
@@ -20,18 +21,8 @@ export function hasDeparted(departure: Departure, nowMs: number): boolean {
   return getMinutesUntil(departure, nowMs) < 0;
 }
 
-export function formatDuration(minuteCount: number, t: TFunction): string {
-  const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
-  if (hours === 0) {
-    return t('departures.duration.minutes', { minutes });
-  }
-  return minutes === 0
-    ? t('departures.duration.hours', { hours })
-    : t('departures.duration.hoursMinutes', { hours, minutes });
-}
-
 export function formatCountdown(minuteCount: number, t: TFunction): string {
   return minuteCount === 0
     ? t('departures.now')
-    : t('departures.countdown', { duration: formatDuration(minuteCount, t) });
+    : t('departures.countdown', { duration: formatDuration(minuteCount) });
 }

@@ -5,18 +5,11 @@ import { useStore } from 'zustand';
 import type { LatLon } from '../../../contracts/common';
 import { useRuntime } from '../../app/useRuntime';
 import { formatDistance } from '../../i18n/formatDistance';
+import { formatDuration } from '../../i18n/formatDuration';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
 import { useMapLayout } from '../map/useMapLayout';
 import { calculateCourse } from './calculateCourse';
-
-function formatDuration(durationMin: number | null): string {
-  if (durationMin === null) {
-    return '– min';
-  }
-  const hours = Math.floor(durationMin / 60);
-  return hours === 0 ? `${durationMin} min` : `${hours} h ${durationMin % 60} min`;
-}
 
 export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   const { t } = useTranslation();
@@ -28,7 +21,10 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   const readouts = [
     { label: t('goTo.distance'), value: formatDistance(distanceM) },
     { label: t('goTo.bearing'), value: `${String(bearingDeg).padStart(3, '0')}°` },
-    { label: t('goTo.duration'), value: formatDuration(durationMin) },
+    {
+      label: t('goTo.duration'),
+      value: durationMin === null ? '– min' : formatDuration(durationMin),
+    },
   ];
   return (
     <View style={styles.readouts}>

@@ -25,11 +25,6 @@ export const departures: typeof english = {
   departed: 'Abgefahren',
   now: 'jetzt',
   countdown: 'in {{duration}}',
-  duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
-  },
   arrival: '{{name}} an {{time}} · {{duration}}',
   arrivalTimes: 'Ankunftszeiten',
   noMoreBoats: 'Heute keine Schiffe mehr',

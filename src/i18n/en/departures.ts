@@ -23,11 +23,6 @@ export const departures = {
   departed: 'Departed',
   now: 'now',
   countdown: 'in {{duration}}',
-  duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
-  },
   arrival: 'Arrives {{name}} {{time}} · {{duration}}',
   arrivalTimes: 'Arrival times',
   noMoreBoats: 'No more boats today',

@@ -22,7 +22,7 @@ import { DepartureRow } from './DepartureRow';
 import { DestinationPicker } from './DestinationPicker';
 import { EmptyDay } from './EmptyDay';
 
-/** In a lower window, a departed boat would push the next one off the screen. */
+/** In a lower window or with large text, a departed boat would push the next one off the screen. */
 const MIN_HEIGHT_WITH_DEPARTED_BOAT = 700;
 
 interface DayBoardProps {
@@ -43,8 +43,9 @@ export function DayBoard(props: DayBoardProps) {
   const { timetable, returnTimetable, originKey, nowMs, isToday } = props;
   const { destination, onChangeDestination, onShowNextDay } = props;
   const { t } = useTranslation();
-  const shownDepartedCount = useWindowDimensions().height < MIN_HEIGHT_WITH_DEPARTED_BOAT ? 0 : 1;
+  const { height } = useWindowDimensions();
   const { isLargeText } = useLayout();
+  const shownDepartedCount = isLargeText || height < MIN_HEIGHT_WITH_DEPARTED_BOAT ? 0 : 1;
   const [isEarlierShown, setIsEarlierShown] = useState(false);
   const [openDeparture, setOpenDeparture] = useState<Departure | null>(null);
   if (timetable.departures.length === 0) {

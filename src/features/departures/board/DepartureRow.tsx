@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { PRESSED_STYLE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
-import { formatCountdown, formatDuration, formatLakeClockTime } from '../departureTimes';
+import { formatCountdown, formatLakeClockTime } from '../departureTimes';
 import { getTravelMinutes, type Journey, type StationReference } from '../journeys';
 import { LineLabel } from './LineLabel';
 
@@ -89,7 +90,7 @@ export function DepartureRow(props: DepartureRowProps) {
             {t('departures.arrival', {
               name: destination.stationName,
               time: formatLakeClockTime(arrivalTime),
-              duration: formatDuration(getTravelMinutes(departure, arrivalTime), t),
+              duration: formatDuration(getTravelMinutes(departure, arrivalTime)),
             })}
           </AppText>
         )}

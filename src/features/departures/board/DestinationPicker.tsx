@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
+import { formatDuration } from '../../../i18n/formatDuration';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Divider';
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 import { Sheet } from '../../../ui/Sheet';
 import { SPACING } from '../../../ui/theme/metrics';
-import { formatDuration } from '../departureTimes';
 import { listDestinations, type StationReference } from '../journeys';
 
 interface DestinationPickerProps {
@@ -67,7 +67,7 @@ export function DestinationPicker(props: DestinationPickerProps) {
                 option,
                 t('departures.destination.summary', {
                   count: option.boatCount,
-                  duration: formatDuration(option.shortestTravelMinutes, t),
+                  duration: formatDuration(option.shortestTravelMinutes),
                 }),
               ),
             )}

@@ -43,7 +43,7 @@ export function StationDepartures(props: StationDeparturesProps) {
   const { station, initialDestination, presentation } = props;
   const { t } = useTranslation();
   const hasPoster = useHasPoster();
-  const { isLandscapePhone } = useLayout();
+  const { isLandscapePhone, isLargeText } = useLayout();
   const showOnMap = useShowOnMap();
   const subtitle = usePlaceSubtitle(t('departures.station'), station);
   const nowMs = useFocusedWallTime(COUNTDOWN_INTERVAL_MS);
@@ -73,22 +73,24 @@ export function StationDepartures(props: StationDeparturesProps) {
     <LastBoat originKey={originKey} departures={departures} nowMs={nowMs} />
   );
   const footer = departures.length > 0 ? lastBoat : undefined;
+  // Anything more above the board would push the next boat off the screen.
+  const isFooterBelowBoard = isLandscapePhone || isLargeText;
+  const mapButton = (
+    <Button
+      icon={MapIcon}
+      label={t('departures.map')}
+      accessibleName={t('common.showOnMap')}
+      onPress={() => showOnMap(station)}
+    />
+  );
   return (
     <PosterLayout
       presentation={presentation}
       poster={hasPoster ? { path: POSTER_PATHS.station } : null}
       title={station.name}
       subtitle={subtitle}
-      titleAction={
-        <Button
-          icon={MapIcon}
-          label={t('departures.map')}
-          accessibleName={t('common.showOnMap')}
-          onPress={() => showOnMap(station)}
-        />
-      }
-      // In landscape, a footer above the board would push the next boat off the screen.
-      footer={isLandscapePhone ? undefined : footer}
+      titleAction={!isLargeText && mapButton}
+      footer={isFooterBelowBoard ? undefined : footer}
     >
       <View style={styles.board}>
         <DateChips dates={dates} selectedDate={date} onSelect={setPickedDate} />
@@ -105,7 +107,8 @@ export function StationDepartures(props: StationDeparturesProps) {
           onShowNextDay={nextDate === undefined ? undefined : () => setPickedDate(nextDate)}
         />
       </View>
-      {isLandscapePhone && footer}
+      {isFooterBelowBoard && footer}
+      {isLargeText && mapButton}
       <GoToButton destination={{ name: station.name, lat: station.lat, lon: station.lon }} />
     </PosterLayout>
   );

@@ -11,6 +11,8 @@ export const ZONE_POSITIONS = {
   offBrunnen: { lat: 46.98, lon: 8.603 },
   /** In the inner shore zone and the seasonal kite launch ban. */
   isleten: { lat: 46.92031, lon: 8.59671 },
+  /** On land, less than 150 m from the water of the kite launch ban. */
+  isletenBeach: { lat: 46.9198, lon: 8.5948 },
   /** In the seasonal closure. */
   isletenLawn: { lat: 46.91771, lon: 8.59618 },
   /** In the middle of the closed area, 74 m from the shore. */

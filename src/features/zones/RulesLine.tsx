@@ -2,9 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../app/useRuntime';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
@@ -19,6 +17,7 @@ import {
 } from './describeRule';
 import { RulesSheet } from './RulesSheet';
 import { useCraft } from './useCraft';
+import { useRulesHere } from './useRulesHere';
 
 /** The activity and the strictest rule at the user's position. A press lists every rule. */
 export function RulesLine() {
@@ -27,13 +26,12 @@ export function RulesLine() {
   const craft = useCraft();
   const { isLargeText } = useLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const situation = useStore(useRuntime().zoneMonitor, (status) => status.situation);
+  const { title, rules } = useRulesHere();
 
-  const rule = situation.kind === 'afloat' ? situation.rules[0] : undefined;
-  const fallback =
-    situation.kind === 'afloat' ? summarizeAbsenceOfRules(craft, t) : t('zones.tapForRules');
+  const rule = rules?.[0];
+  const fallback = rules === null ? t('zones.tapForRules') : summarizeAbsenceOfRules(craft, t);
   const summary = rule ? summarizeRule(rule, t) : fallback;
-  const heading = `${describeCraft(craft, t)} · ${t('zones.rulesHere')}`;
+  const heading = `${describeCraft(craft, t)} · ${title}`;
   return (
     <>
       <Pressable

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useRuntime } from '../../app/useRuntime';
 import { AppText } from '../../ui/AppText';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
@@ -9,19 +7,19 @@ import { Sheet } from '../../ui/Sheet';
 import { ActivityChoice } from './ActivityChoice';
 import { EngineSwitch } from './EngineSwitch';
 import { RuleList } from './RuleList';
+import { useRulesHere } from './useRulesHere';
 
 /** Every rule at the user's own position, with its source. */
 export function RulesSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
-  const situation = useStore(useRuntime().zoneMonitor, (status) => status.situation);
+  const { situationKind, title, rules } = useRulesHere();
   return (
-    <Sheet title={t('zones.rulesHere')} onClose={onClose}>
-      {situation.kind === 'afloat' ? (
-        <RuleList rules={situation.rules} isExplained />
-      ) : (
+    <Sheet title={title} onClose={onClose}>
+      {rules !== null && <RuleList rules={rules} isExplained />}
+      {rules === null && situationKind !== 'afloat' && (
         <Notice
           tone="neutral"
-          title={t(`zones.situation.${situation.kind}`)}
+          title={t(`zones.situation.${situationKind}`)}
           message={t('zones.sheet.tapHint')}
         />
       )}

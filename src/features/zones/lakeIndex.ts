@@ -39,7 +39,17 @@ export function getLakeIndex(content: LakeGeometry): LakeIndex {
   return index;
 }
 
-export function locatePosition({ water, zones }: LakeIndex, position: LatLon): LakeLocation {
+/** Returns the zones that touch the point of the shore which is nearest to `position`. */
+export function findNearestShoreZones(
+  { zones }: LakeIndex,
+  position: LatLon,
+  shoreDistanceM: number,
+): Zone[] {
+  return zones.findNear(position, shoreDistanceM + OUTLINE_TOLERANCE_M);
+}
+
+export function locatePosition(index: LakeIndex, position: LatLon): LakeLocation {
+  const { water, zones } = index;
   const shoreDistanceM = water.calculateBoundaryDistanceM(position);
   const isOnWater = water.findContaining(position).length > 0;
   if (isOnWater && shoreDistanceM > OUTLINE_TOLERANCE_M) {
@@ -51,6 +61,6 @@ export function locatePosition({ water, zones }: LakeIndex, position: LatLon): L
   return {
     surface: isOnWater ? 'water' : 'shore',
     shoreDistanceM,
-    zones: zones.findNear(position, shoreDistanceM + OUTLINE_TOLERANCE_M),
+    zones: findNearestShoreZones(index, position, shoreDistanceM),
   };
 }

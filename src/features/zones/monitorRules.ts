@@ -5,16 +5,20 @@ import { toKmh } from '../../geo/speed';
 import type { PositionState } from '../position/positionRules';
 import { type AfloatState, INITIAL_AFLOAT_STATE, updateAfloatState } from './afloat';
 import type { Craft } from './craft';
-import { type LakeIndex, locatePosition } from './lakeIndex';
+import { findNearestShoreZones, type LakeIndex, locatePosition } from './lakeIndex';
 import type { LakeMoment } from './lakeMoment';
 import { findRules, type Rule } from './rules';
 import { isInSeason } from './season';
 import { holdWarnings, NO_WARNINGS, updateWarnings, type Warnings } from './warnings';
 
+/** Within this distance of the water, a person on land may be about to launch. */
+const MAX_LAUNCH_DISTANCE_M = 150;
+
 /** Where the user is, as far as the rules are concerned. */
 export type Situation =
   | { kind: 'no_position' | 'outside_coverage' }
-  | { kind: 'on_land'; shoreDistanceM: number }
+  /** `rules` are those of the nearest water, or null if that is more than 150 m away. */
+  | { kind: 'on_land'; shoreDistanceM: number; rules: Rule[] | null }
   | { kind: 'afloat'; shoreDistanceM: number; zones: Zone[]; rules: Rule[] };
 
 interface MonitorState {
@@ -61,7 +65,11 @@ export function applyPosition(
     return { ...state, afloat };
   }
   if (afloat.status === 'on_land') {
-    return { situation: { kind: 'on_land', shoreDistanceM }, afloat, warnings: NO_WARNINGS };
+    const rules =
+      shoreDistanceM <= MAX_LAUNCH_DISTANCE_M
+        ? findRules(findNearestShoreZones(index, fix, shoreDistanceM), craft, moment)
+        : null;
+    return { situation: { kind: 'on_land', shoreDistanceM, rules }, afloat, warnings: NO_WARNINGS };
   }
 
   const zones = allZones.filter((zone) => isInSeason(zone, moment.date));

@@ -6,8 +6,16 @@ import { createTestDevice } from '../../../test/support/createTestDevice';
 import { launchApp } from '../../../test/support/launchApp';
 import { tapMapZoomedIn } from '../../../test/support/tapMapZoomedIn';
 
-const { harderband, isleten, lucerneBay, northOfShoreZone, offBrunnen, openWater, rigi } =
-  ZONE_POSITIONS;
+const {
+  harderband,
+  isleten,
+  isletenBeach,
+  lucerneBay,
+  northOfShoreZone,
+  offBrunnen,
+  openWater,
+  rigi,
+} = ZONE_POSITIONS;
 
 describe('the zone sheet', () => {
   test("answers for the user's activity without a fix", async () => {
@@ -58,6 +66,23 @@ test('a press on the rules line lists every rule with its source', async () => {
   expect(screen.getByText('10 km/h limit')).toBeOnTheScreen();
   expect(screen.getByText('Riding ends at 21:00')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Source: /)).toHaveLength(3);
+});
+
+describe('on land', () => {
+  const KITESURFER = { settings: { activity: 'kitesurf' } };
+
+  test('the rules line shows the launch ban of the nearby water', async () => {
+    const { simulateLeg } = await launchApp(KITESURFER);
+    await simulateLeg({ from: isletenBeach });
+    const name = 'Kitesurf · Rules at the shore: No launching or landing here';
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
+  test('far from the water, the rules line shows no rule', async () => {
+    const { simulateLeg } = await launchApp(KITESURFER);
+    await simulateLeg({ from: rigi });
+    expect(screen.getByText('Tap the lake to see its rules')).toBeOnTheScreen();
+  });
 });
 
 describe('the layers sheet', () => {

@@ -48,7 +48,7 @@ export const zones: typeof english = {
   limitSign: 'Höchstgeschwindigkeit {{limit}} km/h',
   alert: {
     speeding: 'Langsamer',
-    shoreLimit: 'Uferzone · max.\u00a0{{limit}}\u00a0km/h',
+    shoreLimit: 'Uferzone · max.\u00a0{{limit}} km/h',
     closedArea: 'Sperrzone verlassen',
     shoreAhead: 'Uferzone voraus',
     shoreReached: 'Uferzone erreicht',
@@ -58,6 +58,7 @@ export const zones: typeof english = {
     inDistance: 'In {{distance}} · {{subject}}',
   },
   rulesHere: 'Regeln hier',
+  rulesAtShore: 'Regeln am Ufer',
   tapForRules: 'Tippe auf den See für die Regeln',
   rule: {
     none: 'Hier ist keine Einschränkung erfasst',

@@ -46,7 +46,7 @@ export const zones = {
   limitSign: 'Speed limit {{limit}} km/h',
   alert: {
     speeding: 'Slow down',
-    shoreLimit: 'Shore zone · limit\u00a0{{limit}}\u00a0km/h',
+    shoreLimit: 'Shore zone · limit\u00a0{{limit}} km/h',
     closedArea: 'Leave the closed area',
     shoreAhead: 'Shore zone ahead',
     shoreReached: 'Shore zone reached',
@@ -56,6 +56,7 @@ export const zones = {
     inDistance: 'In {{distance}} · {{subject}}',
   },
   rulesHere: 'Rules here',
+  rulesAtShore: 'Rules at the shore',
   tapForRules: 'Tap the lake to see its rules',
   rule: {
     none: 'No restriction on record here',
@@ -88,7 +89,7 @@ export const zones = {
   },
   paddleNote: {
     title: 'On the whole lake',
-    text: 'More than 300 m from the shore, carry a buoyancy aid or life jacket for each person. Craft under 2.5 m, airbeds and single-chamber inflatables stay within 150 m of the shore or of an escort boat. Keep 25\u00a0m from reeds.',
+    text: 'More than 300 m from the shore, carry a buoyancy aid or life jacket for each person. Craft under 2.5 m, airbeds and single-chamber inflatables stay within 150 m of the shore or of an escort boat. Keep 25 m from reeds.',
   },
   sheet: {
     offShore: '{{distance}} from shore',

@@ -1,6 +1,6 @@
 official:
-  - subject: { en: Shoreline, de: Uferlinie }
-    publisher: swisstopo, FOEN (VECTOR25)
+  - subject: { en: Shoreline (VECTOR25), de: Uferlinie (VECTOR25) }
+    publisher: swisstopo, FOEN
     dataDate: '2007'
   - subject: { en: Relief, de: Relief }
     publisher: Mapzen Terrain Tiles (SRTM, EU-DEM)

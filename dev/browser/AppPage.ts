@@ -70,6 +70,21 @@ export class AppPage {
     await this.page.getByRole('button', { name, exact: true }).filter({ visible: true }).click();
   }
 
+  /** Returns the page position at which the settled map shows a followed vessel. */
+  async getMapCenter(): Promise<{ x: number; y: number }> {
+    await this.waitUntilSettled();
+    return this.page.getByTestId('map').evaluate((map: HTMLElement) => {
+      const [x = 0, y = 0] = map.dataset.center!.split(',').map(Number);
+      const { left, top } = map.getBoundingClientRect();
+      return { x: left + x, y: top + y };
+    });
+  }
+
+  async tapMapCenter(): Promise<void> {
+    const { x, y } = await this.getMapCenter();
+    await this.page.mouse.click(x, y);
+  }
+
   simulateLeg(leg: Leg): Promise<LatLon> {
     return this.page.evaluate((pageLeg) => window.preview.simulateLeg(pageLeg), leg);
   }

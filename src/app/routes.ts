@@ -2,10 +2,10 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { InfoSection } from '../../contracts/article';
-import type { Bounds, LatLon } from '../../contracts/common';
+import type { LatLon } from '../../contracts/common';
 
 export type DrawerRoutes = {
-  Map: { focus?: LatLon | { bounds: Bounds } } | undefined;
+  Map: { focus?: LatLon | { zoneId: string } } | undefined;
   Points: undefined;
   AnchorWatch: undefined;
   Ports: undefined;

@@ -2,7 +2,7 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Bounds, Language, LatLon } from '../../contracts/common';
 import type { PackContent } from '../../contracts/packContent';
-import type { Sport, ZoneType } from '../../contracts/zone';
+import type { Sport, Zone, ZoneType } from '../../contracts/zone';
 import type { ThemeName } from '../ui/theme/colors';
 import type { ReadableStore } from './ReadableStore';
 
@@ -60,6 +60,8 @@ export interface MapAppearance {
   layerVisibility: Record<ZoneType, boolean>;
   /** The sports whose bans are hatched: one of `SPORT_SELECTIONS`. */
   hatchedSports: readonly Sport[];
+  /** The ban of another sport, which is hatched as well. */
+  searchedBan?: Zone;
 }
 
 /** What a screen puts on the map, and the events that it receives. */

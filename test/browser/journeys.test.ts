@@ -88,9 +88,9 @@ test('a kitesurfer reads the rules of Isleten at home, and gets them on the wate
   await waitForText(app, 'Outside coverage');
   await openSearchResult(app, 'Isleten', /^Isleten-Isenthal/);
   await app.pressButton('Show on map');
-  await app.waitUntilSettled();
-  // The water north-east of the station's marker, which is at the centre of the uncovered map.
-  await app.page.mouse.click(232, 335);
+  const marker = await app.getMapCenter();
+  // The water north-east of the station's marker, outside its hit area.
+  await app.page.mouse.click(marker.x + 37, marker.y - 10);
   const sheetText = await app.page.getByRole('dialog').innerText();
   expect(sheetText).toContain('Kite launch ban, Isleten');
   expect(sheetText).toContain('In force now: 15 Jun to 31 Aug');

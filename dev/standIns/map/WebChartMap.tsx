@@ -2,6 +2,7 @@ import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 
 import { ChartSources } from '../../../src/features/chart/ChartSources';
+import { createChartStyle } from '../../../src/features/chart/style/chartStyle';
 import { toCoordinate } from '../../../src/geo/coordinates';
 import type { MapCamera, MapViewProps } from '../../../src/services/MapView';
 import { createWebMap } from './createWebMap';
@@ -15,8 +16,10 @@ import { WebMapContext, WebSource } from './WebSource';
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, filter: 'saturate(1.001)' } as const;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
+type WebChartMapProps = MapViewProps & { createStyle?: typeof createChartStyle };
+
 /** The lake chart on maplibre-gl, from the same style and sources as the phone's. */
-export function WebChartMap(props: MapViewProps) {
+export function WebChartMap({ createStyle = createChartStyle, ...props }: WebChartMapProps) {
   const { appearance, markers, overlays, draggablePin, cameraRef } = props;
   const container = useRef<HTMLDivElement>(null);
   const latestProps = useRef(props);
@@ -28,11 +31,11 @@ export function WebChartMap(props: MapViewProps) {
   });
 
   useLayoutEffect(() => {
-    const newMap = createWebMap(container.current!, () => latestProps.current);
+    const newMap = createWebMap(container.current!, createStyle, () => latestProps.current);
     newMap.on('style.load', () => setLoadedMap(newMap));
     map.current = newMap;
     return () => newMap.remove();
-  }, []);
+  }, [createStyle]);
 
   useImperativeHandle(
     cameraRef,
@@ -47,8 +50,6 @@ export function WebChartMap(props: MapViewProps) {
         });
       },
       fitBounds(bounds, { durationMs }) {
-        // A screen that was hidden until this render has not reported its size to the map yet.
-        map.current?.resize();
         // A covered screen has no size in a browser, and the engine notices its return only later.
         map.current?.resize();
         map.current?.setPadding(latestProps.current.padding ?? NO_PADDING);

@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as MapLibreMap, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 
-import { createChartStyle } from '../../../src/features/chart/style/chartStyle';
+import type { createChartStyle } from '../../../src/features/chart/style/chartStyle';
 import { toCoordinate } from '../../../src/geo/coordinates';
 import { type MapRegion, type MapViewProps, ZOOM_LIMITS } from '../../../src/services/MapView';
 import { listenForPresses } from './listenForPresses';
@@ -32,13 +32,25 @@ function trackBusyState(map: MapLibreMap): void {
   map.on('idle', () => (dataset.busy = 'false'));
 }
 
+/** Publishes the pixel at which the camera shows its target as `data-center="x,y"`. */
+function trackCenterPixel(map: MapLibreMap): void {
+  map.on('idle', () => {
+    const { x, y } = map.project(map.getCenter());
+    map.getContainer().dataset.center = `${x},${y}`;
+  });
+}
+
 /** Creates a north-up map that follows its container's size and reports to the latest props. */
-export function createWebMap(container: HTMLElement, getProps: () => MapViewProps): MapLibreMap {
+export function createWebMap(
+  container: HTMLElement,
+  createStyle: typeof createChartStyle,
+  getProps: () => MapViewProps,
+): MapLibreMap {
   const { appearance, initialCamera, padding } = getProps();
   const { pack, themeName } = appearance;
   const map = new MapLibreMap({
     container,
-    style: createChartStyle({ ...pack, getFileUrl: (path) => PACK_URL_PREFIX + path }, themeName),
+    style: createStyle({ ...pack, getFileUrl: (path) => PACK_URL_PREFIX + path }, themeName),
     transformRequest: (url) => ({
       url: url.startsWith(PACK_URL_PREFIX)
         ? pack.getFileUrl(url.slice(PACK_URL_PREFIX.length))
@@ -60,6 +72,7 @@ export function createWebMap(container: HTMLElement, getProps: () => MapViewProp
   });
 
   trackBusyState(map);
+  trackCenterPixel(map);
   listenForPresses(map, {
     onPress: (position) => getProps().onPress?.(position),
     onLongPress: (position) => getProps().onLongPress?.(position),

@@ -9,6 +9,7 @@ import type { ChartSource } from './style/layerParts';
 import { createMarkerLayers, createMarkerFeatures } from './style/markerSource';
 import { createOverlayFeatures } from './style/overlayFeatures';
 import { createOverlayLayers } from './style/overlayLayers';
+import { createSearchedBanSource } from './style/searchedBanSource';
 import { createWaterSource } from './style/waterSource';
 
 interface SourceRenderer {
@@ -36,12 +37,14 @@ export const ChartSources = memo(function ChartSourceList(props: ChartSourcesPro
   const { Source, appearance, markers, overlays } = props;
   const { themeName } = appearance;
   const water = useMemo(() => createWaterSource(appearance), [appearance]);
+  const searchedBan = useMemo(() => createSearchedBanSource(appearance), [appearance]);
   const labels = useMemo(() => createLabelSource(appearance), [appearance]);
   const markerFeatures = useMemo(() => createMarkerFeatures(markers), [markers]);
   const markerLayers = useMemo(() => createMarkerLayers(themeName), [themeName]);
   return (
     <>
       <Source {...water} />
+      <Source {...searchedBan} />
       <Source {...labels} />
       <Source id="markers" data={markerFeatures} layers={markerLayers} />
       {overlays && <OverlaySource Source={Source} overlays={overlays} themeName={themeName} />}

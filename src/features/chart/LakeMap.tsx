@@ -2,18 +2,21 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Zone } from '../../../contracts/zone';
 import type { CameraPosition, MapContentProps, MapRegion } from '../../services/MapView';
 import { Notice } from '../../ui/Notice';
-import { FLOATING_SHADOW, SPACING } from '../../ui/theme/metrics';
+import { FLOATING_SHADOW, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useBaseMap } from './useBaseMap';
 import { useMapAppearance } from './useMapAppearance';
 
+type LakeMapProps = MapContentProps & { searchedBan?: Zone };
+
 /** The lake with its zones, on the chosen base map. It fills its parent. */
-export function LakeMap({ initialCamera, onRegionChange, ...content }: MapContentProps) {
+export function LakeMap({ initialCamera, searchedBan, onRegionChange, ...content }: LakeMapProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const appearance = useMapAppearance();
+  const appearance = useMapAppearance(searchedBan);
   const { BaseMap, onLoad, hasTimedOut } = useBaseMap();
   const latestCamera = useRef<CameraPosition>(null);
 
@@ -51,5 +54,10 @@ export function LakeMap({ initialCamera, onRegionChange, ...content }: MapConten
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, overflow: 'hidden', backgroundColor: colors.land },
   noticeArea: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
-  notice: { margin: SPACING.md, boxShadow: FLOATING_SHADOW },
+  // The right margin keeps it clear of the map screen's zoom buttons.
+  notice: {
+    margin: SPACING.md,
+    marginRight: SPACING.md + TOUCH_TARGET + SPACING.sm,
+    boxShadow: FLOATING_SHADOW,
+  },
 }));

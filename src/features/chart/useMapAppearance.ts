@@ -2,24 +2,16 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { SPORT_SELECTIONS } from '../../../contracts/chart';
-import type { Sport } from '../../../contracts/zone';
+import type { Zone } from '../../../contracts/zone';
 import { useRuntime } from '../../app/useRuntime';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { MapAppearance } from '../../services/MapView';
 import { useTheme } from '../../ui/theme/useTheme';
 import { usePack } from '../content-pack/usePack';
-import type { Activity } from '../settings/settings';
 import { useSetting } from '../settings/useSetting';
+import { selectHatchedSports } from './selectHatchedSports';
 
-/** The wakeboard ban covers the whole shore band, so only wakeboarders see it hatched. */
-function selectHatchedSports(activity: Activity): readonly Sport[] {
-  return activity === 'windsurf' || activity === 'kitesurf' || activity === 'wakeboard'
-    ? SPORT_SELECTIONS[activity]
-    : SPORT_SELECTIONS.windSports;
-}
-
-export function useMapAppearance(): MapAppearance {
+export function useMapAppearance(searchedBan: Zone | undefined): MapAppearance {
   const pack = usePack();
   const { themeName } = useTheme();
   const language = useLanguage();
@@ -30,7 +22,7 @@ export function useMapAppearance(): MapAppearance {
   const [activity] = useSetting('activity');
   const hatchedSports = selectHatchedSports(activity);
   return useMemo(
-    () => ({ pack, themeName, language, layerVisibility, hatchedSports }),
-    [pack, themeName, language, layerVisibility, hatchedSports],
+    () => ({ pack, themeName, language, layerVisibility, hatchedSports, searchedBan }),
+    [pack, themeName, language, layerVisibility, hatchedSports, searchedBan],
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NavigationButton } from '../../ui/NavigationButton';
@@ -16,10 +16,12 @@ const RESERVED_HEIGHTS = { footer: 56, panel: 360, largeTextPanel: 600 };
 interface MapControlsProps {
   toolbar: ReactNode;
   onZoom(zoomDelta: number): void;
+  /** Reports the size of the top row together with the status below it. */
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 /** Everything that floats over the top and the right of the map. */
-export function MapControls({ toolbar, onZoom }: MapControlsProps) {
+export function MapControls({ toolbar, onZoom, onLayout }: MapControlsProps) {
   const insets = useSafeAreaInsets();
   const { isLargeText } = useLayout();
   const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
@@ -35,7 +37,7 @@ export function MapControls({ toolbar, onZoom }: MapControlsProps) {
 
   return (
     <View style={[styles.frame, frameStyle]}>
-      <View style={styles.leadingColumn}>
+      <View testID="map-controls" style={styles.leadingColumn} onLayout={onLayout}>
         <View style={styles.topRow}>
           <NavigationButton kind="menu" variant="floating" />
           {toolbar}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
     flex: 1,
     maxWidth: 440,
+    alignSelf: 'flex-start',
     alignItems: 'flex-start',
     gap: SPACING.sm,
   },

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { SpeedReadouts } from '../speed/SpeedReadouts';
+import { RulesLine } from '../zones/RulesLine';
 import { MapBanner } from './MapBanner';
-import { useBanner, useHasPersistentBanner } from './useBanner';
+import { useBanner } from './useBanner';
 import { CONTROL_INSET, useMapLayout } from './useMapLayout';
-import { MAX_HEIGHT_RATIOS } from './useMapPadding';
 
 interface MapPanelProps {
   onShowLake(): void;
@@ -20,23 +20,25 @@ interface MapPanelProps {
 export function MapPanel({ onShowLake, children }: MapPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
+  const { panelPlacement, panelLeft, panelWidth, isCompact } = useMapLayout();
   const bannerKind = useBanner();
   const hasReadouts = bannerKind !== 'permission';
+  // These banners stay for long, and need the room more than the rules do.
+  const hasRules = !(isCompact && (bannerKind === 'coverage' || bannerKind === 'overboard'));
   const bottomInset = Math.max(insets.bottom, CONTROL_INSET);
-  const { height } = useWindowDimensions();
-  // Matches the limit of the map's padding, so that the panel cannot cover the camera's target.
-  const maxHeight = useHasPersistentBanner() ? height * MAX_HEIGHT_RATIOS.bottom : undefined;
   const frameStyle =
     panelPlacement === 'bottom'
-      ? [styles.attached, { maxHeight, paddingBottom: bottomInset }]
+      ? [styles.attached, { paddingBottom: bottomInset }]
       : [styles.floating, { width: panelWidth, marginLeft: panelLeft, marginBottom: bottomInset }];
 
   return (
     <View style={[styles.panel, frameStyle]}>
       <ScrollView alwaysBounceVertical={false}>
         {bannerKind !== null && <MapBanner kind={bannerKind} onShowLake={onShowLake} />}
-        <View style={styles.content}>{hasReadouts && <SpeedReadouts />}</View>
+        <View style={styles.content}>
+          {hasReadouts && <SpeedReadouts />}
+          {hasReadouts && hasRules && <RulesLine />}
+        </View>
       </ScrollView>
       <View style={[styles.actions, hasReadouts && styles.belowReadouts]}>{children}</View>
     </View>
@@ -57,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   actions: { paddingHorizontal: SPACING.lg },
   belowReadouts: { paddingTop: SPACING.sm },
 }));

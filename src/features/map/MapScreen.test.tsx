@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createTestDevice } from '../../../test/support/createTestDevice';
 import { launchApp } from '../../../test/support/launchApp';
@@ -104,22 +105,47 @@ describe('camera', () => {
   });
 });
 
-describe('bottom padding', () => {
-  const getBottomPadding = () => screen.getByTestId('map').props.padding.bottom;
+describe('padding', () => {
+  const getPadding = () => screen.getByTestId('map').props.padding;
 
-  test('it increases for the coverage banner', async () => {
-    const { simulateLeg } = await launchApp();
-    const initialPadding = getBottomPadding();
-    await simulateLeg({ from: LAKE_ZURICH });
-    expect(getBottomPadding()).toBeGreaterThan(initialPadding);
+  function reportHeight(testId, height) {
+    return fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { height } } });
+  }
+
+  test.each([
+    ['bottom', 'map-panel'],
+    ['top', 'map-controls'],
+  ])('its %s grows with the height of %s', async (edge, testId) => {
+    await launchApp();
+    await reportHeight(testId, 200);
+    const initialPadding = getPadding()[edge];
+    await reportHeight(testId, 284);
+    expect(getPadding()[edge]).toBe(initialPadding + 84);
   });
 
-  test('it increases for the overboard banner', async () => {
-    const { runtime, simulateLeg } = await launchApp();
+  test('it leaves 80 dp for the camera when the controls reach the panel', async () => {
+    await launchApp();
+    const { height } = Dimensions.get('window');
+    await reportHeight('map-panel', height / 2);
+    await reportHeight('map-controls', height / 2);
+    expect(height - getPadding().top - getPadding().bottom).toBe(80);
+  });
+
+  test('a change centres the vessel again, without a new fix', async () => {
+    const { device, simulateLeg } = await launchApp();
     await simulateLeg({ from: OPEN_WATER });
-    const initialPadding = getBottomPadding();
-    await act(async () => runtime.overboardStore.markPosition());
-    expect(getBottomPadding()).toBeGreaterThan(initialPadding);
+    const { cameraMoves } = device.mapRecording;
+    const expectedMoves = [...cameraMoves, cameraMoves.at(-1)];
+    await reportHeight('map-panel', 324);
+    expect(cameraMoves).toEqual(expectedMoves);
+  });
+
+  test('a change keeps a panned view', async () => {
+    const { device } = await launchApp();
+    await fireEvent(screen.getByTestId('map'), 'gestureStart');
+    const { region } = device.mapRecording;
+    await reportHeight('map-panel', 324);
+    expect(device.mapRecording.region).toBe(region);
   });
 });
 
@@ -148,6 +174,18 @@ describe('states', () => {
     await act(() => runtime.anchorWatch.armWatch({ center: OPEN_WATER, radiusM: 30 }));
     await simulateLeg({ from: OPEN_WATER, speedKmh: 3.6, durationS });
     expect(screen.getByRole('button', { name })).toBeVisible();
+  });
+
+  test('the Anchor button shows no distance while the watch is interrupted', async () => {
+    const { advanceTime, device, runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await act(() => runtime.anchorWatch.armWatch({ center: OPEN_WATER, radiusM: 30 }));
+    device.locationPermissions.status = { access: 'precise', isBackgroundGranted: false };
+    await act(() => runtime.permissionStore.refreshStatus());
+    await advanceTime(10_000);
+    expect(
+      screen.getByRole('button', { name: 'Anchor watch interrupted', includeHiddenElements: true }),
+    ).toHaveTextContent('Anchor');
   });
 
   test('the sample pack is marked', async () => {

@@ -18,6 +18,7 @@ import { PanelActions } from './PanelActions';
 import { PanelFrame } from './PanelFrame';
 import { StatusBarScrim } from './StatusBarScrim';
 import { useCameraController } from './useCameraController';
+import { useMapPadding } from './useMapPadding';
 
 export default function MapScreen() {
   const styles = useStyles();
@@ -26,6 +27,7 @@ export default function MapScreen() {
   const isFocused = useIsFocused();
   const { ports } = usePack().content;
   const cameraController = useCameraController();
+  const { padding, handleControlsLayout, handlePanelLayout } = useMapPadding();
   const [modal, setModal] = useState<MapModal | null>(null);
 
   // The map stays mounted under every other screen.
@@ -60,13 +62,15 @@ export default function MapScreen() {
 
   return (
     <View style={styles.screen}>
-      <MarkerMap cameraController={cameraController} onOpenModal={setModal} />
+      <MarkerMap cameraController={cameraController} padding={padding} onOpenModal={setModal} />
       <StatusBarScrim />
       <MapControls
         toolbar={<MapToolbar onGoToNearestPort={goToNearestPort} onAddPoint={addPoint} />}
         onZoom={cameraController.changeZoom}
+        onLayout={handleControlsLayout}
       />
       <PanelFrame
+        onPanelLayout={handlePanelLayout}
         footer={<MapFooter cameraController={cameraController} />}
         panel={
           <MapPanel onShowLake={cameraController.showLake}>

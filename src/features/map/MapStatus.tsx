@@ -1,18 +1,39 @@
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
+import { SPACING } from '../../ui/theme/metrics';
 import { GoToCard } from '../go-to/GoToCard';
 import { OfflineBadge } from './OfflineBadge';
-import { useHasPersistentBanner } from './useBanner';
+import { SearchedBanCard } from './SearchedBanCard';
+import { useBanner } from './useBanner';
 import { useMapLayout } from './useMapLayout';
+import { useSearchedBan } from './useSearchedBan';
 
-/** Omits the offline badge where it and the guidance or a banner would cover too much map. */
+/** The cards, or else the offline badge. Where room is scarce, they give way to an alert. */
 export function MapStatus() {
   const destination = useStore(useRuntime().goToStore, (state) => state.destination);
-  const hasPersistentBanner = useHasPersistentBanner();
-  const { isCompact } = useMapLayout();
-  if (destination !== null) {
-    return <GoToCard destination={destination} />;
-  }
-  return isCompact && hasPersistentBanner ? null : <OfflineBadge />;
+  const searchedBan = useSearchedBan();
+  const bannerKind = useBanner();
+  const { isCompact, panelPlacement } = useMapLayout();
+  const isAlert = bannerKind === 'zone' || bannerKind === 'overboard';
+  // Hidden and not unmounted, so that a screen reader does not announce the guidance again.
+  const isHidden = isAlert && isCompact && panelPlacement === 'bottom';
+  return (
+    <View style={[styles.status, isHidden && styles.hidden]}>
+      {destination !== null && <GoToCard destination={destination} />}
+      {searchedBan !== undefined && <SearchedBanCard zone={searchedBan} />}
+      {destination === null && searchedBan === undefined && <OfflineBadge />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    pointerEvents: 'box-none',
+    alignSelf: 'stretch',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+  },
+  hidden: { display: 'none' },
+});

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
-import { useRuntime } from '../../app/useRuntime';
 import { getBoundsCenter } from '../../geo/bounds';
+import type { MapContentProps } from '../../services/MapView';
 import { LakeMap } from '../chart/LakeMap';
 import { usePack } from '../content-pack/usePack';
 import type { CameraController } from './cameraController';
@@ -13,19 +13,20 @@ import { listMarkers } from './markers';
 import { resolveMapPress } from './resolveMapPress';
 import { useCameraRequests } from './useCameraRequests';
 import { useMapOverlays } from './useMapOverlays';
-import { useMapPadding } from './useMapPadding';
 import { useOpenPlace } from './useOpenPlace';
 import { usePlaces } from './usePlaces';
+import { useSearchedBan } from './useSearchedBan';
 
 const INITIAL_ZOOM = 9.5;
 
 interface MarkerMapProps {
   cameraController: CameraController;
+  padding: MapContentProps['padding'];
   onOpenModal(modal: MapModal): void;
 }
 
 /** The lake with its markers and overlays, and what touching them does. */
-export function MarkerMap({ cameraController, onOpenModal }: MarkerMapProps) {
+export function MarkerMap({ cameraController, padding, onOpenModal }: MarkerMapProps) {
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const { lake } = usePack().content;
@@ -37,9 +38,9 @@ export function MarkerMap({ cameraController, onOpenModal }: MarkerMapProps) {
     [places, markerWindow],
   );
   const overlays = useMapOverlays();
-  const destination = useStore(useRuntime().goToStore, (state) => state.destination);
-  const padding = useMapPadding(destination !== null);
-  useCameraRequests(cameraController, places, destination);
+  const searchedBan = useSearchedBan();
+  useEffect(() => cameraController.handlePaddingChange(), [cameraController, padding]);
+  useCameraRequests(cameraController, places);
 
   function handlePress(position: LatLon): void {
     const { zoom } = cameraController.getState().region ?? initialCamera;
@@ -63,6 +64,7 @@ export function MarkerMap({ cameraController, onOpenModal }: MarkerMapProps) {
       padding={padding}
       markers={markers}
       overlays={overlays}
+      searchedBan={searchedBan}
       onPress={handlePress}
       onLongPress={(position) => navigation.navigate('PointEditor', { position })}
       onGestureStart={cameraController.handleGestureStart}

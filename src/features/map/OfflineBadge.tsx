@@ -1,3 +1,4 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,6 +9,9 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { usePack } from '../content-pack/usePack';
 import { MapChip } from './MapChip';
 
+/** Until then, a date without its year cannot be mistaken for a later one. */
+const MIN_AGE_WITH_YEAR_MONTHS = 11;
+
 export function OfflineBadge() {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -17,8 +21,8 @@ export function OfflineBadge() {
   if (isOnline) {
     return null;
   }
-  const isThisYear =
-    new Date(publishedAt).getFullYear() === new Date(clock.getWallTimeMs()).getFullYear();
-  const date = formatDate(publishedAt, isThisYear ? 'dayMonth' : 'dayMonthYear', language);
+  const isRecent =
+    differenceInMonths(clock.getWallTimeMs(), publishedAt) < MIN_AGE_WITH_YEAR_MONTHS;
+  const date = formatDate(publishedAt, isRecent ? 'dayMonth' : 'dayMonthYear', language);
   return <MapChip tone="neutral" icon={CloudOff} label={t('map.offline', { date })} />;
 }

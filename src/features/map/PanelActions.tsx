@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import Anchor from 'lucide-react-native/icons/anchor';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../app/useRuntime';
 import { Button } from '../../ui/Button';
 import { SPACING } from '../../ui/theme/metrics';
 import { useLayout } from '../../ui/useLayout';
+import { AnchorButton } from './AnchorButton';
 import type { CameraController } from './cameraController';
 import { useMapLayout } from './useMapLayout';
 
@@ -21,30 +18,6 @@ interface PanelActionsProps {
   cameraController: CameraController;
   onOpenLayers(): void;
   onCentre(): void;
-}
-
-function AnchorButton({ style }: { style: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { anchorWatch } = useRuntime();
-  const isArmed = useStore(anchorWatch, ({ state }) => state !== 'off');
-  const distance = useStore(anchorWatch, ({ lastDistanceM }) => lastDistanceM?.toFixed(0) ?? '–');
-  const isOutsideRing = useStore(
-    anchorWatch,
-    ({ ring, lastDistanceM }) => ring !== null && (lastDistanceM ?? 0) > ring.radiusM,
-  );
-  const armedVariant = isOutsideRing ? 'destructive' : 'active';
-  const armedName = t(isOutsideRing ? 'map.anchorOutside' : 'map.anchorArmed', { distance });
-  return (
-    <Button
-      icon={isOutsideRing ? TriangleAlert : Anchor}
-      variant={isArmed ? armedVariant : 'secondary'}
-      label={isArmed ? `${distance} m` : t('map.anchor')}
-      accessibleName={isArmed ? armedName : undefined}
-      onPress={() => navigation.navigate('Home', { screen: 'AnchorWatch' })}
-      style={style}
-    />
-  );
 }
 
 export function PanelActions({ cameraController, onOpenLayers, onCentre }: PanelActionsProps) {

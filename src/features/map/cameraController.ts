@@ -36,6 +36,8 @@ export interface CameraController extends ReadableStore<CameraState> {
   setDisplay(display: { isVisible: boolean; isMotionReduced: boolean }): void;
   handleRegionChange(region: MapRegion): void;
   handleGestureStart(): void;
+  /** Repeats the latest move, so that its target stays clear of the controls and the panel. */
+  handlePaddingChange(): void;
   /** Null if there is no vessel to follow. */
   handleVesselChange(position: LatLon | null): void;
   followVessel(position: LatLon): void;
@@ -56,7 +58,9 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
   }));
   let camera: MapCamera | null = null;
   let display = { isVisible: false, isMotionReduced: false };
-  let pendingMove: CameraMove | null = null;
+  /** Null after a gesture. */
+  let latestMove: CameraMove | null = null;
+  let isMovePending = false;
   /** Every move repeats it, because a move interrupts the zoom animation of the previous one. */
   let requestedZoom: number | null = null;
   /** Null unless the camera still shows what `showCourse` requested. */
@@ -72,12 +76,17 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     store.setState({ followMode });
   }
 
-  function runMove(move: CameraMove | null, durationMs: number): void {
-    pendingMove = move;
-    if (camera !== null && display.isVisible && store.getState().region !== null) {
-      pendingMove = null;
-      move?.(camera, display.isMotionReduced ? 0 : durationMs);
+  function runPendingMove(durationMs = 0): void {
+    if (isMovePending && camera !== null && display.isVisible && store.getState().region !== null) {
+      isMovePending = false;
+      latestMove?.(camera, display.isMotionReduced ? 0 : durationMs);
     }
+  }
+
+  function runMove(move: CameraMove | null, durationMs: number): void {
+    latestMove = move;
+    isMovePending = true;
+    runPendingMove(durationMs);
   }
 
   function moveTo(target: { center?: LatLon; zoom: number }): void {
@@ -111,18 +120,20 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     },
     setCamera(nextCamera) {
       camera = nextCamera;
-      runMove(pendingMove, 0);
+      runPendingMove();
     },
     setDisplay(nextDisplay) {
       display = nextDisplay;
-      runMove(pendingMove, 0);
+      runPendingMove();
     },
     handleRegionChange(region) {
       const markerWindow = updateMarkerWindow(store.getState().markerWindow, region);
       store.setState({ region, markerWindow });
-      runMove(pendingMove, 0);
+      runPendingMove();
     },
+    handlePaddingChange: () => runMove(latestMove, MOVE_DURATION_MS),
     handleGestureStart() {
+      latestMove = null;
       requestedZoom = null;
       setFollowMode('off');
     },

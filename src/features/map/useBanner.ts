@@ -13,9 +13,3 @@ export function useBanner(): BannerKind | null {
     isOutsideCoverage: useStore(zoneMonitor, ({ isOutsideCoverage }) => isOutsideCoverage),
   });
 }
-
-/** True while there is an overboard mark or the coverage banner shows. */
-export function useHasPersistentBanner(): boolean {
-  const hasOverboardMark = useStore(useRuntime().overboardStore, ({ mark }) => mark !== null);
-  return useBanner() === 'coverage' || hasOverboardMark;
-}

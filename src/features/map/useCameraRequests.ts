@@ -1,27 +1,27 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
 import type { DrawerRoutes } from '../../app/routes';
 import { useRuntime } from '../../app/useRuntime';
 import { calculateDistanceM } from '../../geo/sphere';
+import { usePack } from '../content-pack/usePack';
 import type { CameraController } from './cameraController';
 import { getLakePosition } from './getLakePosition';
 import { findFocusZoom } from './markers';
 import type { Place } from './places';
 import { useBanner } from './useBanner';
-import { calculateBounds } from './viewport';
+import { calculateAreaBounds, calculateBounds } from './viewport';
 
 const MIN_LINE_MARGIN_M = 150;
-const LINE_MARGIN_RATIO = 0.15;
+const LINE_MARGIN_RATIO = 0.25;
 
-/** Shows the route's `focus`, the line to each new `destination`, and the lake from outside coverage. */
-export function useCameraRequests(
-  controller: CameraController,
-  places: readonly Place[],
-  destination: LatLon | null,
-): void {
+/** Shows the route's `focus`, the line to each new destination, and the lake from outside coverage. */
+export function useCameraRequests(controller: CameraController, places: readonly Place[]): void {
   const runtime = useRuntime();
+  const { zones } = usePack().content;
+  const destination = useStore(runtime.goToStore, (state) => state.destination);
   const focus = useRoute<RouteProp<DrawerRoutes, 'Map'>>().params?.focus;
   const isOutsideCoverage = useBanner() === 'coverage';
 
@@ -30,8 +30,15 @@ export function useCameraRequests(
     controller.showPosition({ center, zoom: findFocusZoom(places, center) });
   }
 
+  function showZone(zoneId: string): void {
+    const zone = zones.find(({ id }) => id === zoneId);
+    if (zone !== undefined) {
+      controller.showBounds(calculateAreaBounds(zone.polygon));
+    }
+  }
+
   const handleFocus = useEffectEvent((target: NonNullable<typeof focus>) =>
-    'bounds' in target ? controller.showBounds(target.bounds) : showPlace(target),
+    'zoneId' in target ? showZone(target.zoneId) : showPlace(target),
   );
   const handleDestination = useEffectEvent((to: LatLon) => {
     const from = getLakePosition(runtime);
@@ -43,7 +50,6 @@ export function useCameraRequests(
     }
   });
 
-  // The coverage banner increases the padding, so the overview must be fitted again.
   useEffect(() => {
     if (isOutsideCoverage && controller.getState().followMode !== 'off') {
       controller.showLake();

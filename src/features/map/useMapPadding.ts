@@ -1,38 +1,42 @@
-import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useMemo, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { MapContentProps } from '../../services/MapView';
-import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
-import { useLayout } from '../../ui/useLayout';
-import { useHasPersistentBanner } from './useBanner';
+import { SPACING } from '../../ui/theme/metrics';
 import { useMapLayout } from './useMapLayout';
 
-const TOP_ROW_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
-const GO_TO_CARD_HEIGHTS = { regular: 80, largeText: 200 };
-/** Constants without a banner, so that neither a zone alert nor a longer rule shifts the map. */
-const PANEL_HEIGHTS = { regular: 240, largeText: 360 };
-/** Added during guidance and under a persistent banner, when the camera does not follow. */
-const BANNER_HEIGHT = 84;
+/** The credits above the panel. */
+const FOOTER_HEIGHT = 24;
 /** A small phone with large text must keep an area into which the camera can fit bounds. */
-export const MAX_HEIGHT_RATIOS = { top: 0.38, bottom: 0.49 };
+const MIN_VIEWPORT_HEIGHT = 80;
 
-/** Returns the edges of the map that the controls and the panel cover. */
-export function useMapPadding(hasDestination: boolean): MapContentProps['padding'] {
+function useMeasuredHeight() {
+  const [height, setHeight] = useState(0);
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen can report a height of 0.
+    if (layout.height > 0) {
+      setHeight(Math.round(layout.height));
+    }
+  }
+  return [height, handleLayout] as const;
+}
+
+/** Measures the edges of the map that the controls and the panel cover. */
+export function useMapPadding() {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const textSize = useLayout().isLargeText ? 'largeText' : 'regular';
   const { panelPlacement, panelLeft, panelWidth } = useMapLayout();
-  const hasPersistentBanner = useHasPersistentBanner();
+  const [controlsHeight, handleControlsLayout] = useMeasuredHeight();
+  const [panelHeight, handlePanelLayout] = useMeasuredHeight();
   const isBesidePanel = panelPlacement === 'side';
-  const topHeight = TOP_ROW_HEIGHT + (hasDestination ? GO_TO_CARD_HEIGHTS[textSize] : 0);
-  const panelHeight =
-    PANEL_HEIGHTS[textSize] + (hasDestination || hasPersistentBanner ? BANNER_HEIGHT : 0);
-  const bottomHeight = isBesidePanel ? 0 : panelHeight;
 
-  const top = Math.min(insets.top + topHeight, height * MAX_HEIGHT_RATIOS.top);
+  const bottom = (isBesidePanel ? insets.bottom : panelHeight) + FOOTER_HEIGHT;
+  const top = Math.min(
+    insets.top + SPACING.sm + controlsHeight,
+    height - bottom - MIN_VIEWPORT_HEIGHT,
+  );
   const right = insets.right;
-  const bottom = Math.min(insets.bottom + bottomHeight, height * MAX_HEIGHT_RATIOS.bottom);
   const left = isBesidePanel ? panelLeft + panelWidth : insets.left;
-  return useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+  const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
+  return { padding, handleControlsLayout, handlePanelLayout };
 }

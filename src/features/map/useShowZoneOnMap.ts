@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Zone } from '../../../contracts/zone';
 import { useSetting } from '../settings/useSetting';
-import { calculateAreaBounds } from './viewport';
 
 /** Returns a function that closes every detail screen, enables a zone's layer and fits its bounds. */
 export function useShowZoneOnMap(): (zone: Zone) => void {
   const navigation = useNavigation();
   const [layerVisibility, setLayerVisibility] = useSetting('layerVisibility');
-  return ({ type, polygon }) => {
+  return ({ id, type }) => {
     if (!layerVisibility[type]) {
       setLayerVisibility({ ...layerVisibility, [type]: true });
     }
-    const focus = { bounds: calculateAreaBounds(polygon) };
+    const focus = { zoneId: id };
     navigation.navigate('Home', { screen: 'Map', params: { focus } }, { pop: true });
   };
 }

@@ -24,7 +24,7 @@ function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds
 /** Adds margins to the lake's bounds. The eastern one keeps it clear of the zoom buttons. */
 export function calculateOverviewBounds([west, south, east, north]: Bounds): Bounds {
   const width = east - west;
-  return expandBounds([west, south, east + width * 0.21, north], 0.07);
+  return expandBounds([west, south, east + width * 0.25, north], 0.07);
 }
 
 /** Returns the bounds that hold every position with `marginM` to spare. */

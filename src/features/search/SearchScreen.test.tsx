@@ -11,8 +11,8 @@ const content = readTestPack();
 const [port] = content.ports;
 const closedArea = content.zones.find(({ type }) => type === 'lock');
 
-async function searchFor(query, position) {
-  const app = await launchApp();
+async function searchFor(query, position, settings) {
+  const app = await launchApp({ settings });
   if (position !== undefined) {
     await app.simulateLeg({ from: position });
   }
@@ -59,6 +59,33 @@ test('showing a zone enables its layer', async () => {
   await act(() => runtime.settingsStore.updateSettings({ layerVisibility }));
   await user.press(result);
   expect(getLayerVisibility().lock).toBe(true);
+});
+
+describe('a wakeboard ban', () => {
+  const ban = content.zones.find(({ id }) => id === 'wakeboard-shore-band');
+  const getSearchedBanId = () => screen.getByTestId('map').props.appearance.searchedBan?.id;
+
+  async function showBan(activity) {
+    const app = await searchFor(ban.name.en, undefined, { activity });
+    await app.user.press(await screen.findByText(ban.name.en));
+    return app;
+  }
+
+  test('is hatched for a motor boater who searched for it', async () => {
+    await showBan('motor');
+    expect(getSearchedBanId()).toBe(ban.id);
+  });
+
+  test('is not hatched twice for a wakeboarder', async () => {
+    await showBan('wakeboard');
+    expect(getSearchedBanId()).toBeUndefined();
+  });
+
+  test('is hidden again with the button of its card', async () => {
+    const { pressButton } = await showBan('motor');
+    await pressButton('Hide this ban');
+    expect(getSearchedBanId()).toBeUndefined();
+  });
 });
 
 test('an article opens', async () => {

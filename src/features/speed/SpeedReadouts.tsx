@@ -8,7 +8,6 @@ import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
-import { RulesLine } from '../zones/RulesLine';
 import { UNKNOWN_VALUE } from './formatSpeed';
 import { SpeedCell } from './SpeedCell';
 import { StatusLine } from './StatusLine';
@@ -32,7 +31,7 @@ function ShoreDistance() {
   );
 }
 
-/** Speed, shore distance and the rule that applies. Each part subscribes to its own values. */
+/** Speed, shore distance and status. Each part subscribes to its own values. */
 export function SpeedReadouts() {
   const styles = useStyles();
   const { isLargeText } = useLayout();
@@ -46,7 +45,6 @@ export function SpeedReadouts() {
         </View>
       </View>
       {isLargeText && <StatusLine />}
-      <RulesLine />
     </View>
   );
 }

@@ -5,6 +5,7 @@ export const map: typeof english = {
   anchor: 'Anker',
   anchorArmed: 'Ankerwache aktiv, {{distance}} m vom Anker',
   anchorOutside: 'Ankerwache aktiv, ausserhalb des Kreises, {{distance}} m vom Anker',
+  anchorInterrupted: 'Ankerwache unterbrochen',
   centre: 'Standort',
   centreFollowing: 'Standort, die Karte folgt dir',
   zoomIn: 'Vergrössern',
@@ -14,6 +15,7 @@ export const map: typeof english = {
   offline: 'Offline – Seedaten vom {{date}}',
   outsideCoverage: 'Ausserhalb des Seegebiets',
   showLake: 'See zeigen',
+  hideBan: 'Dieses Verbot ausblenden',
   placesHere: '{{count}} Orte hier',
   morePlaces: 'Und {{count}} weitere. Die Suche findet sie nach Namen.',
   tools: {

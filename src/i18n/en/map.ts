@@ -3,6 +3,7 @@ export const map = {
   anchor: 'Anchor',
   anchorArmed: 'Anchor watch armed, {{distance}} m from the anchor',
   anchorOutside: 'Anchor watch armed, outside the circle, {{distance}} m from the anchor',
+  anchorInterrupted: 'Anchor watch interrupted',
   centre: 'Centre',
   centreFollowing: 'Centre, following your position',
   zoomIn: 'Zoom in',
@@ -12,6 +13,7 @@ export const map = {
   offline: 'Offline – lake data from {{date}}',
   outsideCoverage: 'Outside coverage',
   showLake: 'Show lake',
+  hideBan: 'Hide this ban',
   placesHere: '{{count}} places here',
   morePlaces: 'And {{count}} more. Search finds them by name.',
   tools: {

@@ -47,9 +47,10 @@ function getZoneStyle({ type }: Zone, themeName: ThemeName): Omit<AreaProps, 'ar
   };
 }
 
-function selectVisibleZones({ pack, layerVisibility, hatchedSports }: MapAppearance): Zone[] {
+function selectVisibleZones(appearance: MapAppearance): Zone[] {
+  const { pack, layerVisibility, hatchedSports, searchedBan } = appearance;
   const { zones } = pack.content;
-  const otherZones = zones.filter((zone) => zone.type !== 'sport_ban');
+  const otherZones = zones.filter((zone) => zone.type !== 'sport_ban' || zone === searchedBan);
   return [...selectBans(zones, hatchedSports), ...otherZones].filter(
     (zone) => layerVisibility[zone.type],
   );

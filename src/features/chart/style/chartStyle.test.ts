@@ -14,6 +14,7 @@ import { createChartStyle } from './chartStyle';
 import { createLabelSource } from './labelSource';
 import { createMarkerFeatures, createMarkerLayers } from './markerSource';
 import { createOverlayLayers } from './overlayLayers';
+import { createSearchedBanSource } from './searchedBanSource';
 import { createWaterSource } from './waterSource';
 
 /** The MapLibre Native versions that @maplibre/maplibre-react-native pins. */
@@ -26,6 +27,7 @@ function composeStyle(overrides = {}) {
   const noFeatures = createMarkerFeatures([]);
   for (const { id, data, layers } of [
     createWaterSource(appearance),
+    createSearchedBanSource(appearance),
     createLabelSource(appearance),
     { id: 'markers', data: noFeatures, layers: createMarkerLayers(themeName) },
     { id: 'overlays', data: noFeatures, layers: createOverlayLayers(themeName) },

@@ -9,6 +9,7 @@ import { createApp } from '../../src/app/createApp';
 import type { NetworkServices } from '../../src/services/NetworkServices';
 import { simulateLeg } from '../simulation/simulateLeg';
 import { createStandIns, type StandIns } from '../standIns/createStandIns';
+import { GOOGLE_MAP_STAND_INS } from '../standIns/map/googleMapStandIns';
 import { WebChartMap } from '../standIns/map/WebChartMap';
 import { createFetchDownloader } from '../standIns/network/createFetchDownloader';
 import { createBlobUrl } from './createBlobUrl';
@@ -27,7 +28,7 @@ function createPreviewDevice(options: LaunchOptions, backendUrl: string | null):
     rxStorage: getRxStorageLocalstorage(),
     mapViews: {
       ChartMap: options.isMapDeferred ? deferMap(WebChartMap) : WebChartMap,
-      GoogleMap: null,
+      GoogleMap: options.googleMap ? GOOGLE_MAP_STAND_INS[options.googleMap] : null,
     },
     readBundledFile: async (fileName) => (await fetch(`/${fileName}`)).bytes(),
     createFileUrl: createBlobUrl,

@@ -13,6 +13,8 @@ export interface LaunchOptions {
   permission?: LocationPermissionStatus;
   isDatabaseDamaged?: boolean;
   isMapDeferred?: boolean;
+  /** Without it, the app has no Google Maps key. */
+  googleMap?: 'without_tiles' | 'unreachable';
   settings?: Partial<Settings>;
 }
 

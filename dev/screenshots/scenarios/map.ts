@@ -1,18 +1,21 @@
 import type { LatLon } from '../../../contracts/common';
 import type { AppPage } from '../../browser/AppPage';
-import { DEVICES } from '../../browser/devices';
 import type { Scenario } from '../Scenario';
 
 const URNERSEE = { lat: 46.932, lon: 8.6 };
 const OFF_VITZNAU = { lat: 47.0065, lon: 8.4795 };
 const LUCERNE_BAY = { lat: 47.051, lon: 8.3185 };
 const TELLSPLATTE = { lat: 46.9337, lon: 8.6115 };
-/** Where the phone's map centres the vessel. */
-const PHONE_MAP_CENTER = { x: 195, y: 345 };
+const HERGISWIL_PORT = { name: 'Bootshafen Hergiswil', lat: 46.98034, lon: 8.31303 };
 const LAKE_ZURICH = { lat: 47.3, lon: 8.57 };
 
 function crossUrnersee(app: AppPage) {
   return app.simulateLeg({ from: URNERSEE, speedKmh: 18, headingDeg: 160, durationS: 4 });
+}
+
+async function showUrnerseeCrossing(app: AppPage) {
+  await crossUrnersee(app);
+  await app.pressButton(app.t('map.zoomOut'));
 }
 
 async function goTo(app: AppPage, destination: LatLon & { name: string }) {
@@ -33,10 +36,7 @@ export const scenarios: Scenario[] = [
   { name: 'map-no-fix' },
   {
     name: 'map-under-way',
-    async prepareScreen(app) {
-      await crossUrnersee(app);
-      await app.pressButton(app.t('map.zoomOut'));
-    },
+    prepareScreen: showUrnerseeCrossing,
   },
   {
     name: 'map-speeding',
@@ -54,12 +54,31 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'map-places-sheet',
-    options: { device: DEVICES.phone, fontScale: 1 },
     async prepareScreen(app) {
       await app.simulateLeg({ from: TELLSPLATTE });
       await app.pressButton(app.t('map.zoomOut'));
+      await app.tapMapCenter();
+    },
+  },
+  {
+    name: 'map-tiles-unavailable',
+    options: { googleMap: 'without_tiles', settings: { baseMap: 'google' } },
+    prepareScreen: showUrnerseeCrossing,
+  },
+  {
+    name: 'map-google-timeout',
+    options: { googleMap: 'unreachable', settings: { baseMap: 'google' } },
+    async prepareScreen(app) {
       await app.waitUntilSettled();
-      await app.page.getByTestId('map').click({ position: PHONE_MAP_CENTER });
+      await app.advanceTime(10_000);
+    },
+  },
+  {
+    name: 'map-base-map-choice',
+    options: { googleMap: 'without_tiles' },
+    async prepareScreen(app) {
+      await app.pressButton(app.t('map.layers'));
+      await app.page.getByText(app.t('chart.googleMapHint')).scrollIntoViewIfNeeded();
     },
   },
   createPermissionScenario('undetermined'),
@@ -91,10 +110,17 @@ export const scenarios: Scenario[] = [
     prepareScreen: (app) => app.pressButton(app.t('map.tools.nearestPort.name')),
   },
   {
-    name: 'map-go-to-across-land',
+    name: 'map-go-to-while-speeding',
     async prepareScreen(app) {
       await app.simulateLeg({ from: LUCERNE_BAY, speedKmh: 15, headingDeg: 80, durationS: 6 });
-      await goTo(app, { name: 'Bootshafen Hergiswil', lat: 46.98034, lon: 8.31303 });
+      await goTo(app, HERGISWIL_PORT);
+    },
+  },
+  {
+    name: 'map-go-to-with-warning',
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: LUCERNE_BAY, speedKmh: 8, headingDeg: 80, durationS: 3 });
+      await goTo(app, HERGISWIL_PORT);
     },
   },
   {

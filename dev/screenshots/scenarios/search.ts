@@ -20,6 +20,14 @@ export const scenarios: Scenario[] = [
       await app.page.getByText(app.t('zones.type.nature')).first().click();
     },
   },
+  {
+    name: 'search-ban-of-another-sport',
+    options: { settings: { activity: 'windsurf' } },
+    async prepareScreen(app) {
+      await searchFor(app, 'Horw');
+      await app.page.getByText(app.t('zones.type.sport_ban')).first().click();
+    },
+  },
   { name: 'search-no-results', prepareScreen: (app) => searchFor(app, 'Atlantis') },
   {
     name: 'search-go-to',

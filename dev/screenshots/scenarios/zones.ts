@@ -8,6 +8,7 @@ const {
   breitenacherried,
   harderband,
   isleten,
+  isletenBeach,
   lucerneBay,
   northOfShoreZone,
   openWater,
@@ -15,19 +16,14 @@ const {
   rigi,
 } = ZONE_POSITIONS;
 const URNERSEE = { lat: 46.928, lon: 8.606 };
-const ZOOM_STEP_COUNT = 3;
 
-/** Zooms in on `position`, so that a tap near the middle of the map lands close to it. */
 async function tapMapAt(app: AppPage, position: LatLon): Promise<void> {
   await app.waitUntilSettled();
   await app.simulateLeg({ from: position });
-  for (let step = 0; step < ZOOM_STEP_COUNT; step += 1) {
-    await app.pressButton(app.t('map.zoomIn'));
-  }
-  await app.waitUntilSettled();
-  const map = app.page.getByTestId('map');
-  const { width, height } = (await map.boundingBox())!;
-  await map.click({ position: { x: width / 2, y: height * 0.36 } });
+  // At this zoom, no marker's hit area reaches the position.
+  await app.pressButton(app.t('map.zoomIn'));
+  await app.pressButton(app.t('map.zoomIn'));
+  await app.tapMapCenter();
 }
 
 export const scenarios: Scenario[] = [
@@ -62,6 +58,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'zones-on-land',
     prepareScreen: (app) => app.simulateLeg({ from: rigi, speedKmh: 104 }),
+  },
+  {
+    name: 'zones-at-shore',
+    options: { settings: { activity: 'kitesurf' } },
+    prepareScreen: (app) => app.simulateLeg({ from: isletenBeach }),
   },
   {
     name: 'zones-rules-here',

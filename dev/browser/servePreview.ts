@@ -65,6 +65,11 @@ export async function servePreview(build: PreviewBuild): Promise<PreviewServer> 
     { ...options, stdio: 'ignore' },
   );
   const url = `http://127.0.0.1:${port}`;
-  await waitUntilReachable(url);
+  try {
+    await waitUntilReachable(url);
+  } catch (error) {
+    server.kill();
+    throw error;
+  }
   return { url, stop: () => server.kill() };
 }

@@ -22,6 +22,8 @@ const { values: flags } = parseArgs({
   },
 });
 
+const variants = Object.entries(VARIANTS).filter(([name]) => name.match(flags.variant));
+
 interface Preview {
   tab: BrowserTab;
   url: string;
@@ -65,21 +67,25 @@ async function captureVariant(
 
 async function captureScenario(preview: Preview, scenario: Scenario): Promise<void> {
   const imagePaths = [];
-  for (const [variantName, variant] of Object.entries(VARIANTS)) {
-    if (variantName.match(flags.variant)) {
-      const imagePath = join(flags.output, `${scenario.name}.${variantName}.png`);
-      await captureVariant(preview, scenario, variant, imagePath);
-      imagePaths.push(imagePath);
-    }
+  for (const [variantName, variant] of variants) {
+    const imagePath = join(flags.output, `${scenario.name}.${variantName}.png`);
+    await captureVariant(preview, scenario, variant, imagePath);
+    imagePaths.push(imagePath);
   }
   await writeContactSheet(imagePaths, join(flags.output, 'sheets', `${scenario.name}.png`));
 }
 
 async function captureScreenshots(): Promise<void> {
   const queue = (await loadScenarios()).filter(({ name }) => name.match(flags.scenario));
+  if (queue.length === 0 || variants.length === 0) {
+    throw new Error(
+      `--scenario "${flags.scenario}" and --variant "${flags.variant}" select nothing`,
+    );
+  }
+  // Playwright closes Chromium at exit, whereas the server would outlive a failed launch.
+  const browser = await launchChromium();
   const outputDirectory = await mkdtemp(join(tmpdir(), 'preview-'));
   const server = await servePreview({ packDirectory: flags.pack, outputDirectory });
-  const browser = await launchChromium();
 
   async function drainQueue(): Promise<void> {
     const tab = await BrowserTab.openTab(browser, Number(flags['pixel-ratio']));

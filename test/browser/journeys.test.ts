@@ -93,7 +93,7 @@ test('a kitesurfer reads the rules of Isleten at home, and gets them on the wate
   await app.page.mouse.click(marker.x + 37, marker.y - 10);
   const sheetText = await app.page.getByRole('dialog').innerText();
   expect(sheetText).toContain('Kite launch ban, Isleten');
-  expect(sheetText).toContain('In force now: 15 Jun to 31 Aug');
+  expect(sheetText).toContain('In force now: 15\u00a0Jun to 31\u00a0Aug');
   await app.pressButton('Close');
 
   await app.advanceTime(4 * HOUR_MS);

@@ -2,7 +2,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { createAppLifecycle } from './appLifecycle';
 
-function launchIn(initialState: AppStateStatus) {
+function createLifecycleInState(initialState: AppStateStatus) {
   AppState.currentState = initialState;
   const addListener = jest.spyOn(AppState, 'addEventListener');
   const appLifecycle = createAppLifecycle();
@@ -14,11 +14,11 @@ test.each([
   ['inactive', true],
   ['background', false],
 ] as const)('a launch in state %s has isForeground %s', (state, isForeground) => {
-  expect(launchIn(state).appLifecycle.getState()).toEqual({ isForeground });
+  expect(createLifecycleInState(state).appLifecycle.getState()).toEqual({ isForeground });
 });
 
 test('a system prompt on iOS is not a transition', () => {
-  const { appLifecycle, emitState } = launchIn('active');
+  const { appLifecycle, emitState } = createLifecycleInState('active');
   const listener = jest.fn();
   appLifecycle.subscribe(listener);
   emitState('inactive');
@@ -27,7 +27,7 @@ test('a system prompt on iOS is not a transition', () => {
 });
 
 test('leaving and returning are one transition each', () => {
-  const { appLifecycle, emitState } = launchIn('active');
+  const { appLifecycle, emitState } = createLifecycleInState('active');
   const values: boolean[] = [];
   appLifecycle.subscribe(({ isForeground }) => values.push(isForeground));
   for (const state of ['inactive', 'background', 'background', 'active'] as const) {

@@ -4,7 +4,7 @@ import { hasSystemFeature } from 'react-native-device-info';
 
 import type { ExternalApps } from '../services/ExternalApps';
 
-/** Android 13 tells voice calls from mobile data. */
+/** From Android 13, voice calls are a system feature separate from mobile data. */
 const CALLING_FEATURE_API_LEVEL = 33;
 
 /** A tablet can have a `tel:` handler, such as FaceTime, that reaches no emergency number. */

@@ -15,7 +15,7 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 
-function subscribeOn(platform, isBackgroundEnabled = true) {
+function subscribeOnPlatform(platform, isBackgroundEnabled = true) {
   jest.replaceProperty(Platform, 'OS', platform);
   const clock = new ManualClock(0);
   const source = createLocationSource(clock);
@@ -32,7 +32,7 @@ function emitPosition(accuracy) {
 const emitError = () => Geolocation.watchPosition.mock.lastCall[1]({ code: 2 });
 
 test('the watch asks for every high-accuracy fix', () => {
-  subscribeOn('ios');
+  subscribeOnPlatform('ios');
   expect(Geolocation.watchPosition.mock.lastCall[2]).toEqual({
     enableHighAccuracy: true,
     distanceFilter: 0,
@@ -40,7 +40,7 @@ test('the watch asks for every high-accuracy fix', () => {
 });
 
 test.each([true, false])('background updates are explicitly set to %s', (isEnabled) => {
-  subscribeOn('ios', isEnabled);
+  subscribeOnPlatform('ios', isEnabled);
   expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
     skipPermissionRequests: true,
     locationProvider: 'android',
@@ -49,7 +49,7 @@ test.each([true, false])('background updates are explicitly set to %s', (isEnabl
 });
 
 test('a position arrives with its values unchanged', () => {
-  const { onFix } = subscribeOn('ios');
+  const { onFix } = subscribeOnPlatform('ios');
   emitPosition(4);
   expect(onFix).toHaveBeenCalledWith({
     timestampMs: 1_000,
@@ -65,11 +65,11 @@ test.each([
   ['ios', 'negative'],
   ['android', 'zero'],
 ])('%s reports missing values as %s', (platform, convention) => {
-  expect(subscribeOn(platform).source.missingValueConvention).toBe(convention);
+  expect(subscribeOnPlatform(platform).source.missingValueConvention).toBe(convention);
 });
 
 test('Android clears and restarts the watch 5 s after an error', () => {
-  const { clock } = subscribeOn('android');
+  const { clock } = subscribeOnPlatform('android');
   emitError();
   clock.advanceTime(5_000);
   expect(Geolocation.clearWatch).toHaveBeenCalledTimes(1);
@@ -81,7 +81,7 @@ test.each([
   ['a 50 m fix', 50, 30_000],
   ['a 51 m fix', 51, 120_000],
 ])('after %s (accuracy %s), Android restarts the watch at %i ms', (_name, accuracyM, delayMs) => {
-  const { clock } = subscribeOn('android');
+  const { clock } = subscribeOnPlatform('android');
   if (accuracyM !== null) {
     emitPosition(accuracyM);
   }
@@ -92,14 +92,14 @@ test.each([
 });
 
 test('iOS keeps its watch after an error', () => {
-  const { clock } = subscribeOn('ios');
+  const { clock } = subscribeOnPlatform('ios');
   emitError();
   clock.advanceTime(600_000);
   expect(Geolocation.clearWatch).not.toHaveBeenCalled();
 });
 
 test('no restart follows unsubscribing', () => {
-  const { clock, unsubscribe } = subscribeOn('android');
+  const { clock, unsubscribe } = subscribeOnPlatform('android');
   unsubscribe();
   clock.advanceTime(600_000);
   expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);

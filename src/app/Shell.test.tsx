@@ -61,7 +61,7 @@ test('a screen that throws is reported by its code alone', async () => {
   expect(device.crashReporter.errorCodes).toEqual(['render_failed']);
 });
 
-test('the recovery screen leads back into the app', async () => {
+test('"Try again" on the recovery screen renders the map again', async () => {
   const app = await launchWithFailingMap();
   app.repairMap();
 

@@ -18,7 +18,7 @@ export function StartupGate({ startup, navigationRef }: StartupGateProps) {
   const state = useStore(startup);
   switch (state.status) {
     case 'starting':
-      // The user's theme is not loaded yet. Dark continues the launch screen and never dazzles.
+      // The user's theme is not loaded yet. Dark matches the launch screen and suits the night.
       return (
         <ThemeProvider theme="dark">
           <LoadingView />

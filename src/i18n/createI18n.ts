@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-/** Returns the first of the device's `languageTags` that the app speaks, or English. */
+/** Returns the first of the device's `languageTags` that the app supports, or English. */
 export function selectLanguage(languageTags: readonly string[]): Language {
   // `gsw` is Swiss German, whose speakers read German.
   const codes = languageTags.map((tag) => tag.split('-')[0]?.replace('gsw', 'de'));

@@ -1,4 +1,4 @@
-/** Hands a number, link or text to another app. */
+/** Passes a number, link or text to another app. */
 export interface ExternalApps {
   /** False on a device without telephony, such as most tablets. Rejects if the check fails. */
   canPlaceCalls(): Promise<boolean>;

@@ -11,7 +11,7 @@ interface EmptyStateProps {
   illustration?: ReactNode;
   title: string;
   message?: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

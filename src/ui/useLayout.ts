@@ -12,7 +12,7 @@ export const FontScaleContext = createContext(1);
 
 export interface Layout {
   isTablet: boolean;
-  /** Height is scarce. */
+  /** A window below tablet size that is wider than it is high. */
   isLandscapePhone: boolean;
   /** True on tablets and on phones in landscape. */
   hasSidePanel: boolean;

@@ -45,7 +45,7 @@ test('playback that has paused restarts on a new player, and is reported', async
   expect(onFailure).toHaveBeenCalledTimes(1);
 });
 
-test('playback that continues is left alone', async () => {
+test('playback that continues is not restarted', async () => {
   const { runCheck } = await startAlarm();
   await runCheck();
   expect(FakeSound.instances).toHaveLength(1);

@@ -69,7 +69,7 @@ export const documentExchange: DocumentExchange = {
         ? { status: 'too_large' }
         : await readLocalCopy(uri, maxSizeBytes);
     } finally {
-      // iOS hands over a temporary copy. On Android, `uri` is the user's original.
+      // iOS returns a temporary copy. On Android, `uri` is the user's original.
       if (Platform.OS === 'ios') {
         await removeTemporaryPath(toFilePath(uri));
       }

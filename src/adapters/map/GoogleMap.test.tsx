@@ -100,14 +100,11 @@ describe('camera', () => {
 });
 
 describe('drawing', () => {
-  test.each([
-    [true, true],
-    [false, false],
-  ])('with sport bans visible = %s, Lucerne bay is hatched = %s', async (isVisible, isHatched) => {
+  test.each([true, false])('hatch lines follow a sport ban visibility of %s', async (isVisible) => {
     const layerVisibility = { ...createTestAppearance().layerVisibility, sport_ban: isVisible };
     await renderLoadedMap({ appearance: createTestAppearance({ layerVisibility }) });
 
-    expect(screen.queryAllByTestId('polyline').length > 0).toBe(isHatched);
+    expect(screen.queryAllByTestId('polyline').length > 0).toBe(isVisible);
   });
 
   test('a new fix renders the accuracy circle, course line and vessel only', async () => {

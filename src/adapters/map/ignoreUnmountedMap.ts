@@ -1,2 +1,2 @@
-/** A native map rejects a pending call when it is unmounted, by which time the result is moot. */
+/** A native map rejects a pending call when it is unmounted, when no caller needs the result. */
 export function ignoreUnmountedMap(): void {}

@@ -13,7 +13,7 @@ const {
 } = PERMISSIONS.ANDROID;
 
 export function createAndroidPermissions(): Omit<LocationPermissions, 'openSettings'> {
-  // A check answers `denied` whether or not Android would prompt again. Only a request tells.
+  // A check answers `denied` whether or not Android would prompt again. Only a request reports it.
   let isBlocked = false;
 
   function selectAccess(isFineGranted: boolean, isCoarseGranted: boolean): LocationAccess {

@@ -68,7 +68,7 @@ export default function AnchorWatchScreen() {
           main={
             <View
               style={[
-                styles.stage,
+                styles.mapArea,
                 { paddingRight: insets.right },
                 { paddingTop: paddingTop + (isTablet ? SPACING.xxl : SPACING.md), paddingBottom },
               ]}
@@ -79,7 +79,7 @@ export default function AnchorWatchScreen() {
         />
       ) : (
         <>
-          <View style={[styles.stage, styles.phoneStage, { paddingTop }]}>
+          <View style={[styles.mapArea, styles.phoneMapArea, { paddingTop }]}>
             {header}
             {map}
           </View>
@@ -95,9 +95,9 @@ export default function AnchorWatchScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.water },
-  // The stage continues behind the panel's rounded corners.
-  phoneStage: { paddingBottom: RADIUS.sheet, marginBottom: -RADIUS.sheet },
+  mapArea: { flex: 1, overflow: 'hidden', backgroundColor: colors.water },
+  // The map area continues behind the panel's rounded corners.
+  phoneMapArea: { paddingBottom: RADIUS.sheet, marginBottom: -RADIUS.sheet },
   sidePanel: { flex: 1 },
   bottomPanel: {
     maxHeight: '53%',

@@ -11,7 +11,7 @@ export interface LiveWatch extends AnchorWatchView {
   nowMs: number;
 }
 
-/** Follows the watch and the clock only while visible, so that nothing renders all night. */
+/** Follows the watch and the clock only while visible, to avoid renders in the background. */
 export function useLiveWatch(isFocused: boolean): LiveWatch {
   const { anchorWatch, services } = useRuntime();
   const { appLifecycle, clock } = services;

@@ -7,7 +7,7 @@ import { usePack } from './usePack';
 
 interface PackPictureProps {
   path: string;
-  /** Replaces the picture in the Night theme, where its colours would dazzle. */
+  /** Replaces the picture in the Night theme, where its colours would impair night vision. */
   nightIcon?: IconGlyph;
   /** Must give the picture its size. */
   style: StyleProp<ViewStyle>;

@@ -14,7 +14,7 @@ export interface PackInstaller {
   installZip(manifest: PackManifest, zipPath: string): Promise<ContentPack>;
   installBundledPack(manifest: PackManifest): Promise<ContentPack>;
   /** Removes every file but those of the pack `keptVersion`. Never rejects. */
-  removeLeftovers(keptVersion: number): Promise<void>;
+  removeUnusedFiles(keptVersion: number): Promise<void>;
 }
 
 export function createPackInstaller(
@@ -48,7 +48,7 @@ export function createPackInstaller(
     return installZip(manifest, zipPath);
   }
 
-  async function removeLeftovers(keptVersion: number): Promise<void> {
+  async function removeUnusedFiles(keptVersion: number): Promise<void> {
     try {
       for (const name of await fileSystem.listDirectory(packsDirectory)) {
         if (name !== String(keptVersion)) {
@@ -60,5 +60,5 @@ export function createPackInstaller(
     }
   }
 
-  return { installZip, installBundledPack, removeLeftovers };
+  return { installZip, installBundledPack, removeUnusedFiles };
 }

@@ -66,7 +66,7 @@ export async function openPackStore(database: Database, services: Services): Pro
   const installer = createPackInstaller(services, pointer);
   const installedPack = await loadInstalledPack(services, pointer);
   const initialPack = await selectInitialPack(services, installer, installedPack);
-  await installer.removeLeftovers(initialPack.version);
+  await installer.removeUnusedFiles(initialPack.version);
   const store = createStore(() => ({ pack: initialPack }));
 
   async function installPack(manifest: PackManifest, zipPath: string): Promise<void> {
@@ -77,7 +77,7 @@ export async function openPackStore(database: Database, services: Services): Pro
     try {
       store.setState({ pack: await installer.installZip(manifest, zipPath) });
     } finally {
-      await installer.removeLeftovers(store.getState().pack.version);
+      await installer.removeUnusedFiles(store.getState().pack.version);
     }
   }
 

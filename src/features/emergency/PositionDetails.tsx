@@ -24,16 +24,16 @@ function CoordinateRow({ label, value }: { label: string; value: string }) {
 /** A position as it is read out to a dispatcher. Away from the lake, only WGS 84 applies. */
 export function PositionDetails({ position }: { position: LatLon }) {
   const { t } = useTranslation();
-  const words = describePosition(usePack().content, position, t);
+  const description = describePosition(usePack().content, position, t);
   return (
     <View style={styles.details}>
-      {words !== null && (
+      {description !== null && (
         <AppText selectable variant="title">
-          {words}
+          {description}
         </AppText>
       )}
       <CoordinateRow label="WGS 84" value={formatWgs84(position)} />
-      {words !== null && <CoordinateRow label="LV95" value={formatLv95(position)} />}
+      {description !== null && <CoordinateRow label="LV95" value={formatLv95(position)} />}
     </View>
   );
 }

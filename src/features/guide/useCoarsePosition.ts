@@ -16,7 +16,7 @@ function selectPosition({ fix, quality }: PositionState): LatLon | null {
 
 /**
  * Returns the user's position for sorting and distance labels. It is read when the screen gains
- * focus and then changes only every 100 m, so that a list holds still between fixes.
+ * focus and then changes only every 100 m, so that a list keeps its order between fixes.
  */
 export function useCoarsePosition(): LatLon | null {
   const { positionTracker } = useRuntime();

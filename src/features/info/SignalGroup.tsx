@@ -19,8 +19,8 @@ export function SignalGroup({ group }: { group: Article['signalGroups'][number] 
   const language = useLanguage();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const [isPlayingByChoice, setIsPlayingByChoice] = useState<boolean | null>(null);
-  const isPlaying = isPlayingByChoice ?? !isMotionReduced;
+  const [playbackOverride, setPlaybackOverride] = useState<boolean | null>(null);
+  const isPlaying = playbackOverride ?? !isMotionReduced;
   return (
     <View style={styles.group}>
       <AppText role="heading" variant="title">
@@ -36,7 +36,7 @@ export function SignalGroup({ group }: { group: Article['signalGroups'][number] 
           variant="outlined"
           icon={isPlaying ? Pause : Play}
           label={t(isPlaying ? 'info.pauseFlashing' : 'info.playFlashing')}
-          onPress={() => setIsPlayingByChoice(!isPlaying)}
+          onPress={() => setPlaybackOverride(!isPlaying)}
         />
       )}
     </View>

@@ -6,7 +6,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme/metrics';
 import { useLayout } from '../../ui/useLayout';
-import { FlashingShade } from './FlashingShade';
+import { FlashOverlay } from './FlashOverlay';
 import { SignalPicture } from './SignalPicture';
 
 export function SignalRow({ signal, isFlashing }: { signal: Signal; isFlashing: boolean }) {
@@ -19,7 +19,7 @@ export function SignalRow({ signal, isFlashing }: { signal: Signal; isFlashing: 
       <View style={styles.picture}>
         <SignalPicture signal={signal} size={80} />
         {isFlashing && flashesPerMinute !== null && (
-          <FlashingShade flashesPerMinute={flashesPerMinute} />
+          <FlashOverlay flashesPerMinute={flashesPerMinute} />
         )}
       </View>
       <View style={styles.text}>

@@ -55,7 +55,7 @@ test('Back returns from a linked article to the previous one', async () => {
   expect(screen.getByRole('heading', { name: 'Licences and alcohol' })).toBeOnTheScreen();
 });
 
-test('the cleaning checklist counts its ticks', async () => {
+test('the cleaning checklist counts its checked items', async () => {
   const app = await openArticle('cleaning-checklist');
   await app.user.press(screen.getByRole('checkbox', { name: 'Dry everything completely' }));
   expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();

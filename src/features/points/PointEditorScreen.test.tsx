@@ -163,7 +163,7 @@ describe('with the keyboard open', () => {
 
   afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
-  test('the map gives way to the form, and returns without being created again', async () => {
+  test('the map is hidden, and shown again without a remount', async () => {
     await openEditor();
     const map = screen.getByTestId('map');
 

@@ -17,14 +17,14 @@ import { SavePointButton } from './editor/SavePointButton';
 import { usePointEditor } from './editor/usePointEditor';
 
 const MAX_MAP_HEIGHT = 240;
-const MAX_MAP_SHARE = 0.29;
+const MAX_MAP_HEIGHT_RATIO = 0.29;
 
 export default function PointEditorScreen({ route: { params } }: StackScreenProps<'PointEditor'>) {
   const { t } = useTranslation();
   const { pointStore } = useRuntime();
   // On a phone in landscape, the keyboard leaves room for a field or a footer, but not for both.
   const { hasSidePanel, isLandscapePhone: isSaveInHeader } = useLayout();
-  const mapHeight = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * MAX_MAP_SHARE);
+  const mapHeight = Math.min(MAX_MAP_HEIGHT, useWindowDimensions().height * MAX_MAP_HEIGHT_RATIO);
   const isKeyboardVisible = useKeyboardVisible();
   const lakeArea = calculateLakeArea(usePack().content.lake.bounds);
 
@@ -75,7 +75,7 @@ export default function PointEditorScreen({ route: { params } }: StackScreenProp
             {form}
           </>
         )}
-        {editor.isAskingToDiscard && (
+        {editor.isConfirmingDiscard && (
           <ConfirmDialog
             title={t('points.editor.discardTitle')}
             confirmLabel={t('points.editor.discard')}

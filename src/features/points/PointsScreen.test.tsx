@@ -82,7 +82,7 @@ test('a refused import names the cause', async () => {
   expect(await screen.findByText(/This is not a GPX file/)).toBeOnTheScreen();
 });
 
-test('an export hands every point to the save dialog', async () => {
+test('an export passes every point to the save dialog', async () => {
   const app = await openPointList(createPoints(2));
 
   await app.pressButton('Import or export');

@@ -46,7 +46,7 @@ export async function openPointCollection(database: Database): Promise<PointColl
   // Every lookup by id would parse the whole table, so the documents are kept here.
   const documentsById = new Map<string, RxDocument<UserPoint>>();
 
-  function keepDocuments(documents: readonly RxDocument<UserPoint>[]): void {
+  function cacheDocuments(documents: readonly RxDocument<UserPoint>[]): void {
     documents.forEach((document) => documentsById.set(document.primary, document));
   }
 
@@ -59,17 +59,17 @@ export async function openPointCollection(database: Database): Promise<PointColl
   }
 
   const initialDocuments = await collection.find().exec();
-  keepDocuments(initialDocuments);
+  cacheDocuments(initialDocuments);
 
   return {
     initialPoints: initialDocuments.map((document) => document.toJSON()),
     async insertPoints(points) {
       const { success, error } = await collection.bulkInsert(points);
       assertNoConflicts(error);
-      keepDocuments(success);
+      cacheDocuments(success);
     },
     async replacePoint(point) {
-      keepDocuments([await getDocument(point.id).patch(point)]);
+      cacheDocuments([await getDocument(point.id).patch(point)]);
     },
     async removePoints(ids) {
       const { error } = await collection.bulkRemove(ids.map(getDocument));

@@ -83,11 +83,11 @@ describe('a reported speed of 0', () => {
     expect(trackFixes(createZeroSpeedRun(stepM, 8), 'zero').speedMps).toBeCloseTo(expectedMps);
   });
 
-  test('on Android stands until a fix is 5 s old', () => {
+  test('on Android is accepted until a fix is 5 s old', () => {
     expect(trackFixes(createZeroSpeedRun(10, 5), 'zero').speedMps).toBe(0);
   });
 
-  test('on iOS always stands', () => {
+  test('on iOS is always accepted', () => {
     expect(trackFixes(createZeroSpeedRun(10, 8), 'negative').speedMps).toBe(0);
   });
 });

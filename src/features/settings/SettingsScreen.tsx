@@ -16,7 +16,7 @@ import { ScrollColumn } from '../../ui/ScrollColumn';
 import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
-import { LakeDataSection } from '../content-pack/LakeDataSection';
+import { LakeDataPanel } from '../content-pack/LakeDataPanel';
 import { DeletePointsButton } from '../points/DeletePointsButton';
 import { ThemeChoice } from './ThemeChoice';
 import { useSetting } from './useSetting';
@@ -112,7 +112,11 @@ export default function SettingsScreen() {
         <UnitSection />
         <WarningSection />
         <AppearanceSections />
-        <LakeDataSection />
+        <Section title={t('packUpdate.title')}>
+          <Card>
+            <LakeDataPanel />
+          </Card>
+        </Section>
         <Section title={t('shell.drawer.Points')}>
           <Card>
             <AppText variant="caption" color="textSecondary">

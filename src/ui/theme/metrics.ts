@@ -2,7 +2,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 export const RADIUS = { chip: 14, card: 16, sheet: 24 } as const;
 
-/** Larger than the platform minimum, because wet fingers miss. */
+/** Larger than the platform minimum, for use with wet fingers on a moving boat. */
 export const TOUCH_TARGET = 56;
 
 export const ICON_SIZE = 24;

@@ -7,7 +7,7 @@ import { GoogleHatching } from './GoogleZones';
 import { calculateHatchWindow } from './hatching';
 
 /** Google does not hide colliding markers, so names appear later than on the chart. */
-const MARKER_NAME_MIN_ZOOM = 13;
+const GOOGLE_MARKER_NAME_MIN_ZOOM = 13;
 
 interface RegionContentProps extends Pick<MapViewProps, 'appearance' | 'markers'> {
   regionStore: ReadableStore<MapRegion | null>;
@@ -23,7 +23,7 @@ export function RegionContent({ regionStore, appearance, markers }: RegionConten
   return (
     <>
       <GoogleHatching appearance={appearance} {...calculateHatchWindow(bounds, zoom)} />
-      <GoogleMarkers markers={markers} hasNames={zoom >= MARKER_NAME_MIN_ZOOM} />
+      <GoogleMarkers markers={markers} hasNames={zoom >= GOOGLE_MARKER_NAME_MIN_ZOOM} />
     </>
   );
 }

@@ -17,7 +17,7 @@ import { AlarmSummary } from './AlarmSummary';
 import { PulsingBorder } from './PulsingBorder';
 import { SilenceButton } from './SilenceButton';
 
-/** Keeps the keyboard off "Silence", and Android's back button off the screens beneath. */
+/** Dismisses the keyboard, which would cover "Silence", and consumes Android's back button. */
 function useExclusiveInput(): void {
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(() => true);

@@ -17,7 +17,7 @@ import { ShoreLayer } from './ShoreLayer';
 import { TrackLayer } from './TrackLayer';
 
 /** The drawing extends this far beyond the view, behind the header, legend and insets. */
-const BLEED_DP = 200;
+const OVERFLOW_DP = 200;
 const EDGE_MARGIN_DP = 4;
 /** On a smaller map, the boat and the anchor shrink. */
 const FULL_SIZE_RANGE_DP = 120;
@@ -66,8 +66,8 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
     >
       {rangeDp > 0 && (
         <View style={styles.drawing}>
-          <Svg width={width + 2 * BLEED_DP} height={height + 2 * BLEED_DP}>
-            <G transform={`translate(${width / 2 + BLEED_DP} ${height / 2 + BLEED_DP})`}>
+          <Svg width={width + 2 * OVERFLOW_DP} height={height + 2 * OVERFLOW_DP}>
+            <G transform={`translate(${width / 2 + OVERFLOW_DP} ${height / 2 + OVERFLOW_DP})`}>
               <Circle
                 cx={anchor.x}
                 cy={anchor.y}
@@ -111,5 +111,5 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
 
 const styles = StyleSheet.create({
   map: { flex: 1, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
-  drawing: { position: 'absolute', top: -BLEED_DP, left: -BLEED_DP, pointerEvents: 'none' },
+  drawing: { position: 'absolute', top: -OVERFLOW_DP, left: -OVERFLOW_DP, pointerEvents: 'none' },
 });

@@ -39,7 +39,7 @@ export function createPolarPoint(bearingDeg: number, distance: number): Point {
   return { x: distance * Math.sin(bearing), y: -distance * Math.cos(bearing) };
 }
 
-/** Returns the distance from the centre to the map's edge. It grows in steps, to stay calm. */
+/** Returns the distance from the centre to the map's edge. It grows in steps, not with each fix. */
 export function calculateRangeM(radiusM: number, accuracyM: number, distanceM: number): number {
   const thresholdM = radiusM + Math.ceil(accuracyM / ACCURACY_STEP_M) * ACCURACY_STEP_M;
   const ringRangeM = Math.max(radiusM * MIN_RANGE_MARGIN, thresholdM);

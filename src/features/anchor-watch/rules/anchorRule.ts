@@ -20,7 +20,7 @@ export interface Ring {
 /** The state of a watch that is not off. All times are monotonic. */
 export interface WatchState {
   ring: Ring;
-  /** Null while Armed. An alarm outlasts its cause, so that a sleeper cannot miss it. */
+  /** Null while Armed. An alarm stays set after its cause has ended, until it is silenced. */
   alarmReason: AlarmReason | null;
   outsideFixCount: number;
   lastUsableFixAtMs: number;

@@ -19,7 +19,7 @@ export function ArmingFailureModal({ failure, onClose }: ArmingFailureModalProps
   const { hasSidePanel } = useLayout();
   const openSettings = useOpenSettings();
   const Container = hasSidePanel ? Dialog : Sheet;
-  const canSettingsHelp = failure === 'permission' || failure === 'service';
+  const hasSettingsAction = failure === 'permission' || failure === 'service';
 
   function openAppSettings(): void {
     openSettings('location');
@@ -29,11 +29,11 @@ export function ArmingFailureModal({ failure, onClose }: ArmingFailureModalProps
   return (
     <Container title={t(`anchor.failure.${failure}.title`)} onClose={onClose}>
       <AppText color="textSecondary">{t(`anchor.failure.${failure}.message`)}</AppText>
-      {canSettingsHelp && (
+      {hasSettingsAction && (
         <Button variant="primary" label={t('common.openSettings')} onPress={openAppSettings} />
       )}
       <Button
-        label={t(canSettingsHelp ? 'common.notNow' : 'anchor.report.acknowledge')}
+        label={t(hasSettingsAction ? 'common.notNow' : 'anchor.report.acknowledge')}
         onPress={onClose}
       />
     </Container>

@@ -18,7 +18,7 @@ import type { LiveWatch } from '../useLiveWatch';
 
 const MAX_STATUS_SCALE = 1.3;
 
-function useStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label: string } {
+function useWatchStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label: string } {
   const { t } = useTranslation();
   const { utcOffsets } = usePack().content;
   const { armedAtMs, isArming, isInterrupted, silencedUntilMs, nowMs } = watch;
@@ -39,7 +39,7 @@ function useStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label
 
 export function WatchHeader({ watch }: { watch: LiveWatch }) {
   const { t } = useTranslation();
-  const { icon, color, label } = useStatus(watch);
+  const { icon, color, label } = useWatchStatus(watch);
   const { isLargeText } = useLayout();
   return (
     <View style={styles.header}>

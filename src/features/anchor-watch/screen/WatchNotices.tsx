@@ -7,7 +7,7 @@ import { hasWatchPermission } from '../rules/readiness';
 import type { LiveWatch } from '../useLiveWatch';
 import { useOpenSettings } from './useOpenSettings';
 
-/** The gravest fault of a running watch, if it has one. */
+/** The most severe fault of a running watch, if it has one. */
 export function WatchNotices({ watch }: { watch: LiveWatch }) {
   const { t } = useTranslation();
   const openSettings = useOpenSettings();

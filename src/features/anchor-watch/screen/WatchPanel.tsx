@@ -17,7 +17,7 @@ import { RadiusControl } from './RadiusControl';
 import { ReadinessList } from './ReadinessList';
 import { ReadinessSummary } from './ReadinessSummary';
 import type { ScreenModel } from './ScreenModel';
-import { useArmingObstacle } from './useArmingObstacle';
+import { useArmingBlockReason } from './useArmingBlockReason';
 import { WatchNotices } from './WatchNotices';
 import { WatchReadouts } from './WatchReadouts';
 
@@ -32,7 +32,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
   const { anchorWatch } = useRuntime();
   const { hasSidePanel, isLargeText, isTablet, sidePanelWidth } = useLayout();
   const { width } = useWindowDimensions();
-  const obstacle = useArmingObstacle(watch);
+  const blockReason = useArmingBlockReason(watch);
   const { center, radiusM } = editor;
   const { usableFix, isArming } = watch;
   const isOff = watch.state === 'off';
@@ -46,7 +46,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        {obstacle && <Notice tone="warning" message={t(`anchor.armBlocked.${obstacle}`)} />}
+        {blockReason && <Notice tone="warning" message={t(`anchor.armBlocked.${blockReason}`)} />}
         <WatchNotices watch={watch} />
         <WatchReadouts
           watch={watch}
@@ -62,7 +62,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
               onPress={() => setSheet('readiness')}
             />
           )}
-          {isOff && obstacle === null && (
+          {isOff && blockReason === null && (
             <ControlPair>
               <Button
                 icon={panelWidth < MIN_WIDTH_FOR_POSITION_ICON ? undefined : LocateFixed}
@@ -89,7 +89,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
             variant="primary"
             icon={ShieldCheck}
             label={t(isArming ? 'anchor.status.arming' : 'anchor.arm')}
-            isDisabled={obstacle !== null || isArming}
+            isDisabled={blockReason !== null || isArming}
             onPress={arming.startArming}
           />
         )}

@@ -9,7 +9,7 @@ import { getAnchorDistanceParts } from '../anchorDistance';
 import { isFreshFix } from '../rules/freshFix';
 import type { LiveWatch } from '../useLiveWatch';
 
-const MAX_AGE_IN_SECONDS = 99;
+const MAX_SECONDS_LABEL_AGE_S = 99;
 
 interface WatchReadoutsProps {
   watch: LiveWatch;
@@ -23,7 +23,7 @@ function useFixLabel({ latestFix, nowMs }: LiveWatch): string {
     return t('anchor.readout.noFix');
   }
   const ageS = Math.floor((nowMs - latestFix.receivedAtMs) / 1_000);
-  if (ageS > MAX_AGE_IN_SECONDS) {
+  if (ageS > MAX_SECONDS_LABEL_AGE_S) {
     return t('anchor.readout.fixAgeMinutes', { value: Math.round(ageS / 60) });
   }
   return latestFix.isUsable

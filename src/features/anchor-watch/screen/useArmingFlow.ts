@@ -21,7 +21,7 @@ export interface ArmingFlow {
   cancelArming(): void;
 }
 
-/** Leads from "Arm" through permissions, the alarm test and the readiness checks. */
+/** Runs the steps after "Arm": permissions, the alarm test and the readiness checks. */
 export function useArmingFlow({ center, radiusM }: RingEditor): ArmingFlow {
   const { anchorWatch, permissionStore } = useRuntime();
   const [step, setStep] = useState<ArmingStep | null>(null);

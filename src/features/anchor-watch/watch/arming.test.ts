@@ -140,7 +140,7 @@ test('a second request during arming starts no second service', async () => {
   expect(backgroundService.startCount).toBe(1);
 });
 
-test('a stop during arming wins, also after a relaunch', async () => {
+test('a stop during arming leaves the watch Off, also after a relaunch', async () => {
   const app = await startWithFix();
   const finishStart = delayServiceStart(app);
   const arming = app.watch.armWatch(RING);

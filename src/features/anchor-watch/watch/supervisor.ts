@@ -51,7 +51,7 @@ export function startSupervisor(
     isPermitted() ? void resumeWatch() : interruptWatch(),
   );
   const unsubscribeFromLifecycle = services.appLifecycle.subscribe(() => {
-    // The service sends no event when it dies. Fixes that stop in the background are its symptom.
+    // The service sends no event when it dies. Missing fixes are the only indication.
     if (isForeground() && !hasRecentFix()) {
       interruptWatch();
     } else {

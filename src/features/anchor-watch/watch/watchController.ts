@@ -44,7 +44,7 @@ export function createWatchController(context: SessionContext): WatchController 
     backgroundWork.stopWork();
   }
 
-  function turnOff(): Promise<boolean> {
+  function resetWatch(): Promise<boolean> {
     endSession();
     view.setState(OFF_VIEW);
     clearNotifications(context);
@@ -52,7 +52,7 @@ export function createWatchController(context: SessionContext): WatchController 
   }
 
   async function stopWatch(): Promise<void> {
-    if (!(await turnOff())) {
+    if (!(await resetWatch())) {
       view.setState({ report: { kind: 'stopNotSaved' } });
     }
   }
@@ -67,7 +67,7 @@ export function createWatchController(context: SessionContext): WatchController 
     if (isArmingCancelled) {
       await stopWatch();
     } else if (result.failure !== null) {
-      await turnOff();
+      await resetWatch();
     } else {
       view.setState({ armedAtMs: result.armedAtMs, report: null });
       session = startSession(context, result.state);
@@ -107,7 +107,7 @@ export function createWatchController(context: SessionContext): WatchController 
     silenceAlarm: () => session?.dispatchEvent({ type: 'silenced' }),
     acknowledgeReport() {
       if (view.getState().report?.kind === 'unreadable') {
-        void turnOff();
+        void resetWatch();
       }
       view.setState({ report: null });
     },

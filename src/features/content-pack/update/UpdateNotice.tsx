@@ -15,7 +15,7 @@ interface UpdateNoticeProps {
   isAnnounced: boolean;
 }
 
-/** Describes an updater that is not working at the moment. */
+/** Describes `status` while no check, download or installation is running. */
 export function UpdateNotice({ status, isAnnounced }: UpdateNoticeProps) {
   const { t } = useTranslation();
   const version = formatPackVersion(usePack().version);

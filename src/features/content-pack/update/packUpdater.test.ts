@@ -192,7 +192,7 @@ describe('anchor watch', () => {
 });
 
 describe('repeated failures', () => {
-  const damagedPack = () => createPack(4, { files: { 'zones.json': '[1]' } });
+  const createDamagedPack = () => createPack(4, { files: { 'zones.json': '[1]' } });
 
   async function runForDays({ device, packUpdater }, dayCount) {
     for (let day = 0; day < dayCount; day += 1) {
@@ -202,7 +202,7 @@ describe('repeated failures', () => {
   }
 
   test('a pack with invalid content is downloaded once', async () => {
-    const runtime = await startUpdater(createUpdateDevice(damagedPack()));
+    const runtime = await startUpdater(createUpdateDevice(createDamagedPack()));
 
     await runForDays(runtime, 5);
 
@@ -227,7 +227,7 @@ describe('repeated failures', () => {
   });
 
   test('the user can try a refused pack again', async () => {
-    const { packUpdater, downloader } = await startUpdater(createUpdateDevice(damagedPack()));
+    const { packUpdater, downloader } = await startUpdater(createUpdateDevice(createDamagedPack()));
 
     await packUpdater.updateNow();
 
@@ -235,7 +235,7 @@ describe('repeated failures', () => {
   });
 
   test('the version after a refused pack is installed', async () => {
-    const runtime = await startUpdater(createUpdateDevice(damagedPack()));
+    const runtime = await startUpdater(createUpdateDevice(createDamagedPack()));
     publishPack(runtime.device, createPack(5));
 
     await runForDays(runtime, 1);

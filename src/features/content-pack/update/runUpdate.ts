@@ -51,7 +51,10 @@ async function checkForUpdate(context: UpdateContext, isManual: boolean): Promis
 }
 
 /** Resolves to true once the zip is on the device. */
-async function obtainZip(context: UpdateContext, update: PendingUpdate): Promise<boolean> {
+async function ensureZipDownloaded(
+  context: UpdateContext,
+  update: PendingUpdate,
+): Promise<boolean> {
   const { services, downloads, setStatus } = context;
   const { sizeBytes } = update.manifest;
   if (await downloads.isComplete(update.manifest)) {
@@ -75,7 +78,7 @@ async function applyUpdate(context: UpdateContext, update: PendingUpdate): Promi
   if (!hasAttemptsLeft(update)) {
     throw new PackError('damaged', `attemptCount is ${attemptCount} for pack ${manifest.version}`);
   }
-  if (!isAnchorWatchOn() && !(await obtainZip(context, update))) {
+  if (!isAnchorWatchOn() && !(await ensureZipDownloaded(context, update))) {
     return;
   }
   // Validation occupies the JavaScript thread. The watch may have been armed during the download.

@@ -60,7 +60,7 @@ export function planUpdate(
 
 /** How many of a pack's attempts each failure uses up. */
 const ATTEMPT_COSTS: Record<FailureReason, number> = {
-  // Neither says anything against the pack.
+  // Neither indicates a fault in the pack.
   network: 0,
   newer_format: 0,
   mismatch: 1,

@@ -12,7 +12,7 @@ import { RowCard } from '../../../ui/RowCard';
 import { SPACING } from '../../../ui/theme/metrics';
 import { InlineText } from './InlineText';
 
-/** The ticks last until the article closes, because each change of waters needs a fresh list. */
+/** The checked state is not stored, because the list applies again at each change of waters. */
 export function Checklist({ items }: { items: Tokens.ListItem[] }) {
   const { t } = useTranslation();
   const [checkedFlags, setCheckedFlags] = useState(() =>

@@ -88,7 +88,7 @@ test('keeps special characters as written', async () => {
   expect(screen.root).toHaveTextContent('Wind & waves: "speed" < 10 *');
 });
 
-test('a second tap clears a tick', async () => {
+test('a second tap unchecks an item', async () => {
   await renderMarkdown('- [ ] Dry');
   await userEvent.press(screen.getByRole('checkbox', { name: 'Dry' }));
   expect(screen.getByRole('checkbox')).toBeChecked();

@@ -9,7 +9,7 @@ import { useLayout } from '../../../ui/useLayout';
 import { InlineText } from './InlineText';
 import { getPlainText } from './tokens';
 
-/** In characters. A table with a longer row is stacked on phones, where columns would be slivers. */
+/** In characters. A longer row makes columns too narrow on a phone, so its table is stacked. */
 const MAX_PHONE_ROW_LENGTH = 52;
 /** In characters: the range within which a column's width follows its longest cell. */
 const COLUMN_WEIGHT = { min: 7, max: 36 };

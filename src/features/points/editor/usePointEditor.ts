@@ -65,7 +65,7 @@ export function usePointEditor(
     isBusy: isRunning || isFinished,
     savePoint: () => runTask(submitForm),
     deletePoint: (id: string) => runTask(() => deletePoint(id)),
-    isAskingToDiscard: blockedNavigation !== null,
+    isConfirmingDiscard: blockedNavigation !== null,
     discardChanges: () => blockedNavigation && navigation.dispatch(blockedNavigation),
     keepEditing: () => setBlockedNavigation(null),
   };

@@ -5,7 +5,7 @@ import { isFreshFix } from '../rules/freshFix';
 import type { LiveWatch } from '../useLiveWatch';
 
 /** Without precise location no fix can arrive, so "Arm" stays enabled to ask for it. */
-export function useArmingObstacle({ state, latestFix, usableFix, nowMs }: LiveWatch) {
+export function useArmingBlockReason({ state, latestFix, usableFix, nowMs }: LiveWatch) {
   const isPrecise = useStore(useRuntime().permissionStore, ({ access }) => access === 'precise');
   if (state !== 'off' || !isPrecise || isFreshFix(usableFix, nowMs)) {
     return null;

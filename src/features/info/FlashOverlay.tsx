@@ -7,7 +7,7 @@ import { THEME_COLORS } from '../../ui/theme/colors';
 const MS_PER_MINUTE = 60_000;
 
 /** Darkens the picture under it for half of each period, which makes its light flash. */
-export function FlashingShade({ flashesPerMinute }: { flashesPerMinute: number }) {
+export function FlashOverlay({ flashesPerMinute }: { flashesPerMinute: number }) {
   const { clock } = useRuntime().services;
   const [isLit, setIsLit] = useState(true);
   useEffect(
@@ -18,11 +18,11 @@ export function FlashingShade({ flashesPerMinute }: { flashesPerMinute: number }
       ),
     [clock, flashesPerMinute],
   );
-  return isLit ? null : <View testID={`unlit-${flashesPerMinute}`} style={styles.shade} />;
+  return isLit ? null : <View testID={`unlit-${flashesPerMinute}`} style={styles.overlay} />;
 }
 
 const styles = StyleSheet.create({
-  shade: {
+  overlay: {
     position: 'absolute',
     inset: 0,
     borderRadius: '13%',

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { LatLon } from '../../../contracts/common';
 import { useRuntime } from '../../app/useRuntime';
+import { formatBearing } from '../../geo/formatCoordinates';
 import { formatDistance } from '../../i18n/formatDistance';
 import { formatDuration } from '../../i18n/formatDuration';
 import { AppText } from '../../ui/AppText';
@@ -20,7 +21,7 @@ export function CourseReadouts({ from, to }: { from: LatLon; to: LatLon }) {
   const { distanceM, bearingDeg, durationMin } = calculateCourse(from, to, speedMps);
   const readouts = [
     { label: t('goTo.distance'), value: formatDistance(distanceM) },
-    { label: t('goTo.bearing'), value: `${String(bearingDeg).padStart(3, '0')}°` },
+    { label: t('goTo.bearing'), value: formatBearing(bearingDeg) },
     {
       label: t('goTo.duration'),
       value: durationMin === null ? '– min' : formatDuration(durationMin),

@@ -94,3 +94,10 @@ test('without a position, "Nearest port" leads to the list of ports', async () =
   await pressButton('Show all ports');
   expect(await screen.findByRole('heading', { name: 'Ports' })).toBeVisible();
 });
+
+test('"Nearest port" picks no port from a poor fix', async () => {
+  const { pressButton, runtime, simulateLeg } = await launchApp();
+  await simulateLeg({ from: readTestPack().ports[0], accuracyM: 4_000 });
+  await pressButton('Nearest port');
+  expect(runtime.goToStore.getState().destination).toBeNull();
+});

@@ -229,6 +229,17 @@ describe('a new fix', () => {
     expect(vessel).toMatchObject({ headingDeg: 90, speedMps: 5, isStale: false });
   });
 
+  test('does not update the overlays while the anchor watch runs in the background', async () => {
+    const { device, runtime, simulateLeg } = await launchApp();
+    await simulateLeg({ from: OPEN_WATER });
+    await act(() => runtime.anchorWatch.armWatch({ center: OPEN_WATER, radiusM: 30 }));
+    await act(async () => device.appLifecycle.setState({ isForeground: false }));
+    const listener = jest.fn();
+    screen.getByTestId('map').props.overlays.subscribe(listener);
+    await simulateLeg({ from: OPEN_WATER, durationS: 10 });
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   test('re-renders neither the map nor any control', async () => {
     const controls = [
       jest.spyOn(buttonModule, 'Button'),

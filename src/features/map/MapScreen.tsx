@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { useRuntime } from '../../app/useRuntime';
 import { findNearest } from '../../geo/findNearest';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { usePack } from '../content-pack/usePack';
-import { getLakePosition } from './getLakePosition';
+import { getLakePosition, getReliableLakePosition } from './getLakePosition';
 import { keepScreenAwakeUnderWay } from './keepScreenAwakeUnderWay';
 import { MapControls } from './MapControls';
 import { MapFooter } from './MapFooter';
@@ -24,7 +24,6 @@ export default function MapScreen() {
   const styles = useStyles();
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { ports } = usePack().content;
   const cameraController = useCameraController();
   const { padding, handleControlsLayout, handlePanelLayout } = useMapPadding();
@@ -33,7 +32,7 @@ export default function MapScreen() {
   // The map stays mounted under every other screen.
   useEffect(() => keepScreenAwakeUnderWay(runtime.positionTracker, runtime.services), [runtime]);
 
-  function centreMap(): void {
+  function centerMap(): void {
     const position = getLakePosition(runtime);
     if (position === null) {
       cameraController.showLake();
@@ -43,7 +42,7 @@ export default function MapScreen() {
   }
 
   function goToNearestPort(): void {
-    const position = getLakePosition(runtime);
+    const position = getReliableLakePosition(runtime);
     const port = position && findNearest(position, ports);
     if (port === null) {
       setModal({ kind: 'position_unknown' });
@@ -54,7 +53,8 @@ export default function MapScreen() {
 
   function addPoint(): void {
     const { followMode, region } = cameraController.getState();
-    const position = (followMode === 'on' ? getLakePosition(runtime) : null) ?? region?.center;
+    const position =
+      (followMode === 'on' ? getReliableLakePosition(runtime) : null) ?? region?.center;
     if (position !== undefined) {
       navigation.navigate('PointEditor', { position: { lat: position.lat, lon: position.lon } });
     }
@@ -77,12 +77,12 @@ export default function MapScreen() {
             <PanelActions
               cameraController={cameraController}
               onOpenLayers={() => setModal({ kind: 'layers' })}
-              onCentre={centreMap}
+              onCenter={centerMap}
             />
           </MapPanel>
         }
       />
-      {modal !== null && isFocused && <MapModals modal={modal} onClose={() => setModal(null)} />}
+      {modal !== null && <MapModals modal={modal} onClose={() => setModal(null)} />}
     </View>
   );
 }

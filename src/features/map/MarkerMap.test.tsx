@@ -79,6 +79,14 @@ test('"Add point here" opens the editor at the followed vessel', async () => {
   expect(await screen.findByDisplayValue(/^46\.98/)).toBeVisible();
 });
 
+test('"Add point here" ignores a poor fix', async () => {
+  const { pressButton, simulateLeg } = await launchApp();
+  await simulateLeg({ from: OPEN_WATER });
+  await simulateLeg({ from: { lat: 47.01, lon: 8.43 }, accuracyM: 4_000 });
+  await pressButton('Add point here');
+  expect(await screen.findByDisplayValue(/^46\.98/)).toBeVisible();
+});
+
 test('after a pan, "Add point here" opens the editor at the centre of the map', async () => {
   const { pressButton, simulateLeg } = await launchApp();
   await simulateLeg({ from: OPEN_WATER });

@@ -17,10 +17,10 @@ const MIN_INLINE_PANEL_WIDTH = 360;
 interface PanelActionsProps {
   cameraController: CameraController;
   onOpenLayers(): void;
-  onCentre(): void;
+  onCenter(): void;
 }
 
-export function PanelActions({ cameraController, onOpenLayers, onCentre }: PanelActionsProps) {
+export function PanelActions({ cameraController, onOpenLayers, onCenter }: PanelActionsProps) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
   const { panelWidth } = useMapLayout();
@@ -39,7 +39,7 @@ export function PanelActions({ cameraController, onOpenLayers, onCentre }: Panel
         variant={isFollowing ? 'active' : 'secondary'}
         label={t('map.centre')}
         accessibleName={isFollowing ? t('map.centreFollowing') : undefined}
-        onPress={onCentre}
+        onPress={onCenter}
         style={buttonStyle}
       />
     </View>

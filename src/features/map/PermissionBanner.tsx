@@ -13,12 +13,7 @@ export function PermissionBanner() {
     return null;
   }
 
-  function openSettings(): void {
-    services.locationPermissions
-      .openSettings()
-      .catch(() => services.crashReporter.reportError('permission_check_failed'));
-  }
-
+  const openSettings = () => void services.locationPermissions.openSettings();
   const action =
     access === 'undetermined'
       ? { label: t('map.permission.request'), onPress: permissionStore.requestForeground }

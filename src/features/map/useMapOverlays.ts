@@ -31,9 +31,13 @@ export function useMapOverlays(): ReadableStore<MapOverlays> {
   useEffect(() => {
     const { anchorWatch, goToStore, overboardStore, positionTracker } = runtime;
     const updateOverlays = () => overlays.setState(readOverlays(runtime));
-    const subscriptions = [positionTracker, anchorWatch, goToStore, overboardStore].map((store) =>
-      store.subscribe(updateOverlays),
-    );
+    const subscriptions = [
+      ...[positionTracker, goToStore, overboardStore].map((store) =>
+        store.subscribe(updateOverlays),
+      ),
+      // The watch changes with every fix, also all night in the background.
+      anchorWatch.subscribe(({ ring }, previous) => ring !== previous.ring && updateOverlays()),
+    ];
     updateOverlays();
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [runtime, overlays]);

@@ -14,7 +14,7 @@ export const goTo: typeof english = {
   crossesLandAndClosedArea: 'Quert Land und eine Sperrzone',
   positionUnknown: {
     title: 'Kein Standort auf dem See',
-    message: 'Der nächste Hafen lässt sich finden, sobald dich die Karte am See zeigt.',
+    message: 'Der nächste Hafen lässt sich finden, sobald du am See eine gute GPS-Position hast.',
     action: 'Alle Häfen anzeigen',
   },
 };

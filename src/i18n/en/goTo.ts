@@ -12,7 +12,7 @@ export const goTo = {
   crossesLandAndClosedArea: 'Crosses land and a closed area',
   positionUnknown: {
     title: 'No position on the lake',
-    message: 'The nearest port can be found once the map shows you at the lake.',
+    message: 'The nearest port can be found once you have a good GPS position at the lake.',
     action: 'Show all ports',
   },
 };

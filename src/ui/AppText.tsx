@@ -5,7 +5,8 @@ import type { ColorName } from './theme/colors';
 import { FONTS, getMaxFontScale, type TextVariant, TYPOGRAPHY } from './theme/typography';
 import { useTheme } from './theme/useTheme';
 
-export interface AppTextProps extends TextProps {
+/** The variant decides how far the text follows the system's text size. */
+export interface AppTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
   variant?: TextVariant;
   color?: ColorName;
   /** Gives all digits one width, for a number that changes. Readouts always have it. */

@@ -20,7 +20,7 @@ export default function StationDeparturesScreen({ route }: StackScreenProps<'Sta
   return (
     <DetailFrame
       key={station.id}
-      companion={isTablet && <MiniMap place={station} icon="station" />}
+      secondaryPane={isTablet && <MiniMap place={station} icon="station" />}
     >
       <StationDepartures
         station={station}

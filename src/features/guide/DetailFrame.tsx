@@ -7,20 +7,23 @@ import { useLayout } from '../../ui/useLayout';
 
 interface DetailFrameProps {
   /** A map or picture that takes the right half of a wide screen. Narrow screens omit it. */
-  companion?: ReactNode;
+  secondaryPane?: ReactNode;
   children: ReactNode;
 }
 
 /** The root of a screen that shows a `PosterLayout`. */
-export function DetailFrame({ companion, children }: DetailFrameProps) {
+export function DetailFrame({ secondaryPane, children }: DetailFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hasCompanion = useLayout().hasSidePanel && Boolean(companion);
-  const insetStyle = { paddingLeft: insets.left, paddingRight: hasCompanion ? 0 : insets.right };
+  const hasSecondaryPane = useLayout().hasSidePanel && Boolean(secondaryPane);
+  const insetStyle = {
+    paddingLeft: insets.left,
+    paddingRight: hasSecondaryPane ? 0 : insets.right,
+  };
   return (
     <View style={[styles.frame, insetStyle]}>
       <View style={styles.half}>{children}</View>
-      {hasCompanion && <View style={[styles.half, styles.companion]}>{companion}</View>}
+      {hasSecondaryPane && <View style={[styles.half, styles.secondaryPane]}>{secondaryPane}</View>}
     </View>
   );
 }
@@ -28,5 +31,5 @@ export function DetailFrame({ companion, children }: DetailFrameProps) {
 const useStyles = createThemedStyles((colors) => ({
   frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.surface },
   half: { flex: 1 },
-  companion: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+  secondaryPane: { borderLeftWidth: 1, borderLeftColor: colors.divider },
 }));

@@ -34,14 +34,14 @@ function LandmarkDetail({ landmark }: { landmark: Landmark }) {
   };
 
   const hasPicture = themeName !== 'night';
-  const companion = (
+  const secondaryPane = (
     <View style={[styles.fill, { marginTop: insets.top }]}>
       {hasPicture && <Poster {...poster} style={isTablet ? styles.wholePicture : styles.fill} />}
       {(isTablet || !hasPicture) && <MiniMap place={place} icon="landmark" />}
     </View>
   );
   return (
-    <DetailFrame companion={companion}>
+    <DetailFrame secondaryPane={secondaryPane}>
       <PosterLayout
         presentation="screen"
         poster={hasSidePanel ? null : poster}

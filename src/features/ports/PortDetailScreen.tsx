@@ -14,7 +14,7 @@ export default function PortDetailScreen({ route }: StackScreenProps<'PortDetail
     return <RemovedEntry screenTitle={t('shell.drawer.Ports')} />;
   }
   return (
-    <DetailFrame key={port.id} companion={<MiniMap place={port} icon="port" />}>
+    <DetailFrame key={port.id} secondaryPane={<MiniMap place={port} icon="port" />}>
       <PortDetail port={port} presentation="screen" />
     </DetailFrame>
   );

@@ -16,7 +16,7 @@ interface NoResultsProps {
 export function NoResults({ query, onClearFilter, onClearQuery }: NoResultsProps) {
   const { t } = useTranslation();
   if (query === '') {
-    return <EmptyState icon={MapPin} title={t('search.noPoints')} />;
+    return <EmptyState icon={MapPin} title={t('points.list.empty')} />;
   }
   return (
     <EmptyState

@@ -1,11 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
-import { PRESSED_STYLE, SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
+import { PressableRow } from '../../ui/PressableRow';
+import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { useLayout } from '../../ui/useLayout';
 import { ACTIVITY_ICONS } from './activityIcons';
@@ -34,11 +35,11 @@ export function RulesLine() {
   const heading = `${describeCraft(craft, t)} · ${title}`;
   return (
     <>
-      <Pressable
+      <PressableRow
         role="button"
         aria-label={`${heading}: ${summary}`}
         onPress={() => setIsSheetOpen(true)}
-        style={({ pressed }) => [styles.row, pressed && PRESSED_STYLE]}
+        style={styles.row}
       >
         <Icon glyph={ACTIVITY_ICONS[craft.activity]} color="primary" size={28} />
         <View style={styles.text}>
@@ -56,7 +57,7 @@ export function RulesLine() {
           </AppText>
         </View>
         <Icon glyph={ChevronRight} color="outline" size={20} />
-      </Pressable>
+      </PressableRow>
       {isSheetOpen && <RulesSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -64,10 +65,6 @@ export function RulesLine() {
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

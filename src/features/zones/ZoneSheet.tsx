@@ -2,7 +2,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useTranslation } from 'react-i18next';
 
 import type { LatLon } from '../../../contracts/common';
-import { useTime } from '../../app/useTime';
+import { useFocusedWallTime } from '../../app/useFocusedWallTime';
 import { calculateLakeArea, isInBounds } from '../../geo/bounds';
 import { formatDistance } from '../../i18n/formatDistance';
 import { AppText } from '../../ui/AppText';
@@ -32,7 +32,7 @@ export function ZoneSheet({ position, onClose, onAddPoint }: ZoneSheetProps) {
   const { t } = useTranslation();
   const { content } = usePack();
   const craft = useCraft();
-  const moment = calculateLakeMoment(useTime(REFRESH_INTERVAL_MS).wallTimeMs, content);
+  const moment = calculateLakeMoment(useFocusedWallTime(REFRESH_INTERVAL_MS), content);
   const { surface, shoreDistanceM, zones } = locatePosition(getLakeIndex(content), position);
   const isCovered = isInBounds(position, calculateLakeArea(content.lake.bounds));
   const addPointButton = isCovered && (

@@ -5,7 +5,7 @@ const HOLD_MS = 5_000;
 /** A notice stays while its zone is this near, so that position noise cannot make it flicker. */
 export const HOLD_DISTANCE_M = 20;
 
-export interface Notice extends ZoneEntry {
+export interface ZoneNotice extends ZoneEntry {
   confirmedAtMs: number;
 }
 
@@ -19,9 +19,9 @@ interface NoticeReading {
 
 /** A notice appears at once, and ends 5 s after the last fix that confirmed it. */
 export function updateNotices(
-  notices: readonly Notice[],
+  notices: readonly ZoneNotice[],
   { entries, isSustained, timeMs }: NoticeReading,
-): Notice[] {
+): ZoneNotice[] {
   const heldNotices = notices
     .filter(({ zone }) => !entries.some((entry) => entry.zone === zone))
     .map((notice) => (isSustained(notice.zone) ? { ...notice, confirmedAtMs: timeMs } : notice))

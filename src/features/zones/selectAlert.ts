@@ -2,7 +2,7 @@ import type { Zone } from '../../../contracts/zone';
 import type { Activity } from '../settings/settings';
 import { isSpeedZone, type SpeedZone } from '../speed/speedWarning';
 import { isClosedTo } from './craft';
-import type { Notice } from './notices';
+import type { ZoneNotice } from './notices';
 import type { Warnings } from './warnings';
 
 export type ZoneAlert =
@@ -18,7 +18,7 @@ export interface AlertSelection {
 }
 
 /** A closed area outranks a speed zone, which outranks a protected area that is open to the craft. */
-function rankNotice({ zone }: Notice, activity: Activity): number {
+function rankNotice({ zone }: ZoneNotice, activity: Activity): number {
   if (isClosedTo(zone, activity)) {
     return 0;
   }

@@ -10,7 +10,7 @@ import {
 } from '../speed/speedWarning';
 import { type Craft, isClosedTo, isMotorVessel } from './craft';
 import type { LakeIndex } from './lakeIndex';
-import { HOLD_DISTANCE_M, type Notice, updateNotices } from './notices';
+import { HOLD_DISTANCE_M, type ZoneNotice, updateNotices } from './notices';
 import { predictZoneEntries } from './predictZoneEntries';
 import { findStrictestSpeedZone, isProtectedArea } from './rules';
 import { isInSeason } from './season';
@@ -19,8 +19,8 @@ const MAX_HOLD_MS = 5_000;
 
 export interface Warnings {
   speed: SpeedWarningState;
-  closedAreas: readonly Notice[];
-  zonesAhead: readonly Notice[];
+  closedAreas: readonly ZoneNotice[];
+  zonesAhead: readonly ZoneNotice[];
   updatedAtMs: number;
 }
 
@@ -61,7 +61,11 @@ function isNearZone(zone: Zone, vessel: Vessel, index: LakeIndex): boolean {
   );
 }
 
-function updateClosedAreas(notices: readonly Notice[], vessel: Vessel, context: WarningContext) {
+function updateClosedAreas(
+  notices: readonly ZoneNotice[],
+  vessel: Vessel,
+  context: WarningContext,
+) {
   const { index, craft, lakeDate, timeMs } = context;
   return updateNotices(notices, {
     entries: vessel.zones
@@ -72,7 +76,7 @@ function updateClosedAreas(notices: readonly Notice[], vessel: Vessel, context: 
   });
 }
 
-function updateZonesAhead(notices: readonly Notice[], vessel: Vessel, context: WarningContext) {
+function updateZonesAhead(notices: readonly ZoneNotice[], vessel: Vessel, context: WarningContext) {
   const { index, craft, lakeDate, timeMs } = context;
   const { position, speedMps, headingDeg, zones } = vessel;
   const presentLimitKmh = findStrictestSpeedZone(zones)?.speedLimitKmh ?? Infinity;

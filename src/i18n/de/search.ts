@@ -13,7 +13,6 @@ export const search: typeof english = {
       'Versuche es mit einer Ortschaft, einem Hafen, einer Schiffstation, einer Zone oder einem Thema wie «Sturm».',
     searchAll: 'Überall suchen',
   },
-  noPoints: 'Noch keine Punkte – drücke lange auf die Karte',
   kinds: {
     port: 'Hafen',
     station: 'Schiffstation',

@@ -11,7 +11,6 @@ export const search = {
       'Try the name of a town, port, boat station, landmark or zone, or a topic such as “storm”.',
     searchAll: 'Search everything',
   },
-  noPoints: 'No points yet – long-press the map',
   kinds: {
     port: 'Port',
     station: 'Boat station',

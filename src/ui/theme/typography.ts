@@ -12,7 +12,6 @@ function createTextStyle(fontFamily: string, fontSize: number, lineHeight: numbe
 }
 
 export const TYPOGRAPHY = {
-  readoutTablet: createTextStyle(FONTS.numeric, 112, 112),
   readoutLarge: createTextStyle(FONTS.numeric, 80, 80),
   readoutMedium: createTextStyle(FONTS.numeric, 36, 44),
   readoutSmall: createTextStyle(FONTS.numeric, 26, 32),

@@ -20,7 +20,7 @@ export function SilenceButton() {
       style={({ pressed }) => [styles.button, pressed && PRESSED_STYLE]}
     >
       <Icon glyph={BellOff} color="danger" size={32} />
-      <AppText variant="alert" color="danger" maxFontSizeMultiplier={1.3}>
+      <AppText variant="alert" color="danger">
         {t('anchor.alarm.silence')}
       </AppText>
     </Pressable>

@@ -10,7 +10,6 @@ import { useTheme } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
 
 const SAMPLE_WIDTH = 16;
-const MAX_LABEL_SCALE = 1.3;
 
 function LegendItem({ label, line }: { label: string; line?: 'solid' | 'dashed' }) {
   const { colors } = useTheme();
@@ -25,7 +24,7 @@ function LegendItem({ label, line }: { label: string; line?: 'solid' | 'dashed' 
           <Line x1={0} y1={2} x2={SAMPLE_WIDTH} y2={2} {...lineProps} />
         </Svg>
       )}
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
     </View>

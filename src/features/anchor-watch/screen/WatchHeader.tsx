@@ -16,8 +16,6 @@ import { useLayout } from '../../../ui/useLayout';
 import { usePack } from '../../content-pack/usePack';
 import type { LiveWatch } from '../useLiveWatch';
 
-const MAX_STATUS_SCALE = 1.3;
-
 function useWatchStatus(watch: LiveWatch): { icon: IconGlyph; color: ColorName; label: string } {
   const { t } = useTranslation();
   const { utcOffsets } = usePack().content;
@@ -50,12 +48,7 @@ export function WatchHeader({ watch }: { watch: LiveWatch }) {
         </AppText>
         <View style={styles.status}>
           <Icon glyph={icon} color={color} size={17} />
-          <AppText
-            variant="label"
-            color={color}
-            hasTabularDigits
-            maxFontSizeMultiplier={MAX_STATUS_SCALE}
-          >
+          <AppText variant="label" color={color} hasTabularDigits>
             {label}
           </AppText>
         </View>

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Departure } from '../../../../contracts/departures';
 import { formatDuration } from '../../../i18n/formatDuration';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
-import { PRESSED_STYLE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { PressableRow } from '../../../ui/PressableRow';
+import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
 import { formatCountdown, formatLakeClockTime } from '../departureTimes';
@@ -64,15 +65,10 @@ export function DepartureRow(props: DepartureRowProps) {
   const { isLargeText } = useLayout();
   const color = minutesUntil !== null && minutesUntil < 0 ? 'textSecondary' : 'textPrimary';
   return (
-    <Pressable
+    <PressableRow
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.row,
-        isLargeText && styles.stacked,
-        isNext && styles.next,
-        pressed && PRESSED_STYLE,
-      ]}
+      style={[styles.row, isLargeText && styles.stacked, isNext && styles.next]}
     >
       <AppText variant="readoutSmall" color={isNext ? 'primary' : color} style={styles.time}>
         {formatLakeClockTime(departure.departureTime)}
@@ -103,21 +99,18 @@ export function DepartureRow(props: DepartureRowProps) {
           </View>
         )}
       </View>
-    </Pressable>
+    </PressableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
     minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    columnGap: SPACING.md,
     paddingVertical: SPACING.sm + 2,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   next: {
     zIndex: 1,
     marginHorizontal: -SPACING.sm,

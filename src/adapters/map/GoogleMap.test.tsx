@@ -15,10 +15,15 @@ jest.mock(
 
 const POSITION = { lat: 47, lon: 8.4 };
 const COORDINATE = { latitude: 47, longitude: 8.4 };
+const PADDING = { top: 160, right: 0, bottom: 240, left: 0 };
 const PORT = { key: 'alpenquai', icon: 'port', label: 'Alpenquai', ...POSITION };
 
 function fireMapEvent(name, ...parameters) {
   return fireEvent(screen.getByTestId('map'), name, ...parameters);
+}
+
+function waitForNextFrame() {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
 }
 
 async function renderLoadedMap(overrides) {
@@ -84,6 +89,19 @@ describe('camera', () => {
     await fireMapEvent('mapReady');
 
     expect(googleMapsRecording.cameraCalls).toEqual([]);
+  });
+
+  test('a new padding repeats the latest move in the next frame', async () => {
+    const { cameraRef, updateProps } = await renderLoadedMap();
+    cameraRef.current.moveTo({ center: POSITION }, { durationMs: 400 });
+    resetGoogleMapsRecording();
+
+    await updateProps({ padding: PADDING });
+    await waitForNextFrame();
+
+    expect(googleMapsRecording.cameraCalls).toEqual([
+      ['animateCamera', { center: COORDINATE }, { duration: 400 }],
+    ]);
   });
 
   test('bounds that arrive early are fitted once the map is ready', async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type Camera, PROVIDER_GOOGLE } from 'react-native-maps';
 import { createStore } from 'zustand/vanilla';
@@ -44,7 +44,7 @@ async function readRegion(map: MapView): Promise<MapRegion> {
 
 /** The pack's zones on Google's tiles. Mounting it without an API key crashes the app. */
 export function GoogleMap(props: MapViewProps) {
-  const { appearance, initialCamera, markers, overlays, draggablePin } = props;
+  const { appearance, initialCamera, padding, markers, overlays, draggablePin } = props;
   const map = useRef<MapView>(null);
   const isLoaded = useRef(false);
   const latestCommand = useRef<CameraCommand>(null);
@@ -56,12 +56,26 @@ export function GoogleMap(props: MapViewProps) {
     pitch: 0,
   });
 
+  const runLatestCommand = useCallback(() => {
+    if (map.current) {
+      latestCommand.current?.(map.current);
+    }
+  }, []);
+
   function sendCommand(command: CameraCommand) {
     latestCommand.current = command;
-    if (map.current) {
-      command(map.current);
-    }
+    runLatestCommand();
   }
+
+  // Android runs a frame's commands before it applies that frame's props, and applying
+  // `mapPadding` cancels the camera's animation.
+  useEffect(() => {
+    if (padding === undefined) {
+      return;
+    }
+    const frameId = requestAnimationFrame(runLatestCommand);
+    return () => cancelAnimationFrame(frameId);
+  }, [padding, runLatestCommand]);
 
   const releaseCamera = useDeferredCamera(props.cameraRef, {
     moveTo(target, { durationMs }) {
@@ -82,9 +96,7 @@ export function GoogleMap(props: MapViewProps) {
   function handleMapReady() {
     // When a covered screen returns, Android restores the map's saved state and reports it ready
     // again. That can discard the command that was sent on the return.
-    if (latestCommand.current) {
-      sendCommand(latestCommand.current);
-    }
+    runLatestCommand();
     releaseCamera();
     reportRegion();
   }
@@ -107,7 +119,7 @@ export function GoogleMap(props: MapViewProps) {
       customMapStyle={GOOGLE_STYLES[appearance.themeName]}
       userInterfaceStyle={appearance.themeName === 'day' ? 'light' : 'dark'}
       initialCamera={initialGoogleCamera}
-      mapPadding={props.padding}
+      mapPadding={padding}
       minZoomLevel={ZOOM_LIMITS.min + GOOGLE_ZOOM_OFFSET}
       maxZoomLevel={ZOOM_LIMITS.max + GOOGLE_ZOOM_OFFSET}
       moveOnMarkerPress={false}

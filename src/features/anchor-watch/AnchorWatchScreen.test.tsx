@@ -80,6 +80,21 @@ describe('arming', () => {
     expect(await screen.findByText(/^Armed since/)).toBeOnTheScreen();
   });
 
+  test('the readiness sheet replaces the alarm test within one native modal', async () => {
+    const findModals = () => screen.container.queryAll(({ type }) => type === 'Modal');
+    const app = await openScreen();
+    app.device.anchor.alarmPlayer.volume = null;
+    app.device.anchor.systemSettings.status.exactAlarms = false;
+    await app.pressButton('Arm');
+    await screen.findByText('Would this wake you?');
+    const [testModal] = findModals();
+
+    await app.pressButton('Yes, loud enough');
+
+    expect(within(testModal).getByText('Arm anyway')).toBeOnTheScreen();
+    expect(findModals()).toHaveLength(1);
+  });
+
   test.each([
     ['Yes, loud enough', 'armed'],
     ['End test', 'off'],

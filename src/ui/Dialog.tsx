@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { ModalLayer } from './ModalLayer';
 import { RADIUS, SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/useTheme';
+import { useLayout } from './useLayout';
 
 interface DialogProps {
   title: string;
@@ -17,11 +18,12 @@ interface DialogProps {
 /** Open while it is mounted. The system's alert cannot follow the Night theme. */
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   return (
-    <ModalLayer onClose={onClose} style={styles.layer}>
+    <ModalLayer onClose={onClose} style={[styles.layer, isLargeText && styles.wideLayer]}>
       <View role="alertdialog" aria-label={title} style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isLargeText ? 'headline' : 'title'}>
             {title}
           </AppText>
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
@@ -34,13 +36,14 @@ export function Dialog({ title, message, onClose, children }: DialogProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   layer: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.xl },
+  wideLayer: { paddingHorizontal: SPACING.sm },
   dialog: {
     width: '100%',
     maxWidth: 420,
     maxHeight: '85%',
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.sm, padding: SPACING.xl },

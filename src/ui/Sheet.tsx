@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, maxHeight = '88%', children }: SheetProp
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { hasSidePanel } = useLayout();
+  const { hasSidePanel, isLargeText } = useLayout();
   const { offset, dragHandlers } = useSheetMotion(onClose);
   const frameStyle = hasSidePanel
     ? [
@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, maxHeight = '88%', children }: SheetProp
       <Animated.View aria-label={title} style={[styles.sheet, frameStyle]}>
         <View {...(hasSidePanel ? {} : dragHandlers)} style={styles.header}>
           {!hasSidePanel && <View style={styles.handle} />}
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} style={styles.title}>
             {title}
           </AppText>
           <IconButton icon={X} accessibleName={t('common.close')} onPress={onClose} />
@@ -84,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.outline,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
 }));

@@ -32,7 +32,7 @@ function useScreenModel(): ScreenModel {
 export default function AnchorWatchScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { hasSidePanel, isTablet } = useLayout();
+  const { hasSidePanel, isLargeText, isTablet } = useLayout();
   const model = useScreenModel();
   const { watch, editor, setSheet } = model;
   const paddingTop = insets.top;
@@ -83,7 +83,9 @@ export default function AnchorWatchScreen() {
             {header}
             {map}
           </View>
-          <View style={[styles.bottomPanel, { paddingBottom }]}>
+          <View
+            style={[styles.bottomPanel, { maxHeight: isLargeText ? '47%' : '53%', paddingBottom }]}
+          >
             <WatchPanel {...model} />
           </View>
         </>
@@ -100,7 +102,6 @@ const useStyles = createThemedStyles((colors) => ({
   phoneMapArea: { paddingBottom: RADIUS.sheet, marginBottom: -RADIUS.sheet },
   sidePanel: { flex: 1 },
   bottomPanel: {
-    maxHeight: '53%',
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -165,7 +165,7 @@ export const anchor: typeof english = {
       'Du wirst nicht gewarnt, wenn das System die App beendet. Prüfe die Mitteilungen.',
   },
   alarm: {
-    silence: 'Stummschalten',
+    silence: 'Stumm',
     silenceHint: 'Dieser Alarm bleibt 60 s stumm. Die Wache bleibt aktiv.',
     fromAnchor: 'vom Anker · Radius {{radius}} m',
     withoutFix: 'ohne brauchbare Position',

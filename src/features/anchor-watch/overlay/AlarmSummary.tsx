@@ -50,7 +50,7 @@ export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: Alar
   const { t } = useTranslation();
   const { readout, caption } = useAlarmDetail(watch, reason);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TITLE;
-  const { isLargeText } = useLayout();
+  const { isLargeText, isTablet } = useLayout();
   const regularVariant = isNarrow ? 'alert' : 'display';
   const title = t(`anchor.alarm.${reason}.title`);
   useAnnouncement(`${title}. ${t(`anchor.alarm.${reason}.advice`)}`);
@@ -58,16 +58,20 @@ export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: Alar
     <View style={styles.summary}>
       <View style={styles.title}>
         <Icon glyph={ICONS[reason]} color="onDanger" size={30} />
-        <AppText role="heading" variant={isLargeText ? 'title' : regularVariant} color="onDanger">
+        <AppText
+          role="heading"
+          variant={isLargeText ? 'headline' : regularVariant}
+          color="onDanger"
+        >
           {title}
         </AppText>
       </View>
       {readout && (
-        <AppText variant="readoutLarge" color="onDanger">
+        <AppText variant="readoutLarge" color="onDanger" style={isTablet && styles.tabletReadout}>
           {readout}
         </AppText>
       )}
-      <AppText variant="headline" color="onDanger" style={styles.caption}>
+      <AppText variant={isLargeText ? 'label' : 'headline'} color="onDanger" style={styles.caption}>
         {caption}
       </AppText>
     </View>
@@ -77,5 +81,6 @@ export function AlarmSummary({ watch, reason }: { watch: LiveWatch; reason: Alar
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: SPACING.xs },
   title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  tabletReadout: { fontSize: 112, lineHeight: 112 },
   caption: { textAlign: 'center' },
 });

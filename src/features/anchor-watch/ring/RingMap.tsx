@@ -5,6 +5,7 @@ import Svg, { Circle, G } from 'react-native-svg';
 
 import type { LatLon } from '../../../../contracts/common';
 import { calculateDistanceM } from '../../../geo/sphere';
+import type { ColorName } from '../../../ui/theme/colors';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { calculateThresholdM } from '../rules/anchorRule';
 import { isFreshFix } from '../rules/freshFix';
@@ -40,6 +41,11 @@ function limitDistance({ x, y }: Point, maxDistance: number): Point {
   return { x: x * factor, y: y * factor };
 }
 
+function getRingColor({ state, isInterrupted, silencedUntilMs, nowMs }: LiveWatch): ColorName {
+  const isSilenced = state === 'armed' && silencedUntilMs !== null && silencedUntilMs > nowMs;
+  return isInterrupted || isSilenced ? 'warningText' : RING_COLORS[state];
+}
+
 /** A north-up map around the anchor. Its parent supplies the water colour and clips it. */
 export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) {
   const { t } = useTranslation();
@@ -54,7 +60,7 @@ export function RingMap({ watch, center, radiusM, onMoveAnchor }: RingMapProps) 
   const symbolScale = Math.max(MIN_SYMBOL_SCALE, Math.min(1, rangeDp / FULL_SIZE_RANGE_DP));
   const projection = center && { center, dpPerMetre };
   const anchor = dragOffset ?? ORIGIN;
-  const color = watch.isInterrupted ? 'warningText' : RING_COLORS[watch.state];
+  const color = getRingColor(watch);
 
   return (
     <View

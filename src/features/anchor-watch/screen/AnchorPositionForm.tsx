@@ -45,7 +45,7 @@ export function AnchorPositionForm({ boatPosition, onSetAnchor }: AnchorPosition
       {boatPosition === null ? (
         <Notice tone="warning" message={t('anchor.adjust.noFix')} />
       ) : (
-        <AppText>{t('anchor.adjust.positionHint')}</AppText>
+        <AppText variant="caption">{t('anchor.adjust.positionHint')}</AppText>
       )}
       <ControlPair>
         <NumberField

@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useTheme } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
@@ -38,19 +39,21 @@ interface MapLegendProps {
   onAdjust(): void;
 }
 
+/** With large text it is reduced to one line, which leaves the height to the ring. */
 export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
   const { t } = useTranslation();
   const { isLargeText } = useLayout();
+  const firstItem = hasTrack ? (
+    <LegendItem line="solid" label={t('anchor.map.track')} />
+  ) : (
+    <LegendItem label={t('anchor.map.dragHint')} />
+  );
   return (
     <View style={[styles.legend, !isLargeText && styles.overlapping]}>
       <View style={styles.items}>
         {thresholdM !== null && (
           <>
-            {hasTrack ? (
-              <LegendItem line="solid" label={t('anchor.map.track')} />
-            ) : (
-              <LegendItem label={t('anchor.map.dragHint')} />
-            )}
+            {!isLargeText && firstItem}
             <LegendItem
               line="dashed"
               label={t('anchor.map.threshold', { distance: Math.round(thresholdM) })}
@@ -58,12 +61,20 @@ export function MapLegend({ hasTrack, thresholdM, onAdjust }: MapLegendProps) {
           </>
         )}
       </View>
-      <Button
-        variant="text"
-        icon={SlidersHorizontal}
-        label={t('anchor.adjust.open')}
-        onPress={onAdjust}
-      />
+      {isLargeText ? (
+        <IconButton
+          icon={SlidersHorizontal}
+          accessibleName={t('anchor.adjust.open')}
+          onPress={onAdjust}
+        />
+      ) : (
+        <Button
+          variant="text"
+          icon={SlidersHorizontal}
+          label={t('anchor.adjust.open')}
+          onPress={onAdjust}
+        />
+      )}
     </View>
   );
 }

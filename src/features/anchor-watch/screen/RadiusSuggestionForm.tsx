@@ -32,7 +32,7 @@ export function RadiusSuggestionForm({ onSetRadius }: { onSetRadius(radiusM: num
 
   return (
     <Section title={t('anchor.adjust.suggestion')}>
-      <AppText>{t('anchor.adjust.suggestionHint')}</AppText>
+      <AppText variant="caption">{t('anchor.adjust.suggestionHint')}</AppText>
       <ControlPair>
         <NumberField
           control={control}

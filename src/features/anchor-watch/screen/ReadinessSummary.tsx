@@ -30,16 +30,19 @@ function SummaryItem(props: { icon: IconGlyph; label: string; isReady: boolean }
 interface ReadinessSummaryProps {
   checks: ReadinessCheck[];
   device: DeviceStatus;
+  /** Omits a battery that is ready, so that the system's status stays on the first line. */
+  isCompact: boolean;
   onPress(): void;
 }
 
-export function ReadinessSummary({ checks, device, onPress }: ReadinessSummaryProps) {
+export function ReadinessSummary({ checks, device, isCompact, onPress }: ReadinessSummaryProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'anchor.readiness.summary' });
   const { battery, volume } = device;
   const areReady = (...ids: ReadinessCheckId[]) =>
     checks.every(({ id, isReady }) => isReady || !ids.includes(id));
   const isSoundReady = areReady('volume', 'alarmTest');
   const isSystemReady = areReady('location', 'notifications', 'exactAlarms', 'batteryOptimization');
+  const isBatteryReady = areReady('battery');
   const testLabel = t(isSoundReady ? 'tested' : 'untested');
 
   return (
@@ -53,13 +56,13 @@ export function ReadinessSummary({ checks, device, onPress }: ReadinessSummaryPr
         label={volume === null ? testLabel : t('volume', { percent: Math.round(volume * 100) })}
         isReady={isSoundReady}
       />
-      {battery && (
+      {battery && !(isCompact && isBatteryReady) && (
         <SummaryItem
           icon={battery.isCharging ? BatteryCharging : BatteryMedium}
           label={
             battery.isCharging ? t('charging') : t('battery', { percent: battery.levelPercent })
           }
-          isReady={areReady('battery')}
+          isReady={isBatteryReady}
         />
       )}
       <SummaryItem

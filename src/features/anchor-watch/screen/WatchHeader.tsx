@@ -39,35 +39,45 @@ export function WatchHeader({ watch }: { watch: LiveWatch }) {
   const { t } = useTranslation();
   const { icon, color, label } = useWatchStatus(watch);
   const { isLargeText } = useLayout();
+  const status = (
+    <View style={styles.status}>
+      <Icon glyph={icon} color={color} size={isLargeText ? 24 : 17} />
+      <AppText variant="label" color={color} hasTabularDigits>
+        {label}
+      </AppText>
+    </View>
+  );
   return (
     <View style={styles.header}>
-      <NavigationButton kind="menu" variant="floating" />
-      <View style={styles.text}>
-        <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'title'} style={styles.title}>
-          {t('anchor.title')}
-        </AppText>
-        <View style={styles.status}>
-          <Icon glyph={icon} color={color} size={17} />
-          <AppText variant="label" color={color} hasTabularDigits>
-            {label}
+      <View style={styles.row}>
+        <NavigationButton kind="menu" variant="floating" />
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant={isLargeText ? 'bodyStrong' : 'title'}
+            style={styles.title}
+          >
+            {t('anchor.title')}
           </AppText>
+          {!isLargeText && status}
         </View>
+        <SosButton />
       </View>
-      <SosButton />
+      {isLargeText && status}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
+  header: { zIndex: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, alignItems: 'center', gap: 2 },
   title: { textAlign: 'center' },
-  status: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  status: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
 });

@@ -59,6 +59,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
             <ReadinessSummary
               checks={checks}
               device={watch.device}
+              isCompact={isCompact}
               onPress={() => setSheet('readiness')}
             />
           )}
@@ -83,7 +84,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
           )}
         </View>
       </ScrollView>
-      <View style={[styles.actions, isCompact && styles.separated]}>
+      <View style={[styles.actions, (isCompact || isTablet) && styles.separated]}>
         {isOff && (
           <Button
             variant="primary"

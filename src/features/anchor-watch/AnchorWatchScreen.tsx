@@ -69,7 +69,7 @@ export default function AnchorWatchScreen() {
             <View
               style={[
                 styles.mapArea,
-                { paddingRight: insets.right },
+                { paddingLeft: SPACING.sm, paddingRight: insets.right + SPACING.sm },
                 { paddingTop: paddingTop + (isTablet ? SPACING.xxl : SPACING.md), paddingBottom },
               ]}
             >
@@ -83,9 +83,7 @@ export default function AnchorWatchScreen() {
             {header}
             {map}
           </View>
-          <View
-            style={[styles.bottomPanel, { maxHeight: isLargeText ? '47%' : '53%', paddingBottom }]}
-          >
+          <View style={[styles.bottomPanel, isLargeText && styles.lowPanel, { paddingBottom }]}>
             <WatchPanel {...model} />
           </View>
         </>
@@ -102,9 +100,12 @@ const useStyles = createThemedStyles((colors) => ({
   phoneMapArea: { paddingBottom: RADIUS.sheet, marginBottom: -RADIUS.sheet },
   sidePanel: { flex: 1 },
   bottomPanel: {
+    maxHeight: '53%',
     overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  // Large text makes the header taller, and the ring needs the difference.
+  lowPanel: { maxHeight: '47%' },
 }));

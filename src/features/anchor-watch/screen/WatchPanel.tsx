@@ -45,7 +45,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
         {blockReason && <Notice tone="warning" message={t(`anchor.armBlocked.${blockReason}`)} />}
         <WatchNotices watch={watch} />
         <WatchReadouts
@@ -108,6 +108,7 @@ export function WatchPanel({ watch, checks, editor, arming, setSheet }: ScreenMo
 
 const useStyles = createThemedStyles((colors) => ({
   content: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
+  compactContent: { paddingTop: SPACING.sm },
   controls: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
   tabletControls: { gap: SPACING.lg, paddingBottom: SPACING.lg },
   actions: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },

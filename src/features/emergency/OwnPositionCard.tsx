@@ -71,10 +71,13 @@ export function OwnPositionCard() {
   if (fix === null) {
     return <MissingPosition />;
   }
+  // The warning comes first, so that nobody reads out an old position as the current one.
+  const isStale = quality === 'stale';
   return (
     <Card>
+      {isStale && <FixAge fix={fix} isStale />}
       <PositionDetails position={fix} />
-      <FixAge fix={fix} isStale={quality === 'stale'} />
+      {!isStale && <FixAge fix={fix} isStale={false} />}
     </Card>
   );
 }

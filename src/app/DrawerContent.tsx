@@ -21,6 +21,7 @@ import { useLanguage } from '../i18n/useLanguage';
 import { AppText } from '../ui/AppText';
 import type { IconGlyph } from '../ui/Icon';
 import { SPACING } from '../ui/theme/metrics';
+import { useTheme } from '../ui/theme/useTheme';
 import { useLayout } from '../ui/useLayout';
 import { DrawerRow } from './DrawerRow';
 import type { DrawerRoutes } from './routes';
@@ -44,23 +45,35 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const { t } = useTranslation();
   const language = useLanguage();
   const insets = useSafeAreaInsets();
+  const { themeName } = useTheme();
   const pack = usePack();
-  const { hasPermanentDrawer } = useLayout();
+  const { hasPermanentDrawer, isLandscapePhone, isLargeText } = useLayout();
   const isVisible = useDrawerStatus() === 'open' || hasPermanentDrawer;
   const isArmed = useStore(
     useRuntime().anchorWatch,
     (watch) => watch.state !== 'off' && !watch.isInterrupted,
   );
   const packDate = formatDate(pack.publishedAt, 'dayMonthYear', language);
+  // The Dark theme's light status bar would be unreadable on the poster's pale sky.
+  const paddingTop = themeName === 'dark' || isLandscapePhone ? insets.top : 0;
+  const posterHeight = POSTER_HEIGHT + insets.top - paddingTop;
 
   return (
     <ScrollView
       aria-hidden={!isVisible}
-      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+      contentContainerStyle={{ paddingTop, paddingBottom: insets.bottom + SPACING.lg }}
     >
-      <PackPicture path={POSTER_PATHS.lake} style={{ height: POSTER_HEIGHT + insets.top }} />
+      {!isLandscapePhone && (
+        <PackPicture path={POSTER_PATHS.lake} style={{ height: posterHeight }} />
+      )}
       <View style={{ paddingLeft: insets.left }}>
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText
+          role="heading"
+          variant={isLargeText ? 'headline' : 'title'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
           {t('shell.appName')}
         </AppText>
         {ENTRIES.map(({ name, icon }) => (

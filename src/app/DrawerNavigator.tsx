@@ -2,6 +2,7 @@ import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-
 import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import MapScreen from '../features/map/MapScreen';
 import { TOUCH_TARGET } from '../ui/theme/metrics';
@@ -27,9 +28,11 @@ function renderDrawerContent(props: DrawerContentComponentProps) {
 
 export function DrawerNavigator() {
   const { t } = useTranslation();
-  const { hasPermanentDrawer } = useLayout();
+  const { hasPermanentDrawer, isLargeText } = useLayout();
+  const insets = useSafeAreaInsets();
   // A tap on the overlay closes the drawer, so the overlay stays one touch target wide.
   const maxWidth = useWindowDimensions().width - TOUCH_TARGET;
+  const frontWidth = Math.min((isLargeText ? 360 : 304) + insets.left, maxWidth);
   return (
     <Drawer.Navigator
       drawerContent={renderDrawerContent}
@@ -37,7 +40,7 @@ export function DrawerNavigator() {
       screenOptions={{
         headerShown: false,
         drawerType: hasPermanentDrawer ? 'permanent' : 'front',
-        drawerStyle: { width: hasPermanentDrawer ? 280 : Math.min(304, maxWidth) },
+        drawerStyle: { width: hasPermanentDrawer ? 280 : frontWidth },
         overlayAccessibilityLabel: t('common.close'),
       }}
     >

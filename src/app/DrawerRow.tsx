@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { AppText } from '../ui/AppText';
 import { Icon, type IconGlyph } from '../ui/Icon';
 import { SelectableRow } from '../ui/SelectableRow';
@@ -17,25 +19,31 @@ export function DrawerRow({ icon, label, badge, isSelected, onPress }: DrawerRow
   return (
     <SelectableRow role="menuitem" isSelected={isSelected} onPress={onPress} style={styles.row}>
       <Icon glyph={icon} color={isSelected ? 'primary' : 'textSecondary'} />
-      <AppText
-        variant="bodyStrong"
-        color={isSelected ? 'primary' : 'textPrimary'}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {badge ? (
-        <AppText variant="label" color="successText" style={styles.badge}>
-          {badge}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={isSelected ? 'primary' : 'textPrimary'}>
+          {label}
         </AppText>
-      ) : null}
+        {badge ? (
+          <AppText variant="label" color="successText" style={styles.badge}>
+            {badge}
+          </AppText>
+        ) : null}
+      </View>
     </SelectableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { marginHorizontal: SPACING.md, paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
-  label: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

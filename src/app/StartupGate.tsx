@@ -14,11 +14,11 @@ interface StartupGateProps {
   navigationRef: NavigationRef;
 }
 
+/** Until the user's theme is loaded, Dark matches the launch screen and suits the night. */
 export function StartupGate({ startup, navigationRef }: StartupGateProps) {
   const state = useStore(startup);
   switch (state.status) {
     case 'starting':
-      // The user's theme is not loaded yet. Dark matches the launch screen and suits the night.
       return (
         <ThemeProvider theme="dark">
           <LoadingView />
@@ -26,7 +26,7 @@ export function StartupGate({ startup, navigationRef }: StartupGateProps) {
       );
     case 'failed':
       return (
-        <ThemeProvider theme="automatic">
+        <ThemeProvider theme="dark">
           <RecoveryScreen
             cause={state.cause}
             onRetry={() => void startup.startApp()}

@@ -1,13 +1,24 @@
+import type { AppPage } from '../../browser/AppPage';
 import type { Scenario } from '../Scenario';
 
 const MAP_ERROR_MESSAGE = 'Simulated map failure';
+const ANCHORAGE = { lat: 47.0135, lon: 8.4 };
+
+async function openDrawer({ page }: AppPage): Promise<void> {
+  await page.waitForFunction(() => window.preview.app.navigationRef.isReady());
+  await page.evaluate(() => window.preview.app.navigationRef.dispatch({ type: 'OPEN_DRAWER' }));
+}
 
 export const scenarios: Scenario[] = [
+  { name: 'shell-drawer', prepareScreen: openDrawer },
   {
-    name: 'shell-drawer',
-    async prepareScreen({ page }) {
-      await page.waitForFunction(() => window.preview.app.navigationRef.isReady());
-      await page.evaluate(() => window.preview.app.navigationRef.dispatch({ type: 'OPEN_DRAWER' }));
+    name: 'shell-drawer-armed',
+    async prepareScreen(app) {
+      await app.openDrawerScreen('AnchorWatch');
+      await app.simulateLeg({ from: ANCHORAGE });
+      await app.pressButton(app.t('anchor.arm'));
+      await app.page.getByRole('button', { name: app.t('anchor.stop.hold') }).waitFor();
+      await openDrawer(app);
     },
   },
   { name: 'shell-damaged-database', options: { isDatabaseDamaged: true } },

@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
 import { SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/useTheme';
+import { useLayout } from './useLayout';
 
 interface EmptyStateProps {
   icon?: IconGlyph;
@@ -17,15 +18,23 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, illustration, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  // The height of a phone in landscape is needed for the actions.
+  const { isLandscapePhone } = useLayout();
   return (
     <View style={styles.container}>
-      {illustration}
-      {icon && (
+      {!isLandscapePhone && illustration}
+      {!isLandscapePhone && icon && (
         <View style={styles.iconDisc}>
           <Icon glyph={icon} color="primary" size={40} />
         </View>
       )}
-      <AppText role="heading" variant="title" style={styles.centered}>
+      <AppText
+        role="heading"
+        variant="title"
+        textBreakStrategy="balanced"
+        lineBreakStrategyIOS="push-out"
+        style={styles.centered}
+      >
         {title}
       </AppText>
       {message ? (

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { NavigationButton, type NavigationButtonProps } from './NavigationButton';
 import { SPACING, TOUCH_TARGET } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
+import { useLayout } from './useLayout';
 
 interface ScreenProps {
   title: string;
@@ -27,6 +28,9 @@ export function Screen({
 }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { hasPermanentDrawer, isLargeText } = useLayout();
+  // Without a button before it, the title lines up with the cards at the tablet's margin.
+  const isAboveCards = hasPermanentDrawer && navigationButton === 'menu' && fill === 'background';
   const frameStyle = {
     backgroundColor: colors[fill],
     paddingTop: insets.top,
@@ -35,9 +39,9 @@ export function Screen({
   };
   return (
     <View style={[styles.screen, frameStyle]}>
-      <View style={styles.header}>
+      <View style={[styles.header, isAboveCards && styles.aboveCards]}>
         <NavigationButton kind={navigationButton} />
-        <AppText role="heading" variant="title" style={styles.title}>
+        <AppText role="heading" variant={isLargeText ? 'bodyStrong' : 'title'} style={styles.title}>
           {title}
         </AppText>
         {actions}
@@ -55,5 +59,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: SPACING.xs,
   },
+  aboveCards: { paddingLeft: SPACING.md },
   title: { flex: 1, paddingHorizontal: SPACING.md },
 });

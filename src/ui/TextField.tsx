@@ -66,5 +66,5 @@ const useStyles = createThemedStyles((colors) => ({
     textAlignVertical: 'top',
   },
   invalid: { borderColor: colors.dangerText },
-  error: { flexDirection: 'row', gap: 6 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 }));

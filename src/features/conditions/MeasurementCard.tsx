@@ -51,6 +51,7 @@ function Measurement({ quantity, conditions, nowMs }: MeasurementProps) {
   const { date, time } = toLakeTime(measuredAtMs, usePack().content.utcOffsets);
   const isValueStale = isStale(measuredAtMs, nowMs);
   const age = formatAge(measuredAtMs, nowMs, t);
+  const measured = t('conditions.measured', { date: formatDate(date, 'dayMonth', language), time });
   const geometry = calculateSparkline(
     conditions.history.map((entry) => ({ timeMs: Date.parse(entry.t), value: entry[quantity] })),
     minChartSpan,
@@ -60,8 +61,7 @@ function Measurement({ quantity, conditions, nowMs }: MeasurementProps) {
       <View>
         <Readout quantity={quantity} value={conditions[quantity]} isMuted={isValueStale} />
         <AppText variant="caption" color="textSecondary">
-          {t('conditions.measured', { date: formatDate(date, 'dayMonth', language), time })}
-          {!isValueStale && ` · ${age}`}
+          {isValueStale ? measured : `${measured} · ${age}`}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {conditions[siteField][language]}

@@ -5,6 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { NavigationButton } from '../../ui/NavigationButton';
 import { SPACING, TOUCH_TARGET } from '../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../ui/theme/useTheme';
+import { useLayout } from '../../ui/useLayout';
 
 export const POSTER_BAR_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
 
@@ -12,6 +13,7 @@ export const POSTER_BAR_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
 export function PosterBar({ title, isOpaque }: { title: string; isOpaque: boolean }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isLargeText } = useLayout();
   // The dark themes' light status bar would be unreadable on a poster's pale sky.
   const isStatusBarOpaque = useTheme().themeName !== 'day' || isOpaque;
   return (
@@ -20,7 +22,7 @@ export function PosterBar({ title, isOpaque }: { title: string; isOpaque: boolea
       <View style={[styles.bar, isOpaque && styles.opaqueBar]}>
         <NavigationButton kind="back" variant={isOpaque ? 'plain' : 'floating'} />
         {isOpaque && (
-          <AppText aria-hidden variant="title" numberOfLines={1}>
+          <AppText aria-hidden variant={isLargeText ? 'bodyStrong' : 'title'} numberOfLines={1}>
             {title}
           </AppText>
         )}

@@ -40,7 +40,7 @@ export function LibraryResults({
         title={t('info.noMatchesTitle')}
         message={t('info.noMatchesMessage')}
       >
-        <Button label={t('common.clearSearch')} onPress={onClearQuery} />
+        <Button variant="outlined" label={t('common.clearSearch')} onPress={onClearQuery} />
       </EmptyState>
     );
   }

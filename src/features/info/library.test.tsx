@@ -24,7 +24,7 @@ function isUnlit(flashesPerMinute) {
 test('the emergency card leads to the emergency screen', async () => {
   const app = await launchApp();
   await app.openDrawerScreen('Info');
-  await app.pressButton('Emergency help');
+  await app.pressButton('Get help');
   expect(await screen.findByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
 });
 

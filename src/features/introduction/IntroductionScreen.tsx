@@ -63,7 +63,7 @@ export default function IntroductionScreen() {
             <StepContent step={step} />
           </View>
         </ScrollView>
-        <View style={[styles.actions, isTablet && styles.tabletMargins]}>
+        <View style={[styles.actions, isTablet ? styles.tabletMargins : styles.separated]}>
           {previousStep && (
             <IconButton
               icon={ChevronLeft}
@@ -112,5 +112,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.sm,
   },
+  separated: { borderTopWidth: 1, borderTopColor: colors.divider },
   continue: { flexGrow: 1 },
 }));

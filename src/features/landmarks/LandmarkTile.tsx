@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
   tile: { paddingHorizontal: TILE_PADDING, paddingVertical: SPACING.sm },
   picture: { marginBottom: SPACING.sm, borderRadius: RADIUS.card },
   imageSize: { aspectRatio: 3 / 2 },
-  iconSize: { width: 56, height: 56 },
+  iconSize: { height: 64 },
   text: { flexShrink: 0 },
 });

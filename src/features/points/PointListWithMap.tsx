@@ -1,3 +1,4 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,8 +28,13 @@ function PointMap({ point }: { point: UserPoint }) {
     <View style={styles.pane}>
       <LakeMap {...camera} markers={markers} />
       <Card style={[styles.actions, { bottom: insets.bottom + SPACING.lg }]}>
+        <Button
+          variant="primary"
+          icon={MapIcon}
+          label={t('common.showOnMap')}
+          onPress={() => showOnMap(point)}
+        />
         <GoToButton destination={point} />
-        <Button variant="primary" label={t('common.showOnMap')} onPress={() => showOnMap(point)} />
       </Card>
     </View>
   );

@@ -55,7 +55,7 @@ test('an import reports what was added, present, outside and shortened', async (
 
   expect(await screen.findByText('2 points added')).toBeOnTheScreen();
   expect(screen.getByText(/already present/)).toHaveTextContent(
-    '1 was already present. 1 lies outside the lake area. 1 had its name or note shortened.',
+    '1 was already present. 1 outside the lake area was skipped. 1 had its name or note shortened.',
   );
 });
 

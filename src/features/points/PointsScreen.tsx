@@ -23,14 +23,11 @@ import { usePoints } from './usePoints';
 function NoPoints({ onImport }: { onImport(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLandscapePhone } = useLayout();
   return (
     <ScrollColumn>
       <EmptyState
         illustration={
-          !isLandscapePhone && (
-            <PackPicture path={POSTER_PATHS.anchorage} nightIcon={MapPin} style={styles.poster} />
-          )
+          <PackPicture path={POSTER_PATHS.anchorage} nightIcon={MapPin} style={styles.poster} />
         }
         title={t('points.list.empty')}
         message={t('points.list.emptyHint')}

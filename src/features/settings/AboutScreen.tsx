@@ -9,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollColumn } from '../../ui/ScrollColumn';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme/metrics';
+import { useLayout } from '../../ui/useLayout';
 import { PackPicture } from '../content-pack/PackPicture';
 import { usePack } from '../content-pack/usePack';
 import licences from './licences.json';
@@ -34,12 +35,13 @@ function Entry({ title, text }: { title: string; text: string }) {
 export default function AboutScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isLandscapePhone } = useLayout();
   const { credits } = usePack().content.lake;
   return (
     <Screen title={t('settings.about.title')} navigationButton="back">
       <ScrollColumn>
         <Card isPadded={false}>
-          <PackPicture path={POSTER_PATHS.lake} style={styles.poster} />
+          {!isLandscapePhone && <PackPicture path={POSTER_PATHS.lake} style={styles.poster} />}
           <View style={styles.introduction}>
             <AppText variant="title">{t('shell.appName')}</AppText>
             <AppText>{t('settings.about.disclaimer')}</AppText>

@@ -6,7 +6,7 @@ export const info = {
   emergency: {
     title: 'In an emergency',
     message: 'Call 112 or 117. The police send the lake rescue.',
-    open: 'Emergency help',
+    open: 'Get help',
     allNumbers: 'Numbers',
   },
   sections: {

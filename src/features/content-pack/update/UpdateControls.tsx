@@ -42,7 +42,11 @@ export function UpdateControls({ updater }: { updater: PackUpdater }) {
           label={t('packUpdate.downloading', sizes)}
           fraction={receivedBytes / sizeBytes}
         />
-        <Button label={t('packUpdate.cancel')} onPress={() => void updater.cancelDownload()} />
+        <Button
+          variant="outlined"
+          label={t('packUpdate.cancel')}
+          onPress={() => void updater.cancelDownload()}
+        />
       </>
     );
   }
@@ -67,6 +71,7 @@ export function UpdateControls({ updater }: { updater: PackUpdater }) {
     <>
       <UpdateNotice status={status} isAnnounced={hasRequestedUpdate} />
       <Button
+        variant="outlined"
         icon={RefreshCw}
         label={t(canRetry ? 'common.retry' : 'packUpdate.update')}
         onPress={requestUpdate}

@@ -21,6 +21,7 @@ export function KindFilter({ selectedKind, onSelect }: KindFilterProps) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.growing}
     >
       <View role="radiogroup" aria-label={t('search.filter')} style={styles.chips}>
         {KIND_CHOICES.map((kind) => (
@@ -30,6 +31,7 @@ export function KindFilter({ selectedKind, onSelect }: KindFilterProps) {
             label={t(`search.filters.${kind}`)}
             isSelected={kind === selectedKind}
             onPress={() => onSelect(kind)}
+            style={styles.growing}
           />
         ))}
       </View>
@@ -38,5 +40,6 @@ export function KindFilter({ selectedKind, onSelect }: KindFilterProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  growing: { flexGrow: 1 },
+  chips: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -9,7 +9,7 @@ import { Divider } from '../../ui/Divider';
 import { LoadingView } from '../../ui/LoadingView';
 import { NavigationButton } from '../../ui/NavigationButton';
 import { SearchField } from '../../ui/SearchField';
-import { MAX_READING_WIDTH, SPACING } from '../../ui/theme/metrics';
+import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/useTheme';
 import { getLakePosition } from '../map/getLakePosition';
 import { getPlaceKey } from '../map/places';
@@ -17,6 +17,9 @@ import { type KindChoice, KindFilter } from './KindFilter';
 import { NoResults } from './NoResults';
 import { SearchResultRow } from './SearchResultRow';
 import { useSearchResults } from './useSearchResults';
+
+/** Wide enough for the whole `KindFilter` in German. */
+const MAX_COLUMN_WIDTH = 820;
 
 export default function SearchScreen() {
   const { t } = useTranslation();
@@ -87,7 +90,7 @@ export default function SearchScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  column: { width: '100%', maxWidth: MAX_READING_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

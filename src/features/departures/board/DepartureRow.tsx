@@ -9,7 +9,7 @@ import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
 import { PressableRow } from '../../../ui/PressableRow';
 import { RADIUS, SPACING } from '../../../ui/theme/metrics';
-import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { createThemedStyles, useTheme } from '../../../ui/theme/useTheme';
 import { useLayout } from '../../../ui/useLayout';
 import { formatCountdown, formatLakeClockTime } from '../departureTimes';
 import { getTravelMinutes, type Journey, type StationReference } from '../journeys';
@@ -63,12 +63,19 @@ export function DepartureRow(props: DepartureRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useLayout();
+  // In the Dark and Night themes, the next boat's tint is too close to the surface.
+  const isOutlined = useTheme().themeName !== 'day' && isNext;
   const color = minutesUntil !== null && minutesUntil < 0 ? 'textSecondary' : 'textPrimary';
   return (
     <PressableRow
       role="button"
       onPress={onPress}
-      style={[styles.row, isLargeText && styles.stacked, isNext && styles.next]}
+      style={[
+        styles.row,
+        isLargeText && styles.stacked,
+        isNext && styles.next,
+        isOutlined && styles.outlined,
+      ]}
     >
       <AppText variant="readoutSmall" color={isNext ? 'primary' : color} style={styles.time}>
         {formatLakeClockTime(departure.departureTime)}
@@ -121,6 +128,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.shoreInnerFill,
     backgroundColor: colors.water,
   },
+  outlined: { borderColor: colors.outline },
   time: { flexShrink: 0 },
   text: { gap: SPACING.xs },
   besideTime: { flex: 1 },

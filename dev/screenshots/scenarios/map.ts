@@ -127,6 +127,7 @@ export const scenarios: Scenario[] = [
     name: 'map-go-to-arrived',
     async prepareScreen(app) {
       await goTo(app, { name: 'Vitznau', ...OFF_VITZNAU });
+      await app.waitUntilSettled();
       await app.simulateLeg({ from: OFF_VITZNAU, durationS: 3 });
     },
   },

@@ -56,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
   noticeArea: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   // The right margin keeps it clear of the map screen's zoom buttons.
   notice: {
+    maxWidth: 440,
     margin: SPACING.md,
     marginRight: SPACING.md + TOUCH_TARGET + SPACING.sm,
     boxShadow: FLOATING_SHADOW,

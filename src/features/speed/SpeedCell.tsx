@@ -19,6 +19,7 @@ export function SpeedCell() {
   const otherUnit = unit === 'kmh' ? 'kn' : 'kmh';
   const value = formatSpeedValue(speedMps, unit);
   const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
+  const inlineOtherSpeed = speedMps === null ? null : `· ${otherSpeed}`;
   const { fontSize, hasUnitsBelow, setCellWidth } = useSpeedFontSize(value.length);
 
   return (
@@ -50,7 +51,7 @@ export function SpeedCell() {
         <View style={hasUnitsBelow ? styles.unitRow : { paddingBottom: fontSize / 16 }}>
           <AppText variant="badge">{SPEED_UNIT_SYMBOLS[unit]}</AppText>
           <AppText variant="badge" color="textSecondary" numberOfLines={1}>
-            {hasUnitsBelow ? `· ${otherSpeed}` : otherSpeed}
+            {hasUnitsBelow ? inlineOtherSpeed : otherSpeed}
           </AppText>
         </View>
       </View>

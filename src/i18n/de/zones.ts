@@ -118,6 +118,6 @@ export const zones: typeof english = {
   layers: {
     title: 'Ebenen',
     zones: 'Zonen',
-    note: 'Die blauen Bänder zeigen den Abstand zum Ufer, nicht die Tiefe. Ausgeblendete Ebenen warnen weiterhin.',
+    note: 'Die Uferbänder zeigen den Abstand zum Land, nicht die Tiefe. Ausgeblendete Ebenen warnen weiterhin.',
   },
 };

@@ -112,6 +112,6 @@ export const zones = {
   layers: {
     title: 'Layers',
     zones: 'Zones',
-    note: 'The blue bands show the distance from shore, not the depth. Hiding a layer does not turn off its warnings.',
+    note: 'The shore bands show the distance from land, not the depth. Hiding a layer does not turn off its warnings.',
   },
 };

@@ -4,5 +4,5 @@ export function formatDuration(minuteCount: number): string {
   if (hours === 0) {
     return `${minutes} min`;
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h\u00a0${minutes} min`;
 }

@@ -117,3 +117,11 @@ test('a zoom after a gesture does not return to the vessel', () => {
   controller.changeZoom(1);
   expect(camera.moveTo).toHaveBeenLastCalledWith({ zoom: 11 }, { durationMs: 400 });
 });
+
+test('a new padding fits the overview to the latest lake bounds', () => {
+  const { camera, controller } = setUpController();
+  const northernBounds = [8.27, 46.95, 8.63, 47.09];
+  controller.setLakeBounds(northernBounds);
+  controller.handlePaddingChange();
+  expect(camera.fitBounds).toHaveBeenLastCalledWith(northernBounds, { durationMs: 400 });
+});

@@ -34,6 +34,8 @@ export interface CameraController extends ReadableStore<CameraState> {
   setCamera(camera: MapCamera | null): void;
   /** While the map is hidden, the latest move waits, and then applies without animation. */
   setDisplay(display: { isVisible: boolean; isMotionReduced: boolean }): void;
+  /** Replaces what `showLake` fits, from its next move on. */
+  setLakeBounds(bounds: Bounds): void;
   handleRegionChange(region: MapRegion): void;
   handleGestureStart(): void;
   /** Repeats the latest move, so that its target stays clear of the controls and the panel. */
@@ -50,12 +52,13 @@ export interface CameraController extends ReadableStore<CameraState> {
   changeZoom(zoomDelta: number): void;
 }
 
-export function createCameraController(lakeBounds: Bounds): CameraController {
+export function createCameraController(initialLakeBounds: Bounds): CameraController {
   const store = createStore<CameraState>(() => ({
     region: null,
     markerWindow: null,
     followMode: 'waiting',
   }));
+  let lakeBounds = initialLakeBounds;
   let camera: MapCamera | null = null;
   let display = { isVisible: false, isMotionReduced: false };
   /** Null after a gesture. */
@@ -94,10 +97,10 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     runMove((map, durationMs) => map.moveTo(target, { durationMs }), MOVE_DURATION_MS);
   }
 
-  function fitBounds(bounds: Bounds, followMode: CameraState['followMode']): void {
+  function fitBounds(getBounds: () => Bounds, followMode: CameraState['followMode']): void {
     setFollowMode(followMode);
     requestedZoom = null;
-    runMove((map, durationMs) => map.fitBounds(bounds, { durationMs }), MOVE_DURATION_MS);
+    runMove((map, durationMs) => map.fitBounds(getBounds(), { durationMs }), MOVE_DURATION_MS);
   }
 
   function followVessel({ lat, lon }: LatLon): void {
@@ -106,16 +109,16 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     moveTo({ center: followedCenter, zoom: getZoom() < MIN_KEPT_ZOOM ? FOLLOW_ZOOM : getZoom() });
   }
 
-  const showLake = () => fitBounds(lakeBounds, 'waiting');
+  const showLake = () => fitBounds(() => lakeBounds, 'waiting');
   showLake();
 
   return {
     ...store,
     followVessel,
     showLake,
-    showBounds: (bounds) => fitBounds(bounds, 'off'),
+    showBounds: (bounds) => fitBounds(() => bounds, 'off'),
     showCourse(bounds, start) {
-      fitBounds(bounds, 'off');
+      fitBounds(() => bounds, 'off');
       courseStart = start;
     },
     setCamera(nextCamera) {
@@ -125,6 +128,9 @@ export function createCameraController(lakeBounds: Bounds): CameraController {
     setDisplay(nextDisplay) {
       display = nextDisplay;
       runPendingMove();
+    },
+    setLakeBounds(bounds) {
+      lakeBounds = bounds;
     },
     handleRegionChange(region) {
       const markerWindow = updateMarkerWindow(store.getState().markerWindow, region);

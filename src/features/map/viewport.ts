@@ -21,10 +21,16 @@ function expandBounds([west, south, east, north]: Bounds, ratio: number): Bounds
   return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
 }
 
-/** Adds margins to the lake's bounds. The eastern one keeps it clear of the zoom buttons. */
-export function calculateOverviewBounds([west, south, east, north]: Bounds): Bounds {
-  const width = east - west;
-  return expandBounds([west, south, east + width * 0.25, north], 0.07);
+/**
+ * Adds margins to the lake's bounds. The eastern one keeps it clear of the zoom buttons. The
+ * southern third holds only the Urnersee, in the east, which fits beside a floating panel.
+ */
+export function calculateOverviewBounds(
+  [west, south, east, north]: Bounds,
+  hasFloatingPanel: boolean,
+): Bounds {
+  const fittedSouth = hasFloatingPanel ? south + (north - south) / 3 : south;
+  return expandBounds([west, fittedSouth, east + (east - west) * 0.25, north], 0.07);
 }
 
 /** Returns the bounds that hold every position with `marginM` to spare. */

@@ -20,6 +20,7 @@ export function SpeedCell() {
   const value = formatSpeedValue(speedMps, unit);
   const otherSpeed = `${formatSpeedValue(speedMps, otherUnit)} ${SPEED_UNIT_SYMBOLS[otherUnit]}`;
   const inlineOtherSpeed = speedMps === null ? null : `· ${otherSpeed}`;
+  const valueColor = speedMps === null ? 'textSecondary' : 'textPrimary';
   const { fontSize, hasUnitsBelow, setCellWidth } = useSpeedFontSize(value.length);
 
   return (
@@ -43,7 +44,7 @@ export function SpeedCell() {
       <View style={!hasUnitsBelow && styles.readout}>
         <AppText
           variant="readoutLarge"
-          color={isSpeeding ? 'dangerText' : 'textPrimary'}
+          color={isSpeeding ? 'dangerText' : valueColor}
           style={[styles.value, { fontSize, lineHeight: fontSize }]}
         >
           {value}

@@ -44,7 +44,8 @@ function findBrokenWords(element: HTMLElement): string[] {
     .flatMap((node) =>
       [...node.data.matchAll(/[\p{L}\d]{2,}/gu)].flatMap(({ 0: word, index }) => {
         const range = new Range();
-        range.setStart(node, index);
+        // A range that starts at a soft hyphen's break includes the hyphen, on the previous line.
+        range.setStart(node, node.data[index - 1] === '\u00ad' ? index + 1 : index);
         range.setEnd(node, index + word.length);
         return range.getClientRects().length > 1 ? [word] : [];
       }),

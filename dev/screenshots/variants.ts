@@ -13,4 +13,5 @@ export const VARIANTS: Record<string, AppPageOptions> = {
   landscape: { device: DEVICES.landscape },
   german: { languageTag: 'de-CH' },
   'large-text': { fontScale: 2 },
+  'german-large-text': { languageTag: 'de-CH', fontScale: 2 },
 };

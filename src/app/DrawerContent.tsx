@@ -67,13 +67,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
         <PackPicture path={POSTER_PATHS.lake} style={{ height: posterHeight }} />
       )}
       <View style={{ paddingLeft: insets.left }}>
-        <AppText
-          role="heading"
-          variant={isLargeText ? 'headline' : 'title'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.title}
-        >
+        <AppText role="heading" variant={isLargeText ? 'headline' : 'title'} style={styles.title}>
           {t('shell.appName')}
         </AppText>
         {ENTRIES.map(({ name, icon }) => (

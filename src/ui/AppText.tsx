@@ -1,9 +1,9 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { keepUnitsTogether } from '../i18n/keepUnitsTogether';
 import type { ColorName } from './theme/colors';
 import { FONTS, getMaxFontScale, type TextVariant, TYPOGRAPHY } from './theme/typography';
 import { useTheme } from './theme/useTheme';
+import { useLineBreaking } from './useLineBreaking';
 
 /** The variant decides how far the text follows the system's text size. */
 export interface AppTextProps extends Omit<TextProps, 'maxFontSizeMultiplier'> {
@@ -22,10 +22,13 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const { isHyphenated, markLineBreaks } = useLineBreaking();
   const typography = TYPOGRAPHY[variant];
   const isTabular = hasTabularDigits || typography.fontFamily === FONTS.numeric;
   return (
     <Text
+      // Android ignores soft hyphens without it.
+      android_hyphenationFrequency={isHyphenated ? 'normal' : 'none'}
       maxFontSizeMultiplier={getMaxFontScale(typography.fontFamily)}
       style={[
         styles.text,
@@ -36,7 +39,7 @@ export function AppText({
       ]}
       {...textProps}
     >
-      {typeof children === 'string' ? keepUnitsTogether(children) : children}
+      {typeof children === 'string' ? markLineBreaks(children) : children}
     </Text>
   );
 }

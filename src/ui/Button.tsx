@@ -31,6 +31,8 @@ interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: IconGlyph;
+  /** Gives the label a smaller size, for buttons that share a row at large text. */
+  isDense?: boolean;
   isDisabled?: boolean;
   /** Replaces `label` for screen readers. */
   accessibleName?: string;
@@ -42,12 +44,14 @@ export function Button({
   onPress,
   variant = 'secondary',
   icon,
+  isDense = false,
   isDisabled = false,
   accessibleName,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
   const { content, fill, border }: ButtonColors = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
+  const labelVariant = isDense ? 'label' : 'bodyStrong';
   const colorStyle = {
     backgroundColor: fill ? colors[fill] : 'transparent',
     borderColor: border ? colors[border] : 'transparent',
@@ -62,7 +66,7 @@ export function Button({
     >
       {icon && <Icon glyph={icon} color={content} size={22} />}
       <AppText
-        variant={variant === 'emergency' ? 'title' : 'bodyStrong'}
+        variant={variant === 'emergency' ? 'title' : labelVariant}
         color={content}
         style={styles.label}
       >
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,9 +23,13 @@ export interface Layout {
   screenMargin: number;
 }
 
+export function useIsLargeText(): boolean {
+  return useContext(FontScaleContext) > LARGE_TEXT_MIN_SCALE;
+}
+
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  const fontScale = useContext(FontScaleContext);
+  const isLargeText = useIsLargeText();
   const isTablet = width >= TABLET_MIN_WIDTH && height >= TABLET_MIN_HEIGHT;
   const isLandscapePhone = !isTablet && width > height;
   return {
@@ -34,7 +38,7 @@ export function useLayout(): Layout {
     hasSidePanel: isTablet || isLandscapePhone,
     sidePanelWidth: isTablet ? 360 : 300,
     hasPermanentDrawer: isTablet && width >= PERMANENT_DRAWER_MIN_WIDTH,
-    isLargeText: fontScale > LARGE_TEXT_MIN_SCALE,
+    isLargeText,
     screenMargin: isTablet ? SPACING.xl : SPACING.lg,
   };
 }

@@ -9,7 +9,7 @@ import { useRuntime } from '../../app/useRuntime';
 import { Button } from '../../ui/Button';
 
 /** Opens the anchor watch, and shows the distance to the anchor while the watch runs. */
-export function AnchorButton({ style }: { style: StyleProp<ViewStyle> }) {
+export function AnchorButton(props: { isDense: boolean; style: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { anchorWatch } = useRuntime();
@@ -22,7 +22,7 @@ export function AnchorButton({ style }: { style: StyleProp<ViewStyle> }) {
   );
   const commonProps = {
     onPress: () => navigation.navigate('Home', { screen: 'AnchorWatch' }),
-    style,
+    ...props,
   };
 
   if (!isArmed) {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../app/useRuntime';
 import { SPACING } from '../../ui/theme/metrics';
+import { useIsLargeText } from '../../ui/useLayout';
 import { GoToCard } from '../go-to/GoToCard';
 import { OfflineBadge } from './OfflineBadge';
 import { SearchedBanCard } from './SearchedBanCard';
@@ -19,11 +20,13 @@ export function MapStatus() {
   const isAlert = bannerKind === 'zone' || bannerKind === 'overboard';
   // Hidden and not unmounted, so that a screen reader does not announce the guidance again.
   const isHidden = isAlert && isCompact && panelPlacement === 'bottom';
+  const hasTallBanner = useIsLargeText() && isCompact && bannerKind !== null;
+  const hasBadge = destination === null && searchedBan === undefined && !hasTallBanner;
   return (
     <View style={[styles.status, isHidden && styles.hidden]}>
       {destination !== null && <GoToCard destination={destination} />}
       {searchedBan !== undefined && <SearchedBanCard zone={searchedBan} />}
-      {destination === null && searchedBan === undefined && <OfflineBadge />}
+      {hasBadge && <OfflineBadge />}
     </View>
   );
 }

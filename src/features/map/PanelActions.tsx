@@ -30,17 +30,18 @@ export function PanelActions({ cameraController, onOpenLayers, onCenter }: Panel
     (isLargeText || panelWidth < MIN_INLINE_PANEL_WIDTH) && styles.stacked,
     isLargeText && styles.contentWidth,
   ];
+  const buttonProps = { isDense: isLargeText, style: buttonStyle };
   return (
     <View style={[styles.actions, isLargeText && styles.wrapping]}>
-      <Button icon={Layers} label={t('map.layers')} onPress={onOpenLayers} style={buttonStyle} />
-      <AnchorButton style={buttonStyle} />
+      <Button icon={Layers} label={t('map.layers')} onPress={onOpenLayers} {...buttonProps} />
+      <AnchorButton {...buttonProps} />
       <Button
         icon={LocateFixed}
         variant={isFollowing ? 'active' : 'secondary'}
         label={t('map.centre')}
         accessibleName={isFollowing ? t('map.centreFollowing') : undefined}
         onPress={onCenter}
-        style={buttonStyle}
+        {...buttonProps}
       />
     </View>
   );

@@ -29,7 +29,7 @@ export const conditions: typeof english = {
     message: 'Die neusten Werte bleiben dann auf diesem Gerät, auch offline.',
   },
   offline: 'Offline – du siehst die zuletzt geladenen Werte.',
-  loading: 'Die neusten Werte werden geladen …',
+  loading: 'Die neusten Werte werden geladen\u00a0…',
   loadFailed: 'Die Werte liessen sich nicht laden.',
   refreshFailed: 'Neuere Werte liessen sich nicht laden.',
   noBackend:

@@ -46,7 +46,7 @@ export const departures: typeof english = {
   },
   source: {
     live: 'Aktueller Fahrplan, geprüft um {{time}}',
-    checking: 'Suche nach Änderungen …',
+    checking: 'Suche nach Änderungen\u00a0…',
     failed: 'Der aktuelle Fahrplan konnte nicht geladen werden',
     pack: 'Offline-Fahrplan vom {{date}} – evtl. veraltet',
     cache: 'Fahrplan gespeichert am {{date}} – evtl. veraltet',

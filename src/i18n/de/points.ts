@@ -5,7 +5,7 @@ export const points: typeof english = {
   confirmDeletion: 'Endgültig löschen',
   deletionIsPermanent: 'Das lässt sich nicht rückgängig machen.',
   list: {
-    search: 'Meine Punkte durchsuchen',
+    search: 'Punkte suchen',
     edit: '{{name}} bearbeiten',
     empty: 'Noch keine Punkte – drücke lange auf die Karte',
     emptyHint: 'Merke dir Ankerplätze, Gefahren und Lieblingsorte. Sie bleiben auf diesem Gerät.',

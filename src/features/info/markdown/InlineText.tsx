@@ -3,15 +3,16 @@ import { Fragment, useContext } from 'react';
 import { Text } from 'react-native';
 
 import { parseArticleLink } from '../../../../contracts/article';
-import { keepUnitsTogether } from '../../../i18n/keepUnitsTogether';
 import { FONTS } from '../../../ui/theme/typography';
 import { createThemedStyles } from '../../../ui/theme/useTheme';
+import { useLineBreaking } from '../../../ui/useLineBreaking';
 import { OpenLinkContext } from './OpenLinkContext';
 import { narrowTokens } from './tokens';
 
 /** The content of an `AppText`. HTML and every other unsupported token render nothing. */
 export function InlineText({ tokens }: { tokens: Token[] }) {
   const styles = useStyles();
+  const { markLineBreaks } = useLineBreaking();
   const openLink = useContext(OpenLinkContext);
 
   function renderToken(token: MarkedToken) {
@@ -21,7 +22,7 @@ export function InlineText({ tokens }: { tokens: Token[] }) {
         return token.tokens ? (
           <InlineText tokens={token.tokens} />
         ) : (
-          keepUnitsTogether(token.text.replace(/\n/g, ' '))
+          markLineBreaks(token.text.replace(/\n/g, ' '))
         );
       case 'escape':
         return token.text;

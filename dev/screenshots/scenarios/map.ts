@@ -2,8 +2,10 @@ import type { LatLon } from '../../../contracts/common';
 import type { AppPage } from '../../browser/AppPage';
 import type { Scenario } from '../Scenario';
 
-const URNERSEE = { lat: 46.932, lon: 8.6 };
+const URNERSEE = { lat: 46.928, lon: 8.603 };
 const OFF_VITZNAU = { lat: 47.0065, lon: 8.4795 };
+/** In the shore zone of the sample pack too. */
+const VITZNAU_SHORE = { lat: 47.0045, lon: 8.4815 };
 const LUCERNE_BAY = { lat: 47.051, lon: 8.3185 };
 const TELLSPLATTE = { lat: 46.9337, lon: 8.6115 };
 const HERGISWIL_PORT = { name: 'Bootshafen Hergiswil', lat: 46.98034, lon: 8.31303 };
@@ -41,8 +43,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'map-speeding',
     options: { isOnline: true },
-    prepareScreen: (app) =>
-      app.simulateLeg({ from: LUCERNE_BAY, speedKmh: 15, headingDeg: 80, durationS: 6 }),
+    async prepareScreen(app) {
+      await app.simulateLeg({ from: VITZNAU_SHORE, speedKmh: 15, headingDeg: 195, durationS: 6 });
+      await app.page.getByText(app.t('zones.alert.speeding')).waitFor();
+      await app.pressButton(app.t('map.zoomOut'));
+    },
   },
   {
     name: 'map-poor-fix',

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { readPack } from '../../content/pack/readPack';
 import { AppPage, type AppPageOptions } from '../browser/AppPage';
 import { BrowserTab } from '../browser/BrowserTab';
 import { launchChromium } from '../browser/launchChromium';
@@ -75,8 +76,16 @@ async function captureScenario(preview: Preview, scenario: Scenario): Promise<vo
   await writeContactSheet(imagePaths, join(flags.output, 'sheets', `${scenario.name}.png`));
 }
 
+async function selectScenarios(): Promise<Scenario[]> {
+  const { isSample } = readPack(flags.pack).content.lake;
+  const matches = (await loadScenarios()).filter(({ name }) => name.match(flags.scenario));
+  const skipped = matches.filter(({ needsOfficialPack }) => needsOfficialPack && isSample);
+  skipped.forEach(({ name }) => console.log(`Skipped ${name}, which needs the official pack`));
+  return matches.filter((scenario) => !skipped.includes(scenario));
+}
+
 async function captureScreenshots(): Promise<void> {
-  const queue = (await loadScenarios()).filter(({ name }) => name.match(flags.scenario));
+  const queue = await selectScenarios();
   if (queue.length === 0 || variants.length === 0) {
     throw new Error(
       `--scenario "${flags.scenario}" and --variant "${flags.variant}" select nothing`,

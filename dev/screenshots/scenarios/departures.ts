@@ -92,19 +92,27 @@ export const scenarios: Scenario[] = [
     options: { pausedAt: '2026-01-12T10:00:00Z' },
     prepareScreen: (app) => openStation(app, 'meggenhorn'),
   },
-  { name: 'departures-expired', options: AFTER_TIMETABLE, prepareScreen: openStation },
+  {
+    name: 'departures-expired',
+    needsOfficialPack: true,
+    options: AFTER_TIMETABLE,
+    prepareScreen: openStation,
+  },
   {
     name: 'departures-expired-loading',
+    needsOfficialPack: true,
     options: { ...AFTER_TIMETABLE, ...ONLINE },
     prepareScreen: (app) => openWithBehaviour(app, 'hang'),
   },
   {
     name: 'departures-expired-failed',
+    needsOfficialPack: true,
     options: { ...AFTER_TIMETABLE, ...ONLINE },
     prepareScreen: (app) => openWithBehaviour(app, 'fail'),
   },
   {
     name: 'departures-expired-stations',
+    needsOfficialPack: true,
     options: { ...AFTER_TIMETABLE, ...ONLINE },
     async prepareScreen(app) {
       await app.simulateLeg({ from: ZONE_POSITIONS.lucerneBay });
@@ -113,6 +121,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'departures-expired-update',
+    needsOfficialPack: true,
     options: { ...AFTER_TIMETABLE, ...ONLINE },
     async prepareScreen(app) {
       await openStation(app);
